@@ -1,0 +1,7 @@
+"""Production entry point: `uvicorn mezanino.main:app`."""
+
+from mezanino.app import create_app
+from mezanino.production import ProductionSettings, create_services, load_settings
+
+settings = load_settings(ProductionSettings)
+app = create_app(settings, create_services(settings))

@@ -1,0 +1,425 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
+    op.create_table(
+        "companies",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(name, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
+    )
+    op.create_table(
+        "office_settings",
+        sa.Column("id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("opening_hours", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("closed_dates", postgresql.ARRAY(sa.Date()), nullable=False),
+        sa.Column("pay_per_use_hourly_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("mono_page_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("color_page_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("pix_key", sa.Text(), nullable=False),
+        sa.Column("reception_phone", sa.Text(), nullable=False),
+        sa.Column("help_url", sa.Text(), nullable=False),
+        sa.Column("privacy_url", sa.Text(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_office_settings_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_office_settings")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key_hash", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_hash", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_table(
+        "rooms",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum("executive", "meeting", name="roomtype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("capacity", sa.BigInteger(), nullable=False),
+        sa.Column("equipment", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("hourly_price", sa.BigInteger(), nullable=False),
+        sa.Column("package_eligible", sa.Boolean(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_rooms")),
+    )
+    op.create_table(
+        "members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column("password_hash", sa.Text(), nullable=True),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("tax_id", sa.Text(), nullable=False),
+        sa.Column("company_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "role",
+            sa.Enum("member", "staff", "admin", name="role", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("en", "pt", name="language", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("notify_front_desk", sa.Boolean(), nullable=False),
+        sa.Column("notify_notices", sa.Boolean(), nullable=False),
+        sa.Column("deletion_requested", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(name || ' '::text || email, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["company_id"], ["companies.id"], name=op.f("fk_members_company_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_members_email")),
+    )
+    op.create_index(op.f("ix_members_company_id"), "members", ["company_id"], unique=False)
+    op.create_index(
+        op.f("ix_members_search_text_id"), "members", ["search_text", "id"], unique=False
+    )
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("descriptions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["actor_id"],
+            ["members.id"],
+            name=op.f("fk_audit_entries_actor_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_audit_entries_member_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_actor_id"), "audit_entries", ["actor_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_created_at_id"), "audit_entries", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_entries_member_id"), "audit_entries", ["member_id"], unique=False
+    )
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token_hash", sa.Text(), nullable=False),
+        sa.Column("previous_refresh_token_hash", sa.Text(), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_auth_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
+    )
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reservation",
+                "late_cancellation",
+                "pay_per_use",
+                "pay_per_use_adjustment",
+                "package",
+                "package_adjustment",
+                "order",
+                "print_job",
+                "manual",
+                name="chargekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.Column("is_covered_by_package", sa.Boolean(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_charges_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+    )
+    op.create_index(
+        op.f("ix_charges_member_id_occurred_at"),
+        "charges",
+        ["member_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_charges_event",
+        "charges",
+        ["ref_id"],
+        unique=True,
+        postgresql_where=sa.text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
+    )
+    op.create_table(
+        "hour_packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("total_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("used_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("valid_until", sa.Date(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.CheckConstraint(
+            "used_minutes BETWEEN 0 AND total_minutes",
+            name=op.f("ck_hour_packages_used_minutes_range"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_hour_packages_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hour_packages")),
+    )
+    op.create_index(
+        op.f("ix_hour_packages_member_id_valid_until"),
+        "hour_packages",
+        ["member_id", "valid_until"],
+        unique=False,
+    )
+    op.create_table(
+        "idempotency_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("caller_id", sa.Uuid(), nullable=False),
+        sa.Column("route", sa.Text(), nullable=False),
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_hash", sa.Text(), nullable=False),
+        sa.Column("response_body", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["caller_id"],
+            ["members.id"],
+            name=op.f("fk_idempotency_records_caller_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_idempotency_records")),
+        sa.UniqueConstraint(
+            "caller_id", "route", "key", name=op.f("uq_idempotency_records_caller_id_route_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_idempotency_records_created_at"),
+        "idempotency_records",
+        ["created_at"],
+        unique=False,
+    )
+    op.create_table(
+        "outbox_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("email", "push", name="outboxkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_outbox_entries_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_next_attempt_at"),
+        "outbox_entries",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_table(
+        "password_tokens",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_password_tokens_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_password_tokens")),
+    )
+    op.create_index(
+        op.f("ix_password_tokens_member_id"), "password_tokens", ["member_id"], unique=False
+    )
+    op.create_table(
+        "package_usages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("reservation", "session", name="usagekind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=False),
+        sa.Column("minutes", sa.BigInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("minutes > 0", name=op.f("ck_package_usages_positive_minutes")),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["hour_packages.id"],
+            name=op.f("fk_package_usages_package_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_package_usages")),
+        sa.UniqueConstraint(
+            "ref_id", "package_id", name=op.f("uq_package_usages_ref_id_package_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_package_usages_package_id_occurred_at"),
+        "package_usages",
+        ["package_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_table(
+        "push_tokens",
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="pushplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("auth_session_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_push_tokens_auth_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_push_tokens_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("token", name=op.f("pk_push_tokens")),
+    )
+    op.create_index(
+        op.f("ix_push_tokens_auth_session_id"), "push_tokens", ["auth_session_id"], unique=False
+    )
+    op.create_index(op.f("ix_push_tokens_member_id"), "push_tokens", ["member_id"], unique=False)
+    op.create_table(
+        "reservations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "booked",
+                "changed",
+                "cancelled",
+                "completed",
+                name="reservationstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("package_id", sa.Uuid(), nullable=True),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("is_cost_due", sa.Boolean(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        postgresql.ExcludeConstraint(
+            (sa.text('tstzrange(start, "end")'), "&&"),
+            (sa.column("room_id"), "="),
+            where=sa.text("state <> 'cancelled'"),
+            using="gist",
+            name="ex_reservations_overlap",
+        ),
+        sa.CheckConstraint('start < "end"', name=op.f("ck_reservations_start_before_end")),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_reservations_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["hour_packages.id"],
+            name=op.f("fk_reservations_package_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(["room_id"], ["rooms.id"], name=op.f("fk_reservations_room_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reservations")),
+    )
+    op.create_index(
+        "ix_reservations_active_end",
+        "reservations",
+        ["end"],
+        unique=False,
+        postgresql_where=sa.text("reservations.state IN ('booked', 'changed')"),
+    )
+    op.create_index(
+        op.f("ix_reservations_member_id_start_id"),
+        "reservations",
+        ["member_id", "start", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_reservations_package_id"), "reservations", ["package_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reservations_room_id_start"), "reservations", ["room_id", "start"], unique=False
+    )
+    op.create_index(op.f("ix_reservations_start"), "reservations", ["start"], unique=False)

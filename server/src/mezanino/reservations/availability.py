@@ -1,0 +1,88 @@
+"""Which slots are taken."""
+
+from collections import defaultdict
+from datetime import date, datetime
+from uuid import UUID
+
+from sqlalchemy import and_, bindparam, select
+
+from mezanino.office.calendar import Interval, get_day_interval, get_opening_interval
+from mezanino.office.context import ServiceContext
+from mezanino.reservations.models import Reservation, ReservationState
+from mezanino.reservations.rules import MAX_DURATION
+from mezanino.reservations.schemas import AvailabilityRead, RoomAvailabilityRead
+from mezanino.rooms.models import Room
+
+# `earliest_start` bounds `start` on both sides, which keeps the index scan short.
+OVERLAPS_INTERVAL = and_(
+    Reservation.state != ReservationState.CANCELLED,
+    Reservation.start > bindparam("earliest_start"),
+    Reservation.start < bindparam("interval_end"),
+    Reservation.end > bindparam("interval_start"),
+)
+CLASH_STATEMENT = select(Reservation.id).where(
+    OVERLAPS_INTERVAL, Reservation.room_id == bindparam("room_id")
+)
+DAY_SLOTS_STATEMENT = (
+    select(
+        Reservation.id,
+        Reservation.room_id,
+        Reservation.start,
+        Reservation.end,
+        Reservation.member_id == bindparam("member_id"),
+    )
+    .where(OVERLAPS_INTERVAL)
+    .order_by(Reservation.start)
+)
+ACTIVE_ROOMS_STATEMENT = select(Room).where(Room.active).order_by(Room.name, Room.id)
+
+
+def build_overlap_parameters(interval: Interval) -> dict[str, datetime]:
+    """Return the parameters of a statement that uses OVERLAPS_INTERVAL."""
+    return {
+        "earliest_start": interval.start - MAX_DURATION,
+        "interval_start": interval.start,
+        "interval_end": interval.end,
+    }
+
+
+async def is_slot_taken(
+    context: ServiceContext,
+    *,
+    room_id: UUID,
+    interval: Interval,
+    ignored_reservation_id: UUID | None = None,
+) -> bool:
+    parameters = {**build_overlap_parameters(interval), "room_id": room_id}
+    reservation_ids = await context.db_session.scalars(CLASH_STATEMENT, parameters)
+    return any(reservation_id != ignored_reservation_id for reservation_id in reservation_ids)
+
+
+async def get_availability(
+    context: ServiceContext, *, member_id: UUID, day: date
+) -> AvailabilityRead:
+    taken_slots = defaultdict(list)
+    own_slots = defaultdict(list)
+    rows = await context.db_session.execute(
+        DAY_SLOTS_STATEMENT,
+        {**build_overlap_parameters(get_day_interval(context.office, day)), "member_id": member_id},
+    )
+    for reservation_id, room_id, start, end, is_own in rows:
+        if is_own:
+            own_slots[room_id].append(
+                {"start": start, "end": end, "reservation_id": reservation_id}
+            )
+        else:
+            taken_slots[room_id].append({"start": start, "end": end})
+    opens_at, closes_at = get_opening_interval(context.office, day) or (None, None)
+    return AvailabilityRead(
+        date=day,
+        opens_at=opens_at,
+        closes_at=closes_at,
+        rooms=[
+            RoomAvailabilityRead.build_from(
+                room, taken_slots=taken_slots[room.id], own_slots=own_slots[room.id]
+            )
+            for room in await context.db_session.scalars(ACTIVE_ROOMS_STATEMENT)
+        ],
+    )

@@ -1,0 +1,229 @@
+"""Creates, changes and cancels reservations. Locks: the member, then rooms in id order."""
+
+from datetime import datetime
+from uuid import UUID, uuid4
+
+from mezanino.audit.service import AuditAction
+from mezanino.charges.models import ChargeKind
+from mezanino.charges.service import record_charge
+from mezanino.core.errors import NotFoundError
+from mezanino.core.events import Topic, publish_event
+from mezanino.members.access import Actor
+from mezanino.members.service import lock_member
+from mezanino.office.calendar import Interval
+from mezanino.office.context import ServiceContext
+from mezanino.packages.models import UsageKind
+from mezanino.packages.usage import draw_minutes, release_minutes
+from mezanino.reservations import audit, errors
+from mezanino.reservations.availability import is_slot_taken
+from mezanino.reservations.models import Reservation, ReservationState
+from mezanino.reservations.pricing import PricedSlot, price_slot
+from mezanino.reservations.queries import build_reservation_read
+from mezanino.reservations.rules import is_cancellation_free
+from mezanino.reservations.schemas import (
+    QuoteQuery,
+    QuoteRead,
+    ReservationCreate,
+    ReservationRead,
+    ReservationUpdate,
+)
+from mezanino.rooms.models import Room
+from mezanino.rooms.service import get_room
+
+
+async def get_reservation(
+    context: ServiceContext, *, actor: Actor, reservation_id: UUID, lock: bool = False
+) -> Reservation:
+    """Return a reservation. With `lock`, lock its member and read the row again under the lock."""
+    reservation = await context.db_session.get(Reservation, reservation_id)
+    if reservation is None or not actor.can_access(reservation.member_id):
+        raise NotFoundError(reservation_id=reservation_id)
+    if lock:
+        await lock_member(context, member_id=reservation.member_id)
+        await context.db_session.refresh(reservation)
+    return reservation
+
+
+def require_not_started(context: ServiceContext, reservation: Reservation) -> None:
+    if reservation.start <= context.now or reservation.state is ReservationState.COMPLETED:
+        raise errors.ReservationStartedError(start=reservation.start, now=context.now)
+
+
+async def assign_slot(
+    context: ServiceContext,
+    reservation: Reservation,
+    *,
+    slot: PricedSlot,
+    expected_price_cents: int | None,
+) -> None:
+    """Give `reservation` the slot and its cost. The caller holds the member and room locks."""
+    if await is_slot_taken(
+        context, room_id=slot.room.id, interval=slot.interval, ignored_reservation_id=reservation.id
+    ):
+        raise errors.SlotTakenError(room_id=slot.room.id, start=slot.interval.start)
+    if expected_price_cents is not None and expected_price_cents != slot.quote.price_cents:
+        raise errors.PriceChangedError(quote=slot.quote, expected_price_cents=expected_price_cents)
+    await release_package_minutes(context, reservation)
+    reservation.room_id = slot.room.id
+    reservation.start, reservation.end = slot.interval
+    reservation.package_id = slot.quote.package_id
+    reservation.price_cents = slot.quote.price_cents
+    reservation.is_cost_due = slot.quote.is_late_change
+    if slot.package:
+        draw_minutes(
+            context,
+            package=slot.package,
+            minutes=slot.quote.minutes,
+            kind=UsageKind.RESERVATION,
+            ref_id=reservation.id,
+            occurred_at=reservation.start,
+        )
+
+
+async def release_package_minutes(context: ServiceContext, reservation: Reservation) -> None:
+    if reservation.package_id:
+        minutes = reservation.interval.duration_minutes
+        await release_minutes(context, ref_id=reservation.id, minutes=minutes)
+
+
+def charge_reservation(
+    context: ServiceContext,
+    reservation: Reservation,
+    *,
+    kind: ChargeKind,
+    room_name: str,
+    occurred_at: datetime,
+) -> None:
+    record_charge(
+        context,
+        member_id=reservation.member_id,
+        kind=kind,
+        ref_id=reservation.id,
+        amount_cents=reservation.price_cents,
+        occurred_at=occurred_at,
+        description=room_name,
+        quantity=reservation.interval.duration_minutes,
+        is_covered_by_package=reservation.package_id is not None,
+    )
+
+
+def save_reservation(
+    context: ServiceContext,
+    reservation: Reservation,
+    *,
+    room: Room,
+    actor: Actor,
+    action: AuditAction,
+) -> ReservationRead:
+    reservation.updated_at = context.now
+    context.db_session.add(reservation)
+    audit.audit_staff_action(context, action, actor=actor, reservation=reservation, room=room)
+    publish_event(context.db_session, Topic.RESERVATIONS, member_id=reservation.member_id)
+    publish_event(context.db_session, Topic.AVAILABILITY, member_id=None)
+    return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
+
+
+async def quote_reservation(
+    context: ServiceContext, *, actor: Actor, query: QuoteQuery
+) -> QuoteRead:
+    member_id = actor.resolve_member_id(query.member_id)
+    reservation = None
+    if reservation_id := query.reservation_id:
+        reservation = await get_reservation(context, actor=actor, reservation_id=reservation_id)
+        member_id = reservation.member_id
+    slot = await price_slot(
+        context,
+        member_id=member_id,
+        room=await get_room(context, room_id=query.room_id),
+        interval=Interval(query.start, query.end),
+        moved_reservation=reservation,
+    )
+    return slot.quote
+
+
+async def create_reservation(
+    context: ServiceContext, *, actor: Actor, create: ReservationCreate
+) -> ReservationRead:
+    member_id = actor.resolve_member_id(create.member_id)
+    await lock_member(context, member_id=member_id, require_active=True)
+    room = await get_room(context, room_id=create.room_id, lock=True)
+    interval = Interval(create.start, create.end)
+    slot = await price_slot(context, member_id=member_id, room=room, interval=interval)
+    reservation = Reservation(
+        id=uuid4(),
+        member_id=member_id,
+        title=create.title or room.name,
+        state=ReservationState.BOOKED,
+    )
+    await assign_slot(
+        context, reservation, slot=slot, expected_price_cents=create.expected_price_cents
+    )
+    return save_reservation(
+        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CREATED
+    )
+
+
+async def update_reservation(
+    context: ServiceContext, *, actor: Actor, reservation_id: UUID, update: ReservationUpdate
+) -> ReservationRead:
+    reservation = await get_reservation(
+        context, actor=actor, reservation_id=reservation_id, lock=True
+    )
+    if reservation.state is ReservationState.CANCELLED:
+        raise errors.ReservationCancelledError(reservation_id=reservation_id)
+    require_not_started(context, reservation)
+    new_room_id = update.room_id or reservation.room_id
+    locked_rooms = {
+        room_id: await get_room(context, room_id=room_id, lock=True)
+        for room_id in sorted({reservation.room_id, new_room_id})
+    }
+    room = locked_rooms[new_room_id]
+    interval = Interval(update.start or reservation.start, update.end or reservation.end)
+    if room.id != reservation.room_id or interval != reservation.interval:
+        slot = await price_slot(
+            context,
+            member_id=reservation.member_id,
+            room=room,
+            interval=interval,
+            moved_reservation=reservation,
+        )
+        await assign_slot(
+            context, reservation, slot=slot, expected_price_cents=update.expected_price_cents
+        )
+    reservation.title = update.title or reservation.title
+    reservation.state = ReservationState.CHANGED
+    return save_reservation(
+        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CHANGED
+    )
+
+
+async def cancel_reservation(
+    context: ServiceContext, *, actor: Actor, reservation_id: UUID, expect_no_charge: bool
+) -> ReservationRead:
+    """Cancel a reservation. Repeating the cancellation returns it unchanged."""
+    reservation = await get_reservation(
+        context, actor=actor, reservation_id=reservation_id, lock=True
+    )
+    room = await get_room(context, room_id=reservation.room_id, lock=True)
+    if reservation.state is ReservationState.CANCELLED:
+        return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
+    require_not_started(context, reservation)
+    if is_cancellation_free(
+        start=reservation.start, is_cost_due=reservation.is_cost_due, now=context.now
+    ):
+        await release_package_minutes(context, reservation)
+    elif expect_no_charge:
+        raise errors.CancellationChargeError(start=reservation.start, now=context.now)
+    else:
+        reservation.is_cost_due = True
+        charge_reservation(
+            context,
+            reservation,
+            kind=ChargeKind.LATE_CANCELLATION,
+            room_name=room.name,
+            occurred_at=context.now,
+        )
+    reservation.state = ReservationState.CANCELLED
+    return save_reservation(
+        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CANCELLED
+    )

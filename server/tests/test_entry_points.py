@@ -1,0 +1,82 @@
+import asyncio
+
+import pytest
+from click.testing import CliRunner
+from pydantic import ValidationError
+
+from dev.app import DEV_JWT_KEY
+from dev.database import (
+    build_sibling_database_url,
+    clear_database,
+    create_database_if_missing,
+    open_connection,
+    prepare_database,
+)
+from mezanino.cli import main
+from mezanino.core.settings import Settings
+from mezanino.production import ProductionSettings, load_settings
+
+CREATE_OFFICE_COMMAND = (
+    "create-office --name Mezanino --city Recife --pay-per-use-hourly-price-cents 2000 "
+    "--mono-page-price-cents 50 --color-page-price-cents 150 --admin-name Helena "
+    "--admin-email Helena@Example.com --admin-password long-enough-password"
+)
+
+
+@pytest.fixture
+async def unmarked_database_url(worker_id):
+    database_url = build_sibling_database_url(f"test_unmarked_{worker_id}")
+    await create_database_if_missing(database_url)
+    await clear_database(database_url)
+    return database_url
+
+
+async def run_command(database_url, command):
+    runner = CliRunner(env={"DATABASE_URL": database_url, "BCRYPT_ROUNDS": "4"})
+    return await asyncio.to_thread(runner.invoke, main, command)
+
+
+def test_production_refuses_to_start_without_its_secret(monkeypatch):
+    monkeypatch.delenv("JWT_SECRET", raising=False)
+
+    with pytest.raises(SystemExit, match="JWT_SECRET: Field required"):
+        load_settings(ProductionSettings)
+
+
+@pytest.mark.parametrize("jwt_secret", ["0123456789abcdef", "a" * 64, DEV_JWT_KEY])
+def test_production_refuses_a_weak_or_placeholder_secret(jwt_secret):
+    with pytest.raises(ValidationError, match="random characters"):
+        Settings(jwt_secret=jwt_secret)
+
+
+async def test_production_app_has_no_dev_route(anonymous):
+    assert (await anonymous.get("/dev/emails")).status_code == 404
+
+
+async def test_create_office_creates_the_first_admin(unmarked_database_url):
+    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+
+    async with open_connection(unmarked_database_url) as connection:
+        (row,) = await connection.fetch("SELECT email, role FROM members")
+    assert tuple(row) == ("helena@example.com", "admin")
+
+
+async def test_create_office_refuses_a_second_office(unmarked_database_url):
+    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+
+    result = await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+
+    assert "already holds the office" in result.output
+
+
+async def test_create_office_names_an_invalid_option(unmarked_database_url):
+    result = await run_command(unmarked_database_url, f"{CREATE_OFFICE_COMMAND} --time-zone Mars")
+
+    assert "--time-zone: This time zone is not known." in result.output
+
+
+async def test_dev_entry_point_refuses_an_unmarked_database_with_members(unmarked_database_url):
+    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+
+    with pytest.raises(SystemExit, match="not marked as a development database"):
+        await prepare_database(unmarked_database_url)
