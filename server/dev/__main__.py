@@ -3,6 +3,8 @@
 import asyncio
 import json
 import shutil
+import socket
+from contextlib import suppress
 from datetime import datetime
 
 import click
@@ -32,6 +34,10 @@ def main() -> None:
 @now_option
 def serve_api(host: str, port: int, schedule: bool, now: datetime | None) -> None:
     """Create, migrate and seed the database as needed, then serve the API."""
+    try:
+        listener = socket.create_server((host, port))
+    except OSError as error:
+        raise SystemExit(f"Free port {port}, or set API_PORT ({error.strerror}).") from None
     settings = build_dev_settings(database_url=get_database_url(), port=port)
     asyncio.run(prepare_database(settings.database_url))
     migrate_database(settings.database_url)
@@ -39,8 +45,10 @@ def serve_api(host: str, port: int, schedule: bool, now: datetime | None) -> Non
     fakes = Fakes()
     fakes.clock.fixed_now = now
     app = create_dev_app(settings, fakes, run_schedule=schedule)
+    config = uvicorn.Config(app, log_level="warning", timeout_graceful_shutdown=2)
     click.echo(f"Mezanino API on port {port}. Test logins are in dev/accounts.json.")
-    uvicorn.run(app, host=host, port=port, log_level="warning", timeout_graceful_shutdown=2)
+    with suppress(KeyboardInterrupt):
+        uvicorn.Server(config).run(sockets=[listener])
 
 
 @main.command("reset")

@@ -1,0 +1,75 @@
+const { getSheet, pressButton, selectTab } = require('../support/locators');
+const { bookRoom, buildBookingPath } = require('../support/reservations');
+
+const openFormPath = async ({ createClient }) =>
+  buildBookingPath(await createClient('member'), 'Ipê', '10:00', '11:00');
+
+module.exports = [
+  {
+    name: 'rooms',
+    account: 'member',
+    path: '/rooms',
+    queryPath: '/availability',
+    emptyResponse: { opensAt: null, closesAt: null, rooms: [] },
+  },
+  {
+    name: 'rooms-calendar',
+    account: 'member',
+    path: '/rooms',
+    prepare: ({ page, t }) => pressButton(page, t('common.calendar.title')),
+  },
+  { name: 'booking-form', account: 'member', path: openFormPath, queryPath: '/reservations/quote' },
+  {
+    name: 'booking-form-start-time',
+    account: 'member',
+    path: openFormPath,
+    prepare: ({ page, t }) => pressButton(page, `${t('reservations.form.start')}: 10:00`),
+  },
+  {
+    name: 'booking-form-room',
+    account: 'member',
+    path: openFormPath,
+    prepare: ({ page, t }) => pressButton(page, t('common.change')),
+  },
+  {
+    name: 'booking-form-slot-taken',
+    account: 'newMember',
+    path: openFormPath,
+    async prepare({ page, t, createClient }) {
+      await bookRoom(await createClient('member'), 'Ipê', '10:30', '11:00');
+      await pressButton(page, t('reservations.form.confirm'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'bookings',
+    account: 'member',
+    path: '/bookings',
+    queryPath: '/reservations',
+    emptyResponse: { items: [], nextCursor: null },
+  },
+  {
+    name: 'bookings-past',
+    account: 'member',
+    path: '/bookings',
+    prepare: ({ page, t }) => selectTab(page, t('reservations.periods.past')),
+  },
+  {
+    name: 'booking-details',
+    account: 'member',
+    path: '/bookings',
+    prepare: ({ page }) => pressButton(page, /Revisão de contrato/),
+  },
+  {
+    name: 'booking-cancel-late',
+    account: 'member',
+    async path({ createClient }) {
+      await bookRoom(await createClient('member'), 'Ipê', '10:00', '11:00');
+      return '/bookings';
+    },
+    async prepare({ page, t }) {
+      await pressButton(page, /Client meeting/);
+      await pressButton(getSheet(page), t('reservations.cancel.action'));
+    },
+  },
+];

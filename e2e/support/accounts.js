@@ -1,0 +1,3 @@
+const [admin, staff, member, newMember] = require('../../dev/accounts.json');
+
+module.exports = { ACCOUNTS: { admin, staff, member, newMember } };

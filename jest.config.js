@@ -1,0 +1,23 @@
+const ES_MODULE_PACKAGES = [
+  '(jest-)?react-native.*',
+  '@react-native.*',
+  '@react-navigation',
+  'expo.*',
+  '@expo',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  'color',
+  'immer',
+  'react-redux',
+  'standard-navigation',
+];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src', '<rootDir>/tests'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+  })),
+};

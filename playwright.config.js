@@ -1,0 +1,35 @@
+const fs = require('node:fs');
+const path = require('node:path');
+const { defineConfig } = require('@playwright/test');
+
+function findChromium() {
+  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
+    ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(fs.existsSync);
+  if (!executablePath) throw new Error('Put chromium on PATH, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  workers: 2,
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    // Far from the office's zone, so that a time shown in the phone's zone fails a test.
+    timezoneId: 'Asia/Tokyo',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testMatch: '*.spec.js' },
+    { name: 'screenshots', testMatch: 'screenshots.js', use: { deviceScaleFactor: 2 } },
+  ],
+});

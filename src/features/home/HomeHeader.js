@@ -1,0 +1,54 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { formatDate, formatDuration, getFirstName } from '../../shared/format';
+import { useOfficeToday } from '../../shared/state/clock';
+import { useCurrentMember } from '../../shared/state/session';
+import { createStyleHook, radius, spacing } from '../../shared/theme';
+import { Column, GradientHeader, Row, Text } from '../../shared/ui';
+
+function HoursFigure({ hours }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const caption = hours?.isLow ? t('home.lowHours') : t('home.hoursLeft');
+  return (
+    <View style={styles.hours}>
+      <Text variant={hours ? 'section' : 'label'} color="onHeader" isTabular>
+        {hours ? formatDuration(hours.remainingMinutes) : t('home.noPackage')}
+      </Text>
+      <Text variant="secondary" color="onHeader">
+        {hours ? caption : t('home.payPerUse')}
+      </Text>
+    </View>
+  );
+}
+
+export function HomeHeader({ home }) {
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+  const today = useOfficeToday();
+  return (
+    <GradientHeader>
+      <Row>
+        <Column isFlexible>
+          <Text variant="secondary" color="onHeader">
+            {`${formatDate(today, 'weekday')}, ${formatDate(today, 'long')}`}
+          </Text>
+          <Text role="heading" variant="title" color="onHeader" numberOfLines={2}>
+            {t('home.greeting', { name: getFirstName(member.name) })}
+          </Text>
+        </Column>
+        {home && <HoursFigure hours={home.hours} />}
+      </Row>
+    </GradientHeader>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  hours: {
+    alignItems: 'flex-end',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.card,
+    backgroundColor: colors.headerInset,
+  },
+}));

@@ -1,0 +1,69 @@
+import { isAfter } from 'date-fns/isAfter';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCents, formatDuration } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { useOfficeNow } from '../../shared/state/clock';
+import { ConfirmActions, InlineBanner } from '../../shared/ui';
+import { useCancelReservationMutation } from './api';
+import { getDurationMinutes } from './reservationLabels';
+
+const CHARGE_APPLIES_CODE = 'cancellation_charge_applies';
+
+export function isCancellationFree({ freeCancellationUntil }, now) {
+  return freeCancellationUntil !== null && !isAfter(now, freeCancellationUntil);
+}
+
+function ConsequenceBanner({ reservation, isFree }) {
+  const { t } = useTranslation();
+  const values = {
+    context: reservation.packageId ? 'package' : 'price',
+    duration: formatDuration(getDurationMinutes(reservation)),
+    price: formatCents(reservation.priceCents),
+  };
+  if (isFree) {
+    return (
+      <InlineBanner
+        tone="green"
+        icon="check-circle-outline"
+        title={t('reservations.cancel.freeTitle')}
+        message={t('reservations.cancel.free', values)}
+      />
+    );
+  }
+  const title = reservation.isCostDue
+    ? t('reservations.cancel.lateChangeTitle')
+    : t('reservations.cancel.lateTitle');
+  return (
+    <InlineBanner
+      tone="orange"
+      icon="alert-outline"
+      title={title}
+      message={t('reservations.cancel.late', values)}
+    />
+  );
+}
+
+export function CancellationStep({ reservation, onClose }) {
+  const { t } = useTranslation();
+  const now = useOfficeNow();
+  const [isChargeReported, setIsChargeReported] = useState(false);
+  const isFree = isCancellationFree(reservation, now) && !isChargeReported;
+  const cancellation = useWrite(useCancelReservationMutation(), {
+    successMessage: t('reservations.cancel.success'),
+    onSuccess: onClose,
+    onError: (error) => error.code === CHARGE_APPLIES_CODE && setIsChargeReported(true),
+  });
+  return (
+    <>
+      <ConsequenceBanner reservation={reservation} isFree={isFree} />
+      <ConfirmActions
+        write={cancellation}
+        confirmLabel={t('reservations.cancel.action')}
+        dismissLabel={t('reservations.cancel.dismiss')}
+        onConfirm={() => cancellation.submit({ id: reservation.id, expectNoCharge: isFree })}
+        onClose={onClose}
+      />
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { View } from 'react-native';
+import { formatTimeRange, getTimeOfDay, joinDetails } from '../../shared/format';
+import { createStyleHook, radius } from '../../shared/theme';
+import { Column, DateTile, ListRow, Row, Text } from '../../shared/ui';
+import { formatRoomTitle } from '../rooms/roomLabels';
+import { buildReservationBadge } from './reservationLabels';
+
+/** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
+export function ReservationRow({ reservation, onPress }) {
+  return (
+    <ListRow
+      leading={<DateTile day={reservation.start} />}
+      title={reservation.title}
+      subtitle={joinDetails(formatTimeRange(reservation), reservation.roomName)}
+      badge={buildReservationBadge(reservation)}
+      onPress={onPress}
+    />
+  );
+}
+
+export function TodayReservationRow({ reservation, onPress }) {
+  const styles = useStyles();
+  const times = (
+    <Row align="stretch">
+      <Column style={styles.times}>
+        <Text variant="bodyStrong" isTabular>
+          {getTimeOfDay(reservation.start)}
+        </Text>
+        <Text variant="secondary" isTabular>
+          {getTimeOfDay(reservation.end)}
+        </Text>
+      </Column>
+      <View style={styles.rule} />
+    </Row>
+  );
+  return (
+    <ListRow
+      leading={times}
+      title={reservation.title}
+      subtitle={formatRoomTitle({ name: reservation.roomName, type: reservation.roomType })}
+      onPress={onPress}
+    />
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  times: { alignItems: 'center' },
+  rule: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
+}));

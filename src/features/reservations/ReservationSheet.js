@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { isAfter } from 'date-fns/isAfter';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDayAndTime, formatLongDay, formatTimeRange, joinDetails } from '../../shared/format';
+import { useOfficeNow } from '../../shared/state/clock';
+import { BottomSheet, ListRow, RowGroup, WriteButton, WriteFeedback } from '../../shared/ui';
+import { useTargetMember } from '../members/useTargetMember';
+import { ROOM_ICONS } from '../rooms/roomLabels';
+import { CancellationStep, isCancellationFree } from './CancellationStep';
+import {
+  buildReservationBadge,
+  formatCost,
+  formatSchedule,
+  getDurationMinutes,
+} from './reservationLabels';
+
+function CostRow({ reservation, now }) {
+  const { t } = useTranslation();
+  const icon = reservation.packageId ? 'timer-sand' : 'cash';
+  const cost = formatCost(reservation, getDurationMinutes(reservation));
+  if (reservation.state === 'cancelled') {
+    const texts = reservation.isCostDue
+      ? { title: cost, subtitle: t('reservations.details.lateCancellation') }
+      : { title: t('reservations.details.notCharged') };
+    return <ListRow icon={icon} tone="neutral" {...texts} />;
+  }
+  const subtitle =
+    isCancellationFree(reservation, now) &&
+    t('reservations.details.freeUntil', {
+      time: formatDayAndTime(reservation.freeCancellationUntil, now),
+    });
+  return <ListRow icon={icon} tone="green" title={cost} subtitle={subtitle} />;
+}
+
+/** A reservation's details and actions. Cancel turns the same sheet into the confirmation. */
+export function ReservationSheet({ reservation, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const targetMember = useTargetMember();
+  const now = useOfficeNow();
+  const [isCancelling, setIsCancelling] = useState(false);
+
+  function openForm() {
+    onClose();
+    navigation.navigate('ReservationForm', {
+      ...targetMember.params,
+      reservationId: reservation.id,
+    });
+  }
+
+  if (isCancelling) {
+    const summary = joinDetails(
+      reservation.title,
+      formatSchedule(reservation, now),
+      reservation.roomName,
+    );
+    return (
+      <BottomSheet title={t('reservations.cancel.title')} subtitle={summary} onClose={onClose}>
+        <CancellationStep reservation={reservation} onClose={onClose} />
+      </BottomSheet>
+    );
+  }
+  const schedule = joinDetails(formatLongDay(reservation.start, now), formatTimeRange(reservation));
+  return (
+    <BottomSheet title={reservation.title} subtitle={schedule} onClose={onClose}>
+      <RowGroup>
+        <ListRow
+          {...ROOM_ICONS[reservation.roomType]}
+          title={reservation.roomName}
+          subtitle={t(`rooms.types.${reservation.roomType}`)}
+          badge={buildReservationBadge(reservation)}
+        />
+        <CostRow reservation={reservation} now={now} />
+      </RowGroup>
+      {reservation.state !== 'cancelled' && isAfter(reservation.start, now) && (
+        <>
+          <WriteFeedback />
+          <WriteButton
+            icon="pencil-outline"
+            label={t('reservations.form.changeTitle')}
+            onPress={openForm}
+          />
+          <WriteButton
+            variant="plainDanger"
+            label={t('reservations.cancel.action')}
+            onPress={() => setIsCancelling(true)}
+          />
+        </>
+      )}
+    </BottomSheet>
+  );
+}

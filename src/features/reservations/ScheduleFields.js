@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { addMinutes, formatDuration, getTimeOfDay } from '../../shared/format';
+import { useOfficeToday } from '../../shared/state/clock';
+import { ChipGroup, Column, DateField, Row, SelectField, Text } from '../../shared/ui';
+import { useIsClosedOn } from '../office/openingHours';
+import { SLOT_MINUTES } from '../rooms/slots';
+
+const SUGGESTED_DURATIONS = [30, 60, 120, 240];
+
+export function ScheduleFields({ selection }) {
+  const { t } = useTranslation();
+  const today = useOfficeToday();
+  const isClosedOn = useIsClosedOn();
+  const { start, minutes, freeMinutes, slots, updateChoice } = selection;
+  const getEndTime = (duration) => getTimeOfDay(addMinutes(start, duration));
+  const selectDuration = (duration) => updateChoice({ minutes: duration });
+  const startTimes = slots
+    .filter((slot) => slot.state === 'free')
+    .map((slot) => getTimeOfDay(slot.start));
+  const durations = Array.from(
+    { length: freeMinutes / SLOT_MINUTES },
+    (_, index) => (index + 1) * SLOT_MINUTES,
+  );
+
+  return (
+    <>
+      <DateField
+        label={t('common.date')}
+        value={selection.day}
+        minDay={today}
+        isDayDisabled={isClosedOn}
+        onChange={(day) => updateChoice({ day })}
+      />
+      <Row align="flex-start">
+        <Column isFlexible>
+          <SelectField
+            isCompact
+            label={t('reservations.form.start')}
+            text={selection.startTime}
+            value={selection.startTime}
+            options={startTimes.map((time) => ({ value: time, label: time }))}
+            emptyMessage={t('reservations.form.noFreeStart')}
+            onChange={selection.selectStartTime}
+          />
+        </Column>
+        <Column isFlexible>
+          <SelectField
+            isCompact
+            label={t('reservations.form.end')}
+            text={getEndTime(minutes)}
+            value={minutes}
+            options={durations.map((value) => ({ value, label: getEndTime(value) }))}
+            emptyMessage={t('reservations.form.noFreeEnd')}
+            onChange={selectDuration}
+          />
+        </Column>
+      </Row>
+      {freeMinutes > 0 && (
+        <Row gap="sm" isWrapping>
+          <ChipGroup
+            isWrapping
+            label={t('reservations.form.duration')}
+            value={minutes}
+            options={SUGGESTED_DURATIONS.filter((value) => value <= freeMinutes).map((value) => ({
+              value,
+              label: formatDuration(value),
+            }))}
+            onChange={selectDuration}
+          />
+          <Text variant="secondary">
+            {t('reservations.form.freeUntil', { time: getEndTime(freeMinutes) })}
+          </Text>
+        </Row>
+      )}
+      {slots.length > 0 && freeMinutes < minutes && (
+        <Text variant="secondary" color="error">
+          {t('reservations.form.notFree')}
+        </Text>
+      )}
+    </>
+  );
+}

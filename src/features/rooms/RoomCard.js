@@ -1,0 +1,87 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { formatCompactCents, getTimeOfDay } from '../../shared/format';
+import { useOfficeNow } from '../../shared/state/clock';
+import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../shared/theme';
+import { Card, CARD_PADDING, Column, Text, Touchable } from '../../shared/ui';
+import { RoomSummary } from './RoomSummary';
+import { buildSlots } from './slots';
+import { Timeline } from './Timeline';
+
+function SlotButton({ room, slot, onPress }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const time = getTimeOfDay(slot.start);
+  return (
+    <Touchable
+      aria-label={`${room.name}, ${time}, ${t(`rooms.slotStates.${slot.state}`)}`}
+      disabled={slot.state === 'taken'}
+      onPress={onPress}
+      style={[styles.slot, styles[slot.state]]}
+    >
+      <Text variant="bodyStrong" isTabular style={styles[`${slot.state}Text`]}>
+        {time}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function RoomCard({ availability, room, onSelectSlot }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const slots = buildSlots({ availability, room, now: useOfficeNow() });
+  const futureSlots = slots.filter((slot) => slot.state !== 'past');
+  return (
+    <Card>
+      <RoomSummary
+        room={room}
+        trailing={
+          <Column style={styles.price}>
+            <Text variant="bodyStrong">{formatCompactCents(room.hourlyPrice)}</Text>
+            <Text variant="secondary">{t('rooms.perHour')}</Text>
+          </Column>
+        }
+      />
+      <Timeline slots={slots} />
+      {futureSlots.length === 0 ? (
+        <Text variant="secondary">{t('rooms.noSlotsLeft')}</Text>
+      ) : (
+        <ScrollView
+          // The key resets the scroll position when FlashList recycles the card.
+          key={room.id}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.scroller}
+          contentContainerStyle={styles.slots}
+        >
+          {futureSlots.map((slot) => (
+            <SlotButton
+              key={slot.start}
+              room={room}
+              slot={slot}
+              onPress={() => onSelectSlot({ room, slot, slots })}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, tones }) => ({
+  price: { alignItems: 'flex-end' },
+  scroller: { marginHorizontal: -CARD_PADDING },
+  slots: { gap: 6, paddingHorizontal: CARD_PADDING },
+  slot: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radius.control,
+  },
+  free: { backgroundColor: colors.primaryContainer },
+  freeText: { color: colors.primary },
+  own: { backgroundColor: colors.primary },
+  ownText: { color: colors.onPrimary },
+  taken: { backgroundColor: tones.neutral.fill },
+  takenText: { color: tones.neutral.text, textDecorationLine: 'line-through' },
+}));

@@ -1,0 +1,65 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { addMinutes, getTimeOfDay } from '../../shared/format';
+import { createStyleHook } from '../../shared/theme';
+import { Column, Row, Text } from '../../shared/ui';
+import { SLOT_MINUTES } from './slots';
+
+const LEGEND_STATES = ['free', 'taken', 'own'];
+
+/** Returns evenly spaced labels that fall on slot boundaries. */
+function buildAxisLabels(slots) {
+  const intervalCount = [4, 3, 5, 2, 1].find((count) => slots.length % count === 0);
+  const intervalMinutes = (slots.length / intervalCount) * SLOT_MINUTES;
+  return Array.from({ length: intervalCount + 1 }, (_, index) =>
+    getTimeOfDay(addMinutes(slots[0].start, index * intervalMinutes)).replace(':00', ''),
+  );
+}
+
+/** An overview of a room's day. The slot buttons and time fields give the same facts as text. */
+export function Timeline({ slots }) {
+  const styles = useStyles();
+  if (slots.length === 0) return null;
+  return (
+    <Column gap="xs" aria-hidden>
+      <View style={styles.bar}>
+        {slots.map((slot) => (
+          <View key={slot.start} style={[styles.segment, styles[slot.state]]} />
+        ))}
+      </View>
+      <Row justify="space-between">
+        {buildAxisLabels(slots).map((label, index) => (
+          <Text key={index} variant="caption" isTabular maxFontSizeMultiplier={1.3}>
+            {label}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+export function TimelineLegend() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Row aria-hidden gap="sm">
+      {LEGEND_STATES.map((state) => (
+        <Row key={state} gap="xs">
+          <View style={[styles.swatch, styles[state]]} />
+          <Text variant="caption">{t(`rooms.slotStates.${state}`)}</Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const useStyles = createStyleHook(({ colors, tones }) => ({
+  bar: { flexDirection: 'row', gap: 2 },
+  segment: { flex: 1, height: 10, borderRadius: 3 },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+  free: { backgroundColor: colors.available },
+  taken: { backgroundColor: colors.inputBorder },
+  own: { backgroundColor: colors.primary },
+  past: { backgroundColor: tones.neutral.fill },
+  clash: { backgroundColor: tones.red.solid },
+}));

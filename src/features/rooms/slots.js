@@ -1,0 +1,57 @@
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { isAfter } from 'date-fns/isAfter';
+import { addDays, addMinutes, getDay, getTimeOfDay } from '../../shared/format';
+import { findOpeningHours } from '../office/openingHours';
+
+export const SLOT_MINUTES = 30;
+const DEFAULT_DURATION_MINUTES = 60;
+const MAX_DURATION_MINUTES = 480;
+const SEARCHED_DAY_COUNT = 31;
+
+/** @typedef {{ start: string, state: 'free' | 'taken' | 'own' | 'past', reservationId?: string }} Slot */
+
+/**
+ * Divides a room's day into 30-minute slots. Those of `ignoredReservationId` count as free.
+ * @returns {Slot[]}
+ */
+export function buildSlots({ availability, room, now, ignoredReservationId }) {
+  const { opensAt, closesAt } = availability;
+  const slotCount = opensAt ? differenceInMinutes(closesAt, opensAt) / SLOT_MINUTES : 0;
+  const ownSlots = room.ownSlots.filter((slot) => slot.reservationId !== ignoredReservationId);
+  return Array.from({ length: slotCount }, (_, index) => {
+    const start = addMinutes(opensAt, index * SLOT_MINUTES);
+    if (!isAfter(start, now)) return { start, state: 'past' };
+    const interval = { start, end: addMinutes(start, SLOT_MINUTES) };
+    const overlapsSlot = (other) => areIntervalsOverlapping(interval, other);
+    const ownSlot = ownSlots.find(overlapsSlot);
+    if (ownSlot) return { start, state: 'own', reservationId: ownSlot.reservationId };
+    return { start, state: room.takenSlots.some(overlapsSlot) ? 'taken' : 'free' };
+  });
+}
+
+/** Returns how long a booking that starts at `startTime` (HH:mm) can last. */
+export function countFreeMinutes(slots, startTime) {
+  const firstIndex = slots.findIndex((slot) => getTimeOfDay(slot.start) === startTime);
+  let slotCount = 0;
+  while (slots[firstIndex + slotCount]?.state === 'free') slotCount += 1;
+  return Math.min(slotCount * SLOT_MINUTES, MAX_DURATION_MINUTES);
+}
+
+export function chooseDefaultEnd(slots, start) {
+  const freeMinutes = countFreeMinutes(slots, getTimeOfDay(start));
+  return addMinutes(start, Math.min(freeMinutes, DEFAULT_DURATION_MINUTES));
+}
+
+/** Returns today while it has a future slot, and else the next open day. */
+export function findFirstBookableDay(office, now) {
+  const today = getDay(now);
+  if (!office) return today;
+  const earliestEnd = addMinutes(now, SLOT_MINUTES);
+  const days = Array.from({ length: SEARCHED_DAY_COUNT }, (_, index) => addDays(today, index));
+  const hasFutureSlot = (day) => {
+    const hours = findOpeningHours(office, day);
+    return hours && earliestEnd < `${day}T${hours.closesAt}`;
+  };
+  return days.find(hasFutureSlot) ?? today;
+}

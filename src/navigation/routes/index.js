@@ -1,0 +1,6 @@
+// Each export lists one area's routes: { name, component, path, roles, tab }. `path` is the deep
+// link. `tab` ({ index, labelKey, icon, activeIcon, useBadgeCount }) puts a route in the tab bar.
+export { authRoutes } from './auth';
+export { homeRoutes } from './home';
+export { profileRoutes } from './profile';
+export { reservationRoutes } from './reservations';

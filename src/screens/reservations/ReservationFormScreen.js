@@ -1,0 +1,40 @@
+import { useTranslation } from 'react-i18next';
+import { useTargetMember } from '../../features/members/useTargetMember';
+import { useGetReservationQuery } from '../../features/reservations/api';
+import { ReservationForm } from '../../features/reservations/ReservationForm';
+import { getDurationMinutes } from '../../features/reservations/reservationLabels';
+import { useOpenRooms } from '../../features/rooms/useOpenRooms';
+import { QueryContent, Screen, ScrollBody, StateMessage } from '../../shared/ui';
+
+/** Takes `reservationId` to change a booking, or `roomId`, `start` and `end` to make one. */
+export function ReservationFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const targetMember = useTargetMember();
+  const openRooms = useOpenRooms();
+  const { reservationId, ...initialSlot } = route.params ?? {};
+  const query = useGetReservationQuery({ id: reservationId }, { skip: !reservationId });
+  const openReservations = () => navigation.popTo('Reservations', targetMember.params);
+
+  if (query.currentData)
+    return <ReservationForm reservation={query.currentData} onSaved={openReservations} />;
+  if (getDurationMinutes(initialSlot) > 0)
+    return <ReservationForm initialSlot={initialSlot} onSaved={openReservations} />;
+  if (!reservationId) {
+    return (
+      <Screen title={t('reservations.form.createTitle')}>
+        <StateMessage
+          icon="calendar-blank-outline"
+          title={t('reservations.empty.message')}
+          action={{ label: t('reservations.empty.action'), onPress: openRooms }}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('reservations.form.changeTitle')}>
+      <ScrollBody>
+        <QueryContent query={query} errorTitle={t('reservations.form.error')} />
+      </ScrollBody>
+    </Screen>
+  );
+}

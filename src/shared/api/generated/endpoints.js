@@ -1,0 +1,165 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+import { baseApi as api } from '../baseApi';
+const injectedRtkApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    getHealth: build.query({
+      query: () => ({ url: `/health` }),
+    }),
+    getReadiness: build.query({
+      query: () => ({ url: `/ready` }),
+    }),
+    getHome: build.query({
+      query: () => ({ url: `/me/home` }),
+    }),
+    getAvailability: build.query({
+      query: (queryArg) => ({
+        url: `/availability`,
+        params: {
+          date: queryArg.date,
+          memberId: queryArg.memberId,
+        },
+      }),
+    }),
+    listReservations: build.query({
+      query: (queryArg) => ({
+        url: `/reservations`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          memberId: queryArg.memberId,
+          period: queryArg.period,
+          roomId: queryArg.roomId,
+          date: queryArg.date,
+        },
+      }),
+    }),
+    createReservation: build.mutation({
+      query: (queryArg) => ({
+        url: `/reservations`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    quoteReservation: build.query({
+      query: (queryArg) => ({
+        url: `/reservations/quote`,
+        params: {
+          roomId: queryArg.roomId,
+          start: queryArg.start,
+          end: queryArg.end,
+          memberId: queryArg.memberId,
+          reservationId: queryArg.reservationId,
+        },
+      }),
+    }),
+    getReservation: build.query({
+      query: (queryArg) => ({
+        url: `/reservations/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    updateReservation: build.mutation({
+      query: (queryArg) => ({
+        url: `/reservations/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    cancelReservation: build.mutation({
+      query: (queryArg) => ({
+        url: `/reservations/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+        params: {
+          expectNoCharge: queryArg.expectNoCharge,
+        },
+      }),
+    }),
+    listRooms: build.query({
+      query: (queryArg) => ({
+        url: `/rooms`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createRoom: build.mutation({
+      query: (queryArg) => ({
+        url: `/rooms`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listPackages: build.query({
+      query: (queryArg) => ({
+        url: `/packages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          memberId: queryArg.memberId,
+        },
+      }),
+    }),
+    createPackage: build.mutation({
+      query: (queryArg) => ({
+        url: `/packages`,
+        method: 'POST',
+        body: queryArg.body,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    getProfile: build.query({
+      query: () => ({ url: `/me` }),
+    }),
+    updateProfile: build.mutation({
+      query: (queryArg) => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    getOffice: build.query({
+      query: () => ({ url: `/office` }),
+    }),
+    signIn: build.mutation({
+      query: (queryArg) => ({
+        url: `/auth/login`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    refreshTokens: build.mutation({
+      query: (queryArg) => ({
+        url: `/auth/refresh`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    signOut: build.mutation({
+      query: () => ({ url: `/auth/logout`, method: 'POST' }),
+    }),
+    requestPasswordReset: build.mutation({
+      query: (queryArg) => ({
+        url: `/auth/reset`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    confirmPasswordReset: build.mutation({
+      query: (queryArg) => ({
+        url: `/auth/reset/confirm`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+  }),
+  overrideExisting: false,
+});
+export { injectedRtkApi as api };

@@ -1,0 +1,1710 @@
+// Generated from server/openapi.json by `npm run generate`. Do not edit.
+export interface paths {
+  '/health': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Health */
+    get: operations['get_health'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/ready': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Readiness */
+    get: operations['get_readiness'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me/home': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Home */
+    get: operations['get_home'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/availability': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Availability */
+    get: operations['get_availability'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/reservations': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /**
+     * List Reservations
+     * @description List a member's reservations or, with `roomId`, one room's day.
+     */
+    get: operations['list_reservations'];
+    put?: never;
+    /** Create Reservation */
+    post: operations['create_reservation'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/reservations/quote': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Quote Reservation */
+    get: operations['quote_reservation'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/reservations/{id}': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Reservation */
+    get: operations['get_reservation'];
+    put?: never;
+    post?: never;
+    /** Cancel Reservation */
+    delete: operations['cancel_reservation'];
+    options?: never;
+    head?: never;
+    /** Update Reservation */
+    patch: operations['update_reservation'];
+    trace?: never;
+  };
+  '/rooms': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Rooms */
+    get: operations['list_rooms'];
+    put?: never;
+    /** Create Room */
+    post: operations['create_room'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/packages': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** List Packages */
+    get: operations['list_packages'];
+    put?: never;
+    /** Create Package */
+    post: operations['create_package'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/me': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Profile */
+    get: operations['get_profile'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    /** Update Profile */
+    patch: operations['update_profile'];
+    trace?: never;
+  };
+  '/office': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    /** Get Office */
+    get: operations['get_office'];
+    put?: never;
+    post?: never;
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/login': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign In */
+    post: operations['sign_in'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/refresh': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Refresh Tokens */
+    post: operations['refresh_tokens'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/logout': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Sign Out */
+    post: operations['sign_out'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/reset': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Request Password Reset */
+    post: operations['request_password_reset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+  '/auth/reset/confirm': {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    get?: never;
+    put?: never;
+    /** Confirm Password Reset */
+    post: operations['confirm_password_reset'];
+    delete?: never;
+    options?: never;
+    head?: never;
+    patch?: never;
+    trace?: never;
+  };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+  schemas: {
+    /** AuthTokensRead */
+    AuthTokensRead: {
+      /** Accesstoken */
+      accessToken: string;
+      /** Refreshtoken */
+      refreshToken: string;
+      member: components['schemas']['MemberRead'];
+    };
+    /**
+     * AvailabilityRead
+     * @description `opensAt` and `closesAt` are null on a closed date.
+     */
+    AvailabilityRead: {
+      /**
+       * Date
+       * Format: date
+       */
+      date: string;
+      /** Opensat */
+      opensAt: string | null;
+      /** Closesat */
+      closesAt: string | null;
+      /** Rooms */
+      rooms: components['schemas']['RoomAvailabilityRead'][];
+    };
+    /** CompanyRead */
+    CompanyRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      /** Taxid */
+      taxId: string;
+    };
+    /** Credentials */
+    Credentials: {
+      /** Email */
+      email: string;
+      /** Password */
+      password: string;
+    };
+    /** ErrorRead */
+    ErrorRead: {
+      /** Code */
+      code: string;
+      /** Message */
+      message: string;
+      /** Fields */
+      fields?: {
+        [key: string]: string;
+      } | null;
+    };
+    /**
+     * HomeRead
+     * @description Everything on the member's Home screen. `hours` is null without a valid package.
+     */
+    HomeRead: {
+      /**
+       * Now
+       * Format: date-time
+       */
+      now: string;
+      hours: components['schemas']['HoursSummaryRead'] | null;
+      /** Todayreservations */
+      todayReservations: components['schemas']['ReservationRead'][];
+      /** Freeroomcount */
+      freeRoomCount: number;
+    };
+    /** HoursSummaryRead */
+    HoursSummaryRead: {
+      /** Remainingminutes */
+      remainingMinutes: number;
+      /** Islow */
+      isLow: boolean;
+    };
+    /**
+     * Language
+     * @enum {string}
+     */
+    Language: 'en' | 'pt';
+    /** MemberRead */
+    MemberRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Email */
+      email: string;
+      /** Name */
+      name: string;
+      /** Phone */
+      phone: string;
+      /** Taxid */
+      taxId: string;
+      /** Companyid */
+      companyId: string | null;
+      company: components['schemas']['CompanyRead'] | null;
+      role: components['schemas']['Role'];
+      /** Active */
+      active: boolean;
+      language: components['schemas']['Language'];
+      prefs: components['schemas']['PrefsRead'];
+      /** Deletionrequested */
+      deletionRequested: boolean;
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+    };
+    /** OfficeRead */
+    OfficeRead: {
+      /** Name */
+      name: string;
+      /** City */
+      city: string;
+      /** Timezone */
+      timeZone: string;
+      /** Openinghours */
+      openingHours: components['schemas']['OpeningHoursRead'][];
+      /** Closeddates */
+      closedDates: string[];
+      /** Payperusehourlypricecents */
+      payPerUseHourlyPriceCents: number;
+      /** Monopagepricecents */
+      monoPagePriceCents: number;
+      /** Colorpagepricecents */
+      colorPagePriceCents: number;
+      /** Pixkey */
+      pixKey: string;
+      /** Receptionphone */
+      receptionPhone: string;
+      /** Helpurl */
+      helpUrl: string;
+      /** Privacyurl */
+      privacyUrl: string;
+      /**
+       * Now
+       * Format: date-time
+       */
+      now: string;
+    };
+    /** OpeningHoursRead */
+    OpeningHoursRead: {
+      /** Weekday */
+      weekday: number;
+      /** Opensat */
+      opensAt: string;
+      /** Closesat */
+      closesAt: string;
+    };
+    /** OwnSlotRead */
+    OwnSlotRead: {
+      /**
+       * Start
+       * Format: date-time
+       */
+      start: string;
+      /**
+       * End
+       * Format: date-time
+       */
+      end: string;
+      /**
+       * Reservationid
+       * Format: uuid
+       */
+      reservationId: string;
+    };
+    /** PackageCreate */
+    PackageCreate: {
+      /**
+       * Memberid
+       * Format: uuid
+       */
+      memberId: string;
+      /** Totalminutes */
+      totalMinutes: number;
+      /**
+       * Validuntil
+       * Format: date
+       */
+      validUntil: string;
+      /**
+       * Pricecents
+       * @default 0
+       */
+      priceCents: number;
+    };
+    /** PackageRead */
+    PackageRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Memberid
+       * Format: uuid
+       */
+      memberId: string;
+      /** Totalminutes */
+      totalMinutes: number;
+      /** Usedminutes */
+      usedMinutes: number;
+      /** Remainingminutes */
+      remainingMinutes: number;
+      /** Pricecents */
+      priceCents: number;
+      /**
+       * Validuntil
+       * Format: date
+       */
+      validUntil: string;
+      state: components['schemas']['PackageState'];
+      /**
+       * Createdat
+       * Format: date-time
+       */
+      createdAt: string;
+    };
+    /**
+     * PackageState
+     * @enum {string}
+     */
+    PackageState: 'active' | 'low' | 'exhausted' | 'expired';
+    /** Page[PackageRead] */
+    Page_PackageRead_: {
+      /** Items */
+      items: components['schemas']['PackageRead'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[RoomRead] */
+    Page_RoomRead_: {
+      /** Items */
+      items: components['schemas']['RoomRead'][];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** Page[Union[ReservationRead, TakenSlotRead]] */
+    Page_Union_ReservationRead__TakenSlotRead__: {
+      /** Items */
+      items: (components['schemas']['ReservationRead'] | components['schemas']['TakenSlotRead'])[];
+      /** Nextcursor */
+      nextCursor: string | null;
+    };
+    /** PasswordResetConfirmation */
+    PasswordResetConfirmation: {
+      /** Token */
+      token: string;
+      /** Password */
+      password: string;
+    };
+    /** PasswordResetRequest */
+    PasswordResetRequest: {
+      /** Email */
+      email: string;
+    };
+    /**
+     * Period
+     * @enum {string}
+     */
+    Period: 'upcoming' | 'past';
+    /** PrefsRead */
+    PrefsRead: {
+      /** Frontdesk */
+      frontDesk: boolean;
+      /** Notices */
+      notices: boolean;
+    };
+    /** PrefsUpdate */
+    PrefsUpdate: {
+      /** Frontdesk */
+      frontDesk?: boolean | null;
+      /** Notices */
+      notices?: boolean | null;
+    };
+    /** ProfileUpdate */
+    ProfileUpdate: {
+      /** Name */
+      name?: string | null;
+      /** Phone */
+      phone?: string | null;
+      language?: components['schemas']['Language'] | null;
+      prefs?: components['schemas']['PrefsUpdate'] | null;
+    };
+    /**
+     * QuoteRead
+     * @description `packageRemainingMinutes` is the package's balance after the booking.
+     */
+    QuoteRead: {
+      /** Minutes */
+      minutes: number;
+      /** Pricecents */
+      priceCents: number;
+      /** Packageid */
+      packageId: string | null;
+      /** Packagetotalminutes */
+      packageTotalMinutes: number | null;
+      /** Packageremainingminutes */
+      packageRemainingMinutes: number | null;
+      /** Iscancellationfree */
+      isCancellationFree: boolean;
+      /** Islatechange */
+      isLateChange: boolean;
+    };
+    /** ReservationCreate */
+    ReservationCreate: {
+      /**
+       * Roomid
+       * Format: uuid
+       */
+      roomId: string;
+      /**
+       * Start
+       * Format: date-time
+       */
+      start: string;
+      /**
+       * End
+       * Format: date-time
+       */
+      end: string;
+      /** Memberid */
+      memberId?: string | null;
+      /**
+       * Title
+       * @default
+       */
+      title: string;
+      /** Expectedpricecents */
+      expectedPriceCents?: number | null;
+    };
+    /**
+     * ReservationRead
+     * @description `freeCancellationUntil` is null once the cost is due regardless of the time.
+     */
+    ReservationRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /**
+       * Roomid
+       * Format: uuid
+       */
+      roomId: string;
+      /** Roomname */
+      roomName: string;
+      roomType: components['schemas']['RoomType'];
+      /**
+       * Memberid
+       * Format: uuid
+       */
+      memberId: string;
+      /** Title */
+      title: string;
+      /**
+       * Start
+       * Format: date-time
+       */
+      start: string;
+      /**
+       * End
+       * Format: date-time
+       */
+      end: string;
+      state: components['schemas']['ReservationState'];
+      /** Packageid */
+      packageId: string | null;
+      /** Pricecents */
+      priceCents: number;
+      /** Iscostdue */
+      isCostDue: boolean;
+      /** Freecancellationuntil */
+      freeCancellationUntil: string | null;
+      /**
+       * Updatedat
+       * Format: date-time
+       */
+      updatedAt: string;
+    };
+    /**
+     * ReservationState
+     * @enum {string}
+     */
+    ReservationState: 'booked' | 'changed' | 'cancelled' | 'completed';
+    /** ReservationUpdate */
+    ReservationUpdate: {
+      /** Roomid */
+      roomId?: string | null;
+      /** Start */
+      start?: string | null;
+      /** End */
+      end?: string | null;
+      /** Title */
+      title?: string | null;
+      /** Expectedpricecents */
+      expectedPriceCents?: number | null;
+    };
+    /**
+     * Role
+     * @enum {string}
+     */
+    Role: 'member' | 'staff' | 'admin';
+    /** RoomAvailabilityRead */
+    RoomAvailabilityRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      type: components['schemas']['RoomType'];
+      /** Capacity */
+      capacity: number;
+      /** Equipment */
+      equipment: string[];
+      /** Hourlyprice */
+      hourlyPrice: number;
+      /** Packageeligible */
+      packageEligible: boolean;
+      /** Active */
+      active: boolean;
+      /** Takenslots */
+      takenSlots: components['schemas']['TakenSlotRead'][];
+      /** Ownslots */
+      ownSlots: components['schemas']['OwnSlotRead'][];
+    };
+    /** RoomCreate */
+    RoomCreate: {
+      /** Name */
+      name: string;
+      type: components['schemas']['RoomType'];
+      /** Capacity */
+      capacity: number;
+      /** Equipment */
+      equipment?: string[] | null;
+      /** Hourlyprice */
+      hourlyPrice: number;
+      /**
+       * Packageeligible
+       * @default true
+       */
+      packageEligible: boolean;
+      /**
+       * Active
+       * @default true
+       */
+      active: boolean;
+    };
+    /** RoomRead */
+    RoomRead: {
+      /**
+       * Id
+       * Format: uuid
+       */
+      id: string;
+      /** Name */
+      name: string;
+      type: components['schemas']['RoomType'];
+      /** Capacity */
+      capacity: number;
+      /** Equipment */
+      equipment: string[];
+      /** Hourlyprice */
+      hourlyPrice: number;
+      /** Packageeligible */
+      packageEligible: boolean;
+      /** Active */
+      active: boolean;
+    };
+    /**
+     * RoomType
+     * @enum {string}
+     */
+    RoomType: 'executive' | 'meeting';
+    /** StatusRead */
+    StatusRead: {
+      /** Status */
+      status: string;
+    };
+    /**
+     * TakenSlotRead
+     * @description All that a member sees of another member's reservation.
+     */
+    TakenSlotRead: {
+      /**
+       * Start
+       * Format: date-time
+       */
+      start: string;
+      /**
+       * End
+       * Format: date-time
+       */
+      end: string;
+    };
+    /** TokenRefresh */
+    TokenRefresh: {
+      /** Refreshtoken */
+      refreshToken: string;
+    };
+  };
+  responses: never;
+  parameters: never;
+  requestBodies: never;
+  headers: never;
+  pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+  get_health: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['StatusRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_readiness: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['StatusRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_home: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['HomeRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_availability: {
+    parameters: {
+      query?: {
+        date?: string | null;
+        memberId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AvailabilityRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  list_reservations: {
+    parameters: {
+      query?: {
+        cursor?: string | null;
+        limit?: number;
+        memberId?: string | null;
+        period?: components['schemas']['Period'] | null;
+        roomId?: string | null;
+        date?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_Union_ReservationRead__TakenSlotRead__'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  create_reservation: {
+    parameters: {
+      query?: never;
+      header?: {
+        'Idempotency-Key'?: string | null;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ReservationCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReservationRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  quote_reservation: {
+    parameters: {
+      query: {
+        roomId: string;
+        start: string;
+        end: string;
+        memberId?: string | null;
+        reservationId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['QuoteRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_reservation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReservationRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  cancel_reservation: {
+    parameters: {
+      query?: {
+        expectNoCharge?: boolean;
+      };
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReservationRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  update_reservation: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path: {
+        id: string;
+      };
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ReservationUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ReservationRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  list_rooms: {
+    parameters: {
+      query?: {
+        cursor?: string | null;
+        limit?: number;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_RoomRead_'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  create_room: {
+    parameters: {
+      query?: never;
+      header?: {
+        'Idempotency-Key'?: string | null;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['RoomCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['RoomRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  list_packages: {
+    parameters: {
+      query?: {
+        cursor?: string | null;
+        limit?: number;
+        memberId?: string | null;
+      };
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['Page_PackageRead_'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  create_package: {
+    parameters: {
+      query?: never;
+      header?: {
+        'Idempotency-Key'?: string | null;
+      };
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PackageCreate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      201: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['PackageRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MemberRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  update_profile: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['ProfileUpdate'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['MemberRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  get_office: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['OfficeRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  sign_in: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['Credentials'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AuthTokensRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  refresh_tokens: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['TokenRefresh'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      200: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['AuthTokensRead'];
+        };
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  sign_out: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody?: never;
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  request_password_reset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PasswordResetRequest'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+  confirm_password_reset: {
+    parameters: {
+      query?: never;
+      header?: never;
+      path?: never;
+      cookie?: never;
+    };
+    requestBody: {
+      content: {
+        'application/json': components['schemas']['PasswordResetConfirmation'];
+      };
+    };
+    responses: {
+      /** @description Successful Response */
+      204: {
+        headers: {
+          [name: string]: unknown;
+        };
+        content?: never;
+      };
+      /** @description Client Error */
+      '4XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+      /** @description Server Error */
+      '5XX': {
+        headers: {
+          [name: string]: unknown;
+        };
+        content: {
+          'application/json': components['schemas']['ErrorRead'];
+        };
+      };
+    };
+  };
+}

@@ -1,0 +1,4 @@
+/** @typedef {import('./generated/schema').components['schemas']} Schemas */
+
+export { api } from './generated/endpoints';
+export { inputLimits } from './generated/inputLimits';

@@ -1,0 +1,13 @@
+/** Joins the non-empty `parts` with a middle dot. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getFirstName(name) {
+  return name.split(/\s+/)[0];
+}
+
+export function getInitials(name) {
+  const initials = name.split(/\s+/).map(([firstCharacter]) => firstCharacter);
+  return (initials.length > 1 ? initials[0] + initials.at(-1) : initials[0]).toUpperCase();
+}

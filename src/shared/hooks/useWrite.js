@@ -1,0 +1,56 @@
+import { randomUUID } from 'expo-crypto';
+import { useRef } from 'react';
+import { useServices } from '../config/services';
+import { useShowSnackbar } from '../state/snackbar';
+
+function findFormErrors(form, error) {
+  const fieldErrors = Object.entries(error?.fields ?? {});
+  return fieldErrors.filter(([name]) => form?.getValues(name) !== undefined);
+}
+
+/**
+ * Wraps an RTK Query mutation with what every write needs: no double submission, an
+ * Idempotency-Key that survives a retry, field errors in `form`, and confirmation of success.
+ *
+ * `submit(args, input)` repeats the previous request if its outcome is unknown and `input`
+ * (by default `args`) is unchanged.
+ */
+export function useWrite([trigger, result], { form, successMessage, onSuccess, onError } = {}) {
+  const { haptics } = useServices();
+  const showSnackbar = useShowSnackbar();
+  const isSubmitting = useRef(false);
+  const unconfirmedRequest = useRef(null);
+
+  async function submit(args = {}, input = args) {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    const serializedInput = JSON.stringify(input);
+    if (unconfirmedRequest.current?.serializedInput !== serializedInput) {
+      unconfirmedRequest.current = { serializedInput, args, key: randomUUID() };
+    }
+    const request = unconfirmedRequest.current;
+    const { data, error } = await trigger({ ...request.args, 'Idempotency-Key': request.key });
+    isSubmitting.current = false;
+    if (!error?.isRetryable) unconfirmedRequest.current = null;
+
+    if (error) {
+      for (const [name, message] of findFormErrors(form, error)) form.setError(name, { message });
+      onError?.(error);
+      return;
+    }
+    if (successMessage) {
+      haptics.notifySuccess();
+      showSnackbar(typeof successMessage === 'function' ? successMessage(data) : successMessage);
+    }
+    await onSuccess?.(data);
+  }
+
+  return {
+    submit,
+    reset: result.reset,
+    data: result.data,
+    error: findFormErrors(form, result.error).length > 0 ? undefined : result.error,
+    isPending: result.isLoading,
+    isSuccess: result.isSuccess,
+  };
+}

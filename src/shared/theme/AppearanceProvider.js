@@ -1,0 +1,35 @@
+import { useColorScheme } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { usePreferences } from '../state/preferences';
+import { darkPalette, lightPalette } from './palettes';
+import { textVariants } from './typography';
+
+function buildTheme(paperTheme, palette) {
+  const { colors } = palette;
+  return {
+    ...paperTheme,
+    ...palette,
+    fonts: { ...configureFonts({ config: { fontFamily: 'Inter-Regular' } }), ...textVariants },
+    colors: {
+      ...paperTheme.colors,
+      ...colors,
+      onPrimaryContainer: colors.primary,
+      surface: colors.card,
+      surfaceVariant: colors.border,
+      onSurface: colors.text,
+      onSurfaceVariant: colors.textSecondary,
+      outline: colors.inputBorder,
+      outlineVariant: colors.border,
+    },
+  };
+}
+
+const lightTheme = buildTheme(MD3LightTheme, lightPalette);
+const darkTheme = buildTheme(MD3DarkTheme, darkPalette);
+
+export function AppearanceProvider({ children }) {
+  const systemColorScheme = useColorScheme();
+  const { colorScheme } = usePreferences();
+  const isDark = (colorScheme === 'system' ? systemColorScheme : colorScheme) === 'dark';
+  return <PaperProvider theme={isDark ? darkTheme : lightTheme}>{children}</PaperProvider>;
+}

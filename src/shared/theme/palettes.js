@@ -1,0 +1,72 @@
+const sharedColors = {
+  accent: '#0ea5e9',
+  danger: '#b91c1c',
+  onDanger: '#ffffff',
+  onHeader: '#ffffff',
+  headerInset: 'rgba(8, 47, 73, 0.42)',
+  headerButton: '#ffffff',
+  onHeaderButton: '#075985',
+  logoMark: '#0369a1',
+  logoDot: '#38bdf8',
+  available: '#4ade80',
+  offlineBar: '#334155',
+  onOfflineBar: '#ffffff',
+  switchThumb: '#ffffff',
+};
+
+// A tone has a `fill`, a `text` colour that is readable on it, and a `solid` for bars and dots.
+export const lightPalette = {
+  colors: {
+    ...sharedColors,
+    background: '#f8fafc',
+    card: '#ffffff',
+    border: '#e2e8f0',
+    inputBorder: '#cbd5e1',
+    text: '#1e293b',
+    textSecondary: '#64748b',
+    primary: '#0369a1',
+    onPrimary: '#ffffff',
+    primaryContainer: '#e0f2fe',
+    error: '#b91c1c',
+    selectedSegment: '#ffffff',
+    backdrop: 'rgba(15, 23, 42, 0.48)',
+  },
+  headerGradient: ['#075985', '#0284c7'],
+  tones: {
+    blue: { fill: '#dbeafe', text: '#1e3a8a', solid: '#3b82f6' },
+    green: { fill: '#dcfce7', text: '#065f46', solid: '#22c55e' },
+    orange: { fill: '#ffedd5', text: '#7c2d12', solid: '#f59e0b' },
+    purple: { fill: '#ede9fe', text: '#4c1d95', solid: '#8b5cf6' },
+    pink: { fill: '#ffe4e6', text: '#881337', solid: '#f43f5e' },
+    red: { fill: '#fee2e2', text: '#991b1b', solid: '#dc2626' },
+    neutral: { fill: '#f1f5f9', text: '#475569', solid: '#94a3b8' },
+  },
+};
+
+export const darkPalette = {
+  colors: {
+    ...sharedColors,
+    background: '#0b1220',
+    card: '#151f33',
+    border: '#25324a',
+    inputBorder: '#3b4a66',
+    text: '#e2e8f0',
+    textSecondary: '#94a3b8',
+    primary: '#38bdf8',
+    onPrimary: '#082f49',
+    primaryContainer: '#0c3450',
+    error: '#fca5a5',
+    selectedSegment: '#3b4a66',
+    backdrop: 'rgba(2, 6, 23, 0.72)',
+  },
+  headerGradient: ['#082f49', '#075985'],
+  tones: {
+    blue: { fill: '#172a54', text: '#bfdbfe', solid: '#60a5fa' },
+    green: { fill: '#0d3330', text: '#bbf7d0', solid: '#4ade80' },
+    orange: { fill: '#3a2419', text: '#fed7aa', solid: '#fbbf24' },
+    purple: { fill: '#281f52', text: '#ddd6fe', solid: '#a78bfa' },
+    pink: { fill: '#3b1a2e', text: '#fecdd3', solid: '#fb7185' },
+    red: { fill: '#3f1a22', text: '#fecaca', solid: '#f87171' },
+    neutral: { fill: '#1e293b', text: '#cbd5e1', solid: '#64748b' },
+  },
+};

@@ -1,0 +1,60 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
+import { LinkButton } from '../controls/LinkButton';
+import { Touchable } from '../controls/Touchable';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/**
+ * A red banner is announced as an alert. `onPress` makes the whole banner a button;
+ * `action` ({ label, onPress }) adds a link instead.
+ */
+export function InlineBanner({ tone = 'blue', icon, title, message, action, onPress }) {
+  const { fill, text } = useTheme().tones[tone];
+  const isAlert = tone === 'red' && !onPress;
+  const Container = onPress ? Touchable : View;
+
+  useEffect(() => {
+    if (isAlert) AccessibilityInfo.announceForAccessibility(title ?? message);
+  }, [isAlert, title, message]);
+
+  return (
+    <Container
+      role={isAlert ? 'alert' : undefined}
+      onPress={onPress}
+      style={[styles.banner, { backgroundColor: fill }]}
+    >
+      <Icon
+        name={icon ?? (tone === 'red' ? 'alert-circle-outline' : 'information-outline')}
+        color={text}
+      />
+      <View style={styles.texts}>
+        {Boolean(title) && (
+          <Text variant="bodyStrong" color={text}>
+            {title}
+          </Text>
+        )}
+        {Boolean(message) && (
+          <Text variant="secondary" color={text}>
+            {message}
+          </Text>
+        )}
+      </View>
+      {action && <LinkButton {...action} color={text} />}
+      {onPress && <Icon name="chevron-right" color={text} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+  },
+  texts: { flex: 1, paddingVertical: spacing.md },
+});

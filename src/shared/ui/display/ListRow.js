@@ -1,0 +1,68 @@
+import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
+import { spacing } from '../../theme';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { StatusBadge } from './StatusBadge';
+import { Text } from './Text';
+
+/**
+ * A row of a card. Left: `icon` with `tone`, or `leading`. Right: `value`, `badge`
+ * ({ label, tone }) and `trailing`; a pressable row with none of them shows a chevron.
+ */
+export function ListRow({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  value,
+  badge,
+  trailing,
+  onPress,
+  ...pressableProps
+}) {
+  const hasSummary = Boolean(value || badge);
+  const content = (
+    <View style={styles.row}>
+      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" numberOfLines={3}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+      </View>
+      {hasSummary && (
+        <View style={styles.summary}>
+          {Boolean(value) && (
+            <Text variant="bodyStrong" align="right" isTabular>
+              {value}
+            </Text>
+          )}
+          {badge && <StatusBadge {...badge} />}
+        </View>
+      )}
+      {trailing}
+      {onPress && !hasSummary && trailing === undefined && <Icon name="chevron-right" />}
+    </View>
+  );
+  if (!onPress) return content;
+  return (
+    <TouchableRipple role="button" onPress={onPress} {...pressableProps}>
+      {content}
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: 14,
+    paddingVertical: 11,
+  },
+  texts: { flex: 1 },
+  summary: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Text as PaperText } from 'react-native-paper';
+import { useTheme } from '../../theme';
+
+const SECONDARY_VARIANTS = ['secondary', 'caption'];
+const LARGE_VARIANTS = ['display', 'figure', 'title'];
+
+/** `color` is a key of `theme.colors`, or a value from the theme such as a tone's `text`. */
+export function Text({ variant = 'body', color, align, isTabular, style, ...props }) {
+  const { colors } = useTheme();
+  const defaultColor = SECONDARY_VARIANTS.includes(variant) ? colors.textSecondary : colors.text;
+  return (
+    <PaperText
+      variant={variant}
+      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.2 : 2}
+      style={[
+        { color: colors[color] ?? color ?? defaultColor },
+        align && { textAlign: align },
+        isTabular && styles.tabular,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabular: { fontVariant: ['tabular-nums'] },
+});

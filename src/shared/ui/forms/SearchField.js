@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../controls/IconButton';
+import { Icon } from '../display/Icon';
+import { InputBox } from './InputBox';
+
+const MAX_QUERY_LENGTH = 120;
+
+export function SearchField({ label, value, onChange, ...inputProps }) {
+  const { t } = useTranslation();
+  return (
+    <InputBox
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChange}
+      maxLength={MAX_QUERY_LENGTH}
+      enterKeyHint="search"
+      autoCapitalize="none"
+      autoCorrect={false}
+      leading={<Icon name="magnify" />}
+      trailing={
+        value !== '' && (
+          <IconButton icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />
+        )
+      }
+      {...inputProps}
+    />
+  );
+}

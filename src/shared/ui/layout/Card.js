@@ -1,0 +1,57 @@
+import { Children, Fragment } from 'react';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import { createStyleHook, radius, spacing } from '../../theme';
+
+export const CARD_PADDING = 14;
+
+export function Card({ style, ...props }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.sides, styles.top, styles.bottom, styles.padded, style]} {...props} />
+  );
+}
+
+/** A card of ListRows, with a divider between them. */
+export function RowGroup({ children, ...props }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.sides, styles.top, styles.bottom]} {...props}>
+      {Children.toArray(children).map((child, index) => (
+        <Fragment key={child.key}>
+          {index > 0 && <Divider bold style={styles.divider} />}
+          {child}
+        </Fragment>
+      ))}
+    </View>
+  );
+}
+
+/** One row of a RowGroup, for a virtualized list that renders each row on its own. */
+export function RowGroupCell({ isFirst, isLast, children }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.sides, isFirst && styles.top, isLast && styles.bottom]}>
+      {!isFirst && <Divider bold style={styles.divider} />}
+      {children}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  sides: {
+    overflow: 'hidden',
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  top: { borderTopWidth: 1, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  bottom: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radius.card,
+    borderBottomRightRadius: radius.card,
+  },
+  padded: { padding: CARD_PADDING, gap: spacing.md },
+  divider: { marginHorizontal: CARD_PADDING },
+}));

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, spacing } from '../../theme';
+import { OfflineBar } from '../states/OfflineBar';
+import { ScreenHeader } from './ScreenHeader';
+
+function useRefetchOnFocus(query) {
+  const navigation = useNavigation();
+  const refetch = query?.isUninitialized ? undefined : query?.refetch;
+  useEffect(() => navigation.addListener('focus', () => refetch?.()), [navigation, refetch]);
+}
+
+/** Tells `children` that a bar below them already covers the bottom safe area. */
+export function WithoutBottomInset({ isEnabled = true, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <SafeAreaInsetsContext value={isEnabled ? { ...insets, bottom: 0 } : insets}>
+      {children}
+    </SafeAreaInsetsContext>
+  );
+}
+
+/**
+ * The frame of every screen. `header` replaces the default one of `title`, `subtitle` and
+ * `actions`. `query` is the screen's main query: it is refetched on focus and dates the Offline
+ * bar. `toolbar` stays fixed above the body, and `footer` below it.
+ */
+export function Screen({ header, title, subtitle, actions, query, toolbar, footer, children }) {
+  const styles = useStyles();
+  useRefetchOnFocus(query);
+  return (
+    <View style={styles.screen}>
+      {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={actions} />}
+      <OfflineBar updatedAtMs={query?.fulfilledTimeStamp} isInset={Boolean(header)} />
+      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <WithoutBottomInset isEnabled={Boolean(footer)}>
+        <View style={styles.body}>{children}</View>
+      </WithoutBottomInset>
+      {footer}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
+  body: { flex: 1 },
+}));

@@ -1,0 +1,92 @@
+import { useTranslation } from 'react-i18next';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyleHook, radius, spacing } from '../../theme';
+import { Text } from '../display/Text';
+import { useAnimation } from '../../theme/motion';
+
+const DISMISS_DISTANCE = 80;
+
+/** A sheet is open while it is mounted. The backdrop, a drag down and Android Back close it. */
+export function BottomSheet({ title, subtitle, onClose, children }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const slideInAnimation = useAnimation('slideIn');
+  const dragDistance = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .runOnJS(true)
+    .onUpdate(({ translationY }) => dragDistance.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      dragDistance.set(withTiming(0));
+      if (translationY > DISMISS_DISTANCE) onClose();
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => onClose()}
+    >
+      <GestureHandlerRootView style={styles.backdrop}>
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + 44 }]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onClose()}
+            style={styles.closeArea}
+          />
+          <Animated.View style={[styles.shrinkable, slideInAnimation]}>
+            <Animated.View style={[styles.sheet, dragStyle]}>
+              <GestureDetector gesture={dragGesture}>
+                <View collapsable={false} style={styles.header}>
+                  <View style={styles.handle} />
+                  <Text role="heading" variant="header">
+                    {title}
+                  </Text>
+                  {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}
+                </View>
+              </GestureDetector>
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+              >
+                {children}
+              </ScrollView>
+            </Animated.View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  frame: { flex: 1, justifyContent: 'flex-end' },
+  closeArea: { ...StyleSheet.absoluteFill, outlineWidth: 0 },
+  shrinkable: { flexShrink: 1 },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: { gap: 2, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  handle: {
+    width: 40,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: 10,
+    marginBottom: spacing.md,
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputBorder,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+}));

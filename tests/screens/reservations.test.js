@@ -1,0 +1,189 @@
+import { screen } from '@testing-library/react-native';
+import { ReservationFormScreen } from '../../src/screens/reservations/ReservationFormScreen';
+import { ReservationsScreen } from '../../src/screens/reservations/ReservationsScreen';
+import { RoomsScreen } from '../../src/screens/reservations/RoomsScreen';
+import { buildOffice, buildPage, buildTimestamp } from '../factories/account';
+import {
+  buildAvailability,
+  buildInterval,
+  buildQuote,
+  buildReservation,
+  buildRoom,
+} from '../factories/reservations';
+import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { refuseWith } from '../support/services';
+
+describe('RoomsScreen', () => {
+  const renderRooms = (rooms, responses) =>
+    renderScreen(RoomsScreen, {
+      responses: { 'GET /availability': buildAvailability(rooms), ...responses },
+    });
+
+  it('opens the form for the free time before the next booking', async () => {
+    const { getNavigations } = await renderRooms([
+      buildRoom({ takenSlots: [buildInterval('10:30', '11:00')] }),
+    ]);
+
+    await pressControl('Ipê, 10:00, Free');
+
+    expect(getNavigations()).toEqual([
+      { name: 'ReservationForm', params: { roomId: 'room-1', ...buildInterval('10:00', '10:30') } },
+    ]);
+  });
+
+  it('offers no slot that has started', async () => {
+    await renderRooms();
+
+    expect(screen.queryByText('09:30')).toBeNull();
+  });
+
+  it('filters rooms by type', async () => {
+    await renderRooms([
+      buildRoom(),
+      buildRoom({ id: 'room-2', name: 'Jatobá', type: 'executive' }),
+    ]);
+
+    await pressControl('Executive', 'radio');
+
+    expect(screen.getAllByText(/Ipê|Jatobá/)).toHaveLength(1);
+  });
+
+  it("opens on the next day once the server's clock is past closing", async () => {
+    const office = buildOffice({ now: buildTimestamp('19:45') });
+
+    const { server } = await renderRooms(undefined, { 'GET /office': office });
+
+    expect(server.getRequests('GET /availability').at(-1).params.date).toBe('2027-01-13');
+  });
+});
+
+describe('ReservationFormScreen', () => {
+  function renderForm(
+    responses,
+    params = { roomId: 'room-1', ...buildInterval('14:00', '15:00') },
+  ) {
+    return renderScreen(ReservationFormScreen, {
+      params,
+      responses: {
+        'GET /availability': buildAvailability(),
+        'GET /reservations/quote': buildQuote(),
+        ...responses,
+      },
+    });
+  }
+
+  const listIdempotencyKeys = (server) =>
+    server.getRequests('POST /reservations').map(({ headers }) => headers['Idempotency-Key']);
+
+  it('sends the quoted price with the booking', async () => {
+    const { server } = await renderForm({ 'POST /reservations': buildReservation() });
+
+    await pressControl('Confirm booking');
+
+    expect(server.getRequests('POST /reservations')[0].body.expectedPriceCents).toBe(9000);
+  });
+
+  it('shows the package hours that the booking uses', async () => {
+    const quote = buildQuote({
+      packageId: 'package-1',
+      packageTotalMinutes: 1200,
+      packageRemainingMinutes: 690,
+    });
+
+    await renderForm({ 'GET /reservations/quote': quote });
+
+    expect(screen.getByText('Uses 1 h from your 20 h package')).toBeVisible();
+  });
+
+  it('cannot confirm without a quote', async () => {
+    await renderForm({ 'GET /reservations/quote': refuseWith(500) });
+
+    expect(screen.getByRole('button', { name: 'Confirm booking' })).toBeDisabled();
+  });
+
+  it('refreshes the timeline after "Slot just taken"', async () => {
+    const { server } = await renderForm({ 'POST /reservations': refuseWith(409) });
+    const room = buildRoom({ takenSlots: [buildInterval('14:00', '15:00')] });
+    server.setResponse('GET /availability', buildAvailability([room]));
+
+    await pressControl('Confirm booking');
+
+    expect(screen.getByText(/This time is not free/)).toBeVisible();
+  });
+
+  it('keeps the Idempotency-Key across a retry', async () => {
+    const { server } = await renderForm({ 'POST /reservations': refuseWith(503) });
+    await pressControl('Confirm booking');
+
+    await pressControl('Try again');
+
+    const [firstKey, secondKey] = listIdempotencyKeys(server);
+    expect(secondKey).toBe(firstKey);
+  });
+
+  it('makes a new Idempotency-Key when the input changes', async () => {
+    const { server } = await renderForm({ 'POST /reservations': refuseWith(503) });
+    await pressControl('Confirm booking');
+    await fillField('Title', 'Pitch');
+
+    await pressControl('Try again');
+
+    expect(new Set(listIdempotencyKeys(server)).size).toBe(2);
+  });
+
+  it('warns before a late change', async () => {
+    const quote = buildQuote({ isCancellationFree: false, isLateChange: true });
+    await renderForm(
+      { 'GET /reservations/reservation-1': buildReservation(), 'GET /reservations/quote': quote },
+      { reservationId: 'reservation-1' },
+    );
+
+    await pressControl('2 h', 'radio');
+
+    expect(screen.getByText(/the new cost stays due even if you cancel/)).toBeVisible();
+  });
+});
+
+describe('ReservationsScreen', () => {
+  const renderList = (reservations, responses) =>
+    renderScreen(ReservationsScreen, {
+      responses: { 'GET /reservations': buildPage(reservations), ...responses },
+    });
+
+  async function openCancellation() {
+    await pressControl(/Contract review/);
+    await pressControl('Cancel booking');
+  }
+
+  it('shows the empty state', async () => {
+    await renderList([]);
+
+    expect(screen.getByText('No bookings yet — book a room')).toBeVisible();
+  });
+
+  it('disables the Book button when offline', async () => {
+    const { goOffline } = await renderList([buildReservation()]);
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+  });
+
+  it('warns of the charge inside the two-hour window', async () => {
+    await renderList([buildReservation({ freeCancellationUntil: buildTimestamp('09:00') })]);
+
+    await openCancellation();
+
+    expect(screen.getByText('You will still be charged R$ 90,00.')).toBeVisible();
+  });
+
+  it('warns of a charge that began to apply while the sheet was open', async () => {
+    const refusal = refuseWith(409, { code: 'cancellation_charge_applies' });
+    await renderList([buildReservation()], { 'DELETE /reservations/reservation-1': refusal });
+    await openCancellation();
+
+    await pressControl('Cancel booking');
+
+    expect(screen.getByText('You will still be charged R$ 90,00.')).toBeVisible();
+  });
+});

@@ -1,0 +1,65 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppProviders } from '../../src/bootstrap/AppProviders';
+import { createStore } from '../../src/bootstrap/createStore';
+import { networkChanged } from '../../src/shared/state/network';
+import { buildMember, buildOffice } from '../factories/account';
+import { createMockServer, createMockServices } from './services';
+
+const Stack = createNativeStackNavigator();
+const SETTLE_ROUND_COUNT = 3;
+
+/** Lets pending responses arrive, and the requests that they cause. */
+export async function settleRequests() {
+  for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(100));
+  }
+}
+
+export async function pressControl(name, role = 'button') {
+  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+  await settleRequests();
+}
+
+export async function fillField(label, text) {
+  fireEvent.changeText(screen.getByLabelText(label), text);
+  await settleRequests();
+}
+
+/**
+ * Renders one screen with the real store and HTTP client, against `responses` (see
+ * createMockServer). `getNavigations()` lists the { name, params } that it navigated to.
+ */
+export async function renderScreen(Screen, options = {}) {
+  const { member = buildMember(), params, responses } = options;
+  const server = createMockServer({
+    'GET /office': buildOffice(),
+    'GET /me': member,
+    ...responses,
+  });
+  const services = { ...createMockServices({ server, member }), ...options.services };
+  const store = await createStore(services);
+  const actions = [];
+  render(
+    <AppProviders store={store} services={services}>
+      <NavigationContainer onUnhandledAction={(action) => actions.push(action)}>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+        </Stack.Navigator>
+      </NavigationContainer>
+    </AppProviders>,
+  );
+  await settleRequests();
+  return {
+    server,
+    services,
+    store,
+    getNavigations: () =>
+      actions.map(({ type, payload }) => ({
+        name: payload?.name ?? type,
+        params: payload?.params,
+      })),
+    goOffline: () => act(async () => store.dispatch(networkChanged(false))),
+  };
+}

@@ -1,0 +1,52 @@
+import { create as createAxios } from 'axios';
+import MockAdapter from 'axios-mock-adapter';
+
+/** `responses` maps "METHOD /path" to a body, or to a function that returns [status, body]. */
+export function createMockServer(responses) {
+  const mock = new MockAdapter(createAxios());
+  mock.onAny().reply(async (config) => {
+    const response = responses[`${config.method.toUpperCase()} ${config.url}`];
+    const [status, body, headers = { 'content-type': 'application/json' }] =
+      typeof response === 'function'
+        ? await response(config)
+        : [response === undefined ? 404 : 200, response ?? {}];
+    return [status, body, headers];
+  });
+  return {
+    adapter: mock.adapter(),
+    setResponse: (route, response) => (responses[route] = response),
+    /** Returns { body, params, headers } of each request to "METHOD /path". */
+    getRequests: (route) =>
+      mock.history
+        .filter(({ method, url }) => `${method.toUpperCase()} ${url}` === route)
+        .map(({ data, params, headers }) => ({
+          body: typeof data === 'string' ? JSON.parse(data) : data,
+          params,
+          headers,
+        })),
+  };
+}
+
+export function refuseWith(status, body = { code: 'refused', message: 'Refused by the server.' }) {
+  return () => [status, body];
+}
+
+/** Returns stand-ins for every device adapter, with `member` signed in unless it is null. */
+export function createMockServices({ server, member }) {
+  const storedValues = { 'mezanino.session': JSON.stringify({ member, hasExpired: false }) };
+  const tokens = member && { accessToken: 'access', refreshToken: 'refresh', memberId: member.id };
+  return {
+    apiUrl: 'http://localhost',
+    httpAdapter: server.adapter,
+    cacheStorage: {
+      getItem: async (key) => storedValues[key],
+      setItem: async (key, value) => (storedValues[key] = value),
+    },
+    clipboard: { copyText: jest.fn(async () => {}) },
+    files: { pickDocument: jest.fn(), shareFile: jest.fn(), clearCache: jest.fn() },
+    haptics: { notifySuccess: jest.fn() },
+    links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn() },
+    network: { subscribe: () => () => {} },
+    tokenStorage: { load: async () => tokens, save: jest.fn(), clear: jest.fn() },
+  };
+}
