@@ -1,9 +1,10 @@
 """Every router of the API."""
 
-from mezanino.auth.password_page import router as password_page_router
+from mezanino.auth.password_page_router import router as auth_password_page_router
 from mezanino.auth.router import router as auth_router
-from mezanino.health import router as health_router
+from mezanino.health.router import router as health_router
 from mezanino.home.router import router as home_router
+from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
 from mezanino.office.router import router as office_router
 from mezanino.packages.router import router as packages_router
@@ -12,12 +13,13 @@ from mezanino.rooms.router import router as rooms_router
 
 ROUTERS = (
     health_router,
+    auth_password_page_router,
+    auth_router,
     home_router,
-    reservations_router,
-    rooms_router,
-    packages_router,
+    members_directory_router,
     members_router,
     office_router,
-    auth_router,
-    password_page_router,
+    packages_router,
+    reservations_router,
+    rooms_router,
 )

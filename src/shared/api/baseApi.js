@@ -21,6 +21,8 @@ export const CACHE_TAGS = [
   'reservations',
   'rooms',
   'sessions',
+  'visitors',
+  'waitlist',
 ];
 
 async function sendRequest({ body, ...config }, { extra }) {

@@ -32,6 +32,8 @@ class Topic(StrEnum):
     RESERVATIONS = "reservations"
     ROOMS = "rooms"
     SESSIONS = "sessions"
+    VISITORS = "visitors"
+    WAITLIST = "waitlist"
 
 
 @dataclass(frozen=True)

@@ -41,6 +41,9 @@ class Member(Entity):
     language: Mapped[Language] = mapped_column(default=Language.PORTUGUESE)
     notify_front_desk: Mapped[bool] = mapped_column(default=True)
     notify_notices: Mapped[bool] = mapped_column(default=True)
+    notify_cancellation_deadline: Mapped[bool] = mapped_column(default=True)
+    notify_booking_start: Mapped[bool] = mapped_column(default=True)
+    notify_package_balance: Mapped[bool] = mapped_column(default=True)
     deletion_requested: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
     search_text: Mapped[str] = build_search_column("name", "email")
@@ -49,4 +52,10 @@ class Member(Entity):
 
     @property
     def prefs(self) -> dict[str, bool]:
-        return {"front_desk": self.notify_front_desk, "notices": self.notify_notices}
+        return {
+            "front_desk": self.notify_front_desk,
+            "notices": self.notify_notices,
+            "cancellation_deadline": self.notify_cancellation_deadline,
+            "booking_start": self.notify_booking_start,
+            "package_balance": self.notify_package_balance,
+        }

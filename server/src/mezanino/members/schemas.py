@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from mezanino.core.fields import Name, Phone
+from mezanino.core.fields import Name, Phone, ShortText
 from mezanino.core.i18n import Language
 from mezanino.core.pagination import PageQuery
 from mezanino.core.schemas import OfficeTimestamp, ResponseModel, UpdateModel
@@ -13,6 +13,12 @@ class MemberPageQuery(PageQuery):
     member_id: UUID | None = None
 
 
+class MemberQuery(PageQuery):
+    q: ShortText = ""
+    role: Role | None = None
+    active: bool | None = None
+
+
 class CompanyRead(ResponseModel):
     id: UUID
     name: str
@@ -22,6 +28,9 @@ class CompanyRead(ResponseModel):
 class PrefsRead(ResponseModel):
     front_desk: bool
     notices: bool
+    cancellation_deadline: bool
+    booking_start: bool
+    package_balance: bool
 
 
 class MemberRead(ResponseModel):
@@ -40,9 +49,16 @@ class MemberRead(ResponseModel):
     created_at: OfficeTimestamp
 
 
+class DirectoryMemberRead(MemberRead):
+    is_checked_in: bool = False
+
+
 class PrefsUpdate(UpdateModel):
     front_desk: bool | None = None
     notices: bool | None = None
+    cancellation_deadline: bool | None = None
+    booking_start: bool | None = None
+    package_balance: bool | None = None
 
 
 class ProfileUpdate(UpdateModel):

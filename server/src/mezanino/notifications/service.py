@@ -33,6 +33,7 @@ class Push:
     template: NotificationTemplate
     link: str
     values: Mapping[str, object] = field(default_factory=dict)
+    badge: int | None = None
 
 
 def add_outbox_entry(
@@ -100,6 +101,7 @@ async def enqueue_pushes(
                     "title": push.template.title.render(language, **push.values),
                     "body": push.template.body.render(language, **push.values),
                     "data": {"link": push.link},
+                    "badge": push.badge,
                 },
                 time_to_live=push.template.time_to_live,
             )

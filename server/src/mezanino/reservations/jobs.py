@@ -1,7 +1,10 @@
+from datetime import timedelta
+
 from sqlalchemy import select
 
 from mezanino.charges.models import ChargeKind
 from mezanino.core.events import Topic, publish_event
+from mezanino.core.jobs import Job
 from mezanino.core.runtime import Runtime
 from mezanino.office.context import ServiceContext, open_context
 from mezanino.reservations.models import IS_ACTIVE, Reservation, ReservationState
@@ -40,3 +43,6 @@ async def complete_reservations(runtime: Runtime) -> None:
     while completed_count == BATCH_SIZE:
         async with open_context(runtime) as context:
             completed_count = await complete_reservation_batch(context)
+
+
+JOBS = (Job(complete_reservations, timedelta(minutes=1)),)

@@ -89,6 +89,9 @@ def upgrade() -> None:
         ),
         sa.Column("notify_front_desk", sa.Boolean(), nullable=False),
         sa.Column("notify_notices", sa.Boolean(), nullable=False),
+        sa.Column("notify_cancellation_deadline", sa.Boolean(), nullable=False),
+        sa.Column("notify_booking_start", sa.Boolean(), nullable=False),
+        sa.Column("notify_package_balance", sa.Boolean(), nullable=False),
         sa.Column("deletion_requested", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
@@ -202,6 +205,28 @@ def upgrade() -> None:
         ["ref_id"],
         unique=True,
         postgresql_where=sa.text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
+    )
+    op.create_table(
+        "check_in_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_check_in_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_sessions")),
+    )
+    op.create_index(
+        "uq_check_in_sessions_open",
+        "check_in_sessions",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
         "hour_packages",
