@@ -2,11 +2,17 @@
 
 from collections import defaultdict
 from datetime import date, datetime
+from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, select
+from sqlalchemy import and_, bindparam, case, select
 
-from mezanino.office.calendar import Interval, get_day_interval, get_opening_interval
+from mezanino.office.calendar import (
+    Interval,
+    convert_to_office_time,
+    get_day_interval,
+    get_opening_interval,
+)
 from mezanino.office.context import ServiceContext
 from mezanino.reservations.models import Reservation, ReservationState
 from mezanino.reservations.rules import MAX_DURATION
@@ -23,18 +29,13 @@ OVERLAPS_INTERVAL = and_(
 CLASH_STATEMENT = select(Reservation.id).where(
     OVERLAPS_INTERVAL, Reservation.room_id == bindparam("room_id")
 )
+OWN_RESERVATION_ID = case((Reservation.member_id == bindparam("member_id"), Reservation.id))
 DAY_SLOTS_STATEMENT = (
-    select(
-        Reservation.id,
-        Reservation.room_id,
-        Reservation.start,
-        Reservation.end,
-        Reservation.member_id == bindparam("member_id"),
-    )
+    select(Reservation.room_id, Reservation.start, Reservation.end, OWN_RESERVATION_ID)
     .where(OVERLAPS_INTERVAL)
     .order_by(Reservation.start)
 )
-ACTIVE_ROOMS_STATEMENT = select(Room).where(Room.active).order_by(Room.name, Room.id)
+ACTIVE_ROOMS_STATEMENT = select(Room.__table__).where(Room.active).order_by(Room.name, Room.id)
 
 
 def build_overlap_parameters(interval: Interval) -> dict[str, datetime]:
@@ -61,19 +62,22 @@ async def is_slot_taken(
 async def get_availability(
     context: ServiceContext, *, member_id: UUID, day: date
 ) -> AvailabilityRead:
+    @cache
+    def format_timestamp(timestamp: datetime) -> str:
+        return convert_to_office_time(context.office, timestamp).isoformat()
+
     taken_slots = defaultdict(list)
     own_slots = defaultdict(list)
+    parameters = build_overlap_parameters(get_day_interval(context.office, day))
     rows = await context.db_session.execute(
-        DAY_SLOTS_STATEMENT,
-        {**build_overlap_parameters(get_day_interval(context.office, day)), "member_id": member_id},
+        DAY_SLOTS_STATEMENT, {**parameters, "member_id": member_id}
     )
-    for reservation_id, room_id, start, end, is_own in rows:
-        if is_own:
-            own_slots[room_id].append(
-                {"start": start, "end": end, "reservation_id": reservation_id}
-            )
+    for room_id, start, end, own_reservation_id in rows.all():
+        slot = {"start": format_timestamp(start), "end": format_timestamp(end)}
+        if own_reservation_id:
+            own_slots[room_id].append({**slot, "reservation_id": own_reservation_id})
         else:
-            taken_slots[room_id].append({"start": start, "end": end})
+            taken_slots[room_id].append(slot)
     opens_at, closes_at = get_opening_interval(context.office, day) or (None, None)
     return AvailabilityRead(
         date=day,
@@ -83,6 +87,6 @@ async def get_availability(
             RoomAvailabilityRead.build_from(
                 room, taken_slots=taken_slots[room.id], own_slots=own_slots[room.id]
             )
-            for room in await context.db_session.scalars(ACTIVE_ROOMS_STATEMENT)
+            for room in await context.db_session.execute(ACTIVE_ROOMS_STATEMENT)
         ],
     )

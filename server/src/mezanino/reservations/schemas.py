@@ -2,6 +2,8 @@ import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from typing_extensions import TypedDict
+
 from mezanino.core.fields import CalendarDate, Cents, ShortText, Timestamp
 from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel, UpdateModel
 from mezanino.members.schemas import MemberPageQuery
@@ -90,12 +92,19 @@ class TakenSlotRead(ResponseModel):
     end: OfficeTimestamp
 
 
+class SlotTimes(TypedDict):
+    """ISO 8601 timestamps. A day has hundreds of slots, and a model for each halves the rate."""
+
+    start: str
+    end: str
+
+
 class OwnSlotRead(TakenSlotRead):
     reservation_id: UUID
 
 
 class RoomAvailabilityRead(RoomRead):
-    taken_slots: list[TakenSlotRead]
+    taken_slots: list[SlotTimes]
     own_slots: list[OwnSlotRead]
 
 
