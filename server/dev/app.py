@@ -5,6 +5,7 @@ from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from pathlib import Path
 
+import structlog
 from apscheduler.schedulers.asyncio import AsyncIOScheduler
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
@@ -15,7 +16,9 @@ from dev.fakes import Fakes
 from dev.faults import FaultMiddleware
 from dev.router import DevState, router
 from mezanino.app import create_app
+from mezanino.core.clock import SystemClock
 from mezanino.core.settings import Settings
+from mezanino.health.heartbeat import run_job
 from mezanino.schedule import JOBS
 
 DEV_JWT_KEY = "development-key-0123456789-abcdefghij-placeholder"
@@ -44,7 +47,12 @@ async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
     scheduler = AsyncIOScheduler(timezone="UTC", job_defaults={"misfire_grace_time": None})
     for job in JOBS:
         scheduler.add_job(
-            job.run, "interval", [app.state.runtime], seconds=job.interval.total_seconds()
+            run_job,
+            "interval",
+            [app.state.runtime, job],
+            name=job.name,
+            seconds=job.interval.total_seconds(),
+            next_run_time=SystemClock().get_now(),
         )
     scheduler.start()
     yield
@@ -52,6 +60,7 @@ async def run_scheduler(app: FastAPI) -> AsyncIterator[None]:
 
 
 def create_dev_app(settings: Settings, fakes: Fakes, *, run_schedule: bool) -> FastAPI:
+    structlog.configure(wrapper_class=structlog.make_filtering_bound_logger("warning"))
     app = create_app(settings, fakes.build_services())
     app.state.dev = state = DevState(fakes)
     app.include_router(router)

@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from dev.fakes import Fakes
+from dev.sample.heartbeats import seed_heartbeats
 from dev.sample.members import seed_members
 from dev.sample.office import SampleOffice
 from dev.sample.packages import seed_packages
@@ -18,6 +19,7 @@ SEED_STEPS = (
     seed_rooms,
     seed_packages,
     seed_reservations,
+    seed_heartbeats,
 )
 
 

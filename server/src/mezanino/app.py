@@ -10,6 +10,7 @@ from mezanino.core.body_limit import BodyLimitMiddleware
 from mezanino.core.database import create_database_engine
 from mezanino.core.error_handlers import ErrorRead, register_error_handlers
 from mezanino.core.idempotency import RepeatedRequestError, replay_response
+from mezanino.core.request_log import RequestLogMiddleware
 from mezanino.core.runtime import Runtime
 from mezanino.core.services import Services
 from mezanino.core.settings import Settings
@@ -42,6 +43,7 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
     )
     app.state.runtime = Runtime(settings, services, engine)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     register_error_handlers(app)
     app.exception_handler(RepeatedRequestError)(replay_response)
     for router in ROUTERS:

@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 from mezanino.core import errors
 from mezanino.core.body_limit import BodyTooLargeError
 from mezanino.core.i18n import get_request_language
+from mezanino.core.request_log import REQUEST_ID_HEADER
 from mezanino.core.schemas import ResponseModel
 from mezanino.core.validation_messages import render_validation_message
 
@@ -78,7 +79,9 @@ async def handle_statement_error(request: Request, error: exc.DBAPIError) -> JSO
 
 
 async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:
-    return await handle_domain_error(request, errors.InternalError())
+    response = await handle_domain_error(request, errors.InternalError())
+    response.headers[REQUEST_ID_HEADER] = structlog.contextvars.get_contextvars()["request_id"]
+    return response
 
 
 def register_error_handlers(app: FastAPI) -> None:
