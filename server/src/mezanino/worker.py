@@ -28,10 +28,10 @@ logger = structlog.get_logger()
 settings = load_settings(WorkerSettings)
 # Each run has its own event loop, and a pooled connection works only in the loop that opened it.
 engine = create_database_engine(settings.database_url, poolclass=NullPool)
+runtime = Runtime(settings, create_services(settings), engine)
 
 
 def run_scheduled_job(job_name: str) -> None:
-    runtime = Runtime(settings, create_services(settings), engine)
     start_time = time.perf_counter()
     with structlog.contextvars.bound_contextvars(job_name=job_name):
         try:

@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping
 from dataclasses import dataclass
+from datetime import datetime
 from enum import StrEnum
 from typing import Protocol
 
@@ -31,6 +32,7 @@ class PushSender(Protocol):
         platform: PushPlatform | None = None,
         data: Mapping[str, str] | None = None,
         badge: int | None = None,
+        expires_at: datetime | None = None,
     ) -> None: ...
 
 
