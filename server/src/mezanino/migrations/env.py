@@ -5,7 +5,9 @@ import asyncio
 from alembic import context
 from sqlalchemy import Connection, NullPool
 
-import mezanino.app  # noqa: F401  # Importing the routers registers every model.
+# Importing the routers and the jobs registers every model.
+import mezanino.routers
+import mezanino.schedule  # noqa: F401
 from mezanino.core.database import Base, create_database_engine
 from mezanino.core.settings import DatabaseSettings
 
