@@ -3,6 +3,7 @@
 from datetime import datetime
 
 from dev.fakes import Fakes
+from dev.sample.checkins import seed_checkins
 from dev.sample.heartbeats import seed_heartbeats
 from dev.sample.members import seed_members
 from dev.sample.office import SampleOffice
@@ -19,6 +20,7 @@ SEED_STEPS = (
     seed_rooms,
     seed_packages,
     seed_reservations,
+    seed_checkins,
     seed_heartbeats,
 )
 

@@ -2,6 +2,7 @@
 
 from mezanino.auth.password_page_router import router as auth_password_page_router
 from mezanino.auth.router import router as auth_router
+from mezanino.checkins.router import router as checkins_router
 from mezanino.health.router import router as health_router
 from mezanino.home.router import router as home_router
 from mezanino.members.directory_router import router as members_directory_router
@@ -15,6 +16,7 @@ ROUTERS = (
     health_router,
     auth_password_page_router,
     auth_router,
+    checkins_router,
     home_router,
     members_directory_router,
     members_router,

@@ -1,11 +1,13 @@
 """The one definition of the scheduled jobs."""
 
 from mezanino.auth import jobs as auth_jobs
+from mezanino.checkins import jobs as checkins_jobs
 from mezanino.notifications import jobs as notifications_jobs
 from mezanino.reservations import jobs as reservations_jobs
 
 JOBS = (
     *reservations_jobs.JOBS,
+    *checkins_jobs.JOBS,
     *auth_jobs.JOBS,
     *notifications_jobs.JOBS,
 )

@@ -1,13 +1,22 @@
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import APIRouter, Query
 
 from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
+from mezanino.checkins import usage_history
+from mezanino.checkins.schemas import PackageUsageRead, UsageQuery
 from mezanino.core.pagination import Page
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
-from mezanino.packages import service
-from mezanino.packages.schemas import PackageCreate, PackageRead
+from mezanino.packages import amendments, directory, service
+from mezanino.packages.schemas import (
+    MemberPackageRead,
+    OfficePackageQuery,
+    PackageCreate,
+    PackageRead,
+    PackageUpdate,
+)
 
 router = APIRouter(prefix="/packages", tags=["packages"])
 
@@ -26,3 +35,37 @@ async def create_package(
 ) -> PackageRead:
     package = await service.create_package(context, actor=actor, create=body)
     return await idempotency.save_result(service.build_package_read(context, package))
+
+
+@router.get("/all")
+async def list_office_packages(
+    query: Annotated[OfficePackageQuery, Query()], context: ContextDep, _actor: AdminDep
+) -> Page[MemberPackageRead]:
+    return await directory.list_office_packages(context, query=query)
+
+
+@router.get("/usages")
+async def list_package_usages(
+    query: Annotated[UsageQuery, Query()], context: ContextDep, actor: ActorDep
+) -> Page[PackageUsageRead]:
+    member_id = actor.resolve_member_id(query.member_id)
+    return await usage_history.list_package_usages(context, member_id=member_id, query=query)
+
+
+@router.get("/{id}")
+async def get_package(id: UUID, context: ContextDep, actor: ActorDep) -> MemberPackageRead:
+    return await directory.get_package_read(context, actor=actor, package_id=id)
+
+
+@router.patch("/{id}")
+async def update_package(
+    id: UUID, body: PackageUpdate, context: ContextDep, actor: AdminDep
+) -> PackageRead:
+    package = await amendments.update_package(context, actor=actor, package_id=id, update=body)
+    return service.build_package_read(context, package)
+
+
+@router.delete("/{id}")
+async def delete_package(id: UUID, context: ContextDep, actor: AdminDep) -> PackageRead:
+    package = await amendments.delete_package(context, actor=actor, package_id=id)
+    return service.build_package_read(context, package)

@@ -5,8 +5,9 @@ from uuid import UUID
 
 from pydantic import Field
 
-from mezanino.core.fields import CalendarDate, Cents
-from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel
+from mezanino.core.fields import CalendarDate, Cents, ShortText
+from mezanino.core.pagination import PageQuery
+from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel, UpdateModel
 
 MAX_PACKAGE_MINUTES = 10_000 * 60
 
@@ -20,11 +21,30 @@ class PackageState(StrEnum):
     EXPIRED = "expired"
 
 
+class PackageFilter(StrEnum):
+    """A usable package is active or low. An ended one is exhausted or expired."""
+
+    USABLE = "usable"
+    LOW = "low"
+    ENDED = "ended"
+
+
+class OfficePackageQuery(PageQuery):
+    filter: PackageFilter = PackageFilter.USABLE
+    q: ShortText = ""
+
+
 class PackageCreate(RequestModel):
     member_id: UUID
     total_minutes: PackageMinutes
     valid_until: CalendarDate
     price_cents: Cents = 0
+
+
+class PackageUpdate(UpdateModel):
+    total_minutes: PackageMinutes | None = None
+    valid_until: CalendarDate | None = None
+    price_cents: Cents | None = None
 
 
 class PackageRead(ResponseModel):
@@ -37,3 +57,7 @@ class PackageRead(ResponseModel):
     valid_until: date
     state: PackageState
     created_at: OfficeTimestamp
+
+
+class MemberPackageRead(PackageRead):
+    member_name: str

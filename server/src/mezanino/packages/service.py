@@ -1,7 +1,8 @@
 from datetime import date
+from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import Row, select
 
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.charges.models import ChargeKind
@@ -27,7 +28,7 @@ def is_low_on_hours(*, remaining_minutes: int, total_minutes: int) -> bool:
     return remaining_minutes * 100 <= total_minutes * LOW_HOURS_PERCENT
 
 
-def get_package_state(package: HourPackage, *, today: date) -> PackageState:
+def get_package_state(package: HourPackage | Row[Any], *, today: date) -> PackageState:
     remaining_minutes = package.remaining_minutes
     if package.valid_until < today:
         return PackageState.EXPIRED
@@ -55,6 +56,42 @@ async def list_packages(
     )
 
 
+def charge_package(
+    context: ServiceContext, package: HourPackage, *, kind: ChargeKind, amount_cents: int
+) -> None:
+    record_charge(
+        context,
+        member_id=package.member_id,
+        kind=kind,
+        ref_id=package.id,
+        amount_cents=amount_cents,
+        occurred_at=context.now,
+        quantity=package.total_minutes,
+    )
+
+
+def record_package_change(
+    context: ServiceContext,
+    action: AuditAction,
+    package: HourPackage,
+    *,
+    actor: Actor,
+    previous: PackageRead | None = None,
+) -> None:
+    """Write the audit entry and publish the live event of a change to `package`."""
+    record_audit_entry(
+        context,
+        action,
+        actor_id=actor.id,
+        member_id=package.member_id,
+        minutes=package.total_minutes,
+        price_cents=package.price_cents,
+        day=package.valid_until,
+        previous=previous,
+    )
+    publish_event(context.db_session, Topic.PACKAGES, member_id=package.member_id)
+
+
 async def create_package(
     context: ServiceContext, *, actor: Actor, create: PackageCreate
 ) -> HourPackage:
@@ -62,23 +99,6 @@ async def create_package(
     package = HourPackage(**create.model_dump(), created_at=context.now)
     context.db_session.add(package)
     await context.db_session.flush()
-    record_charge(
-        context,
-        member_id=package.member_id,
-        kind=ChargeKind.PACKAGE,
-        ref_id=package.id,
-        amount_cents=package.price_cents,
-        occurred_at=context.now,
-        quantity=package.total_minutes,
-    )
-    record_audit_entry(
-        context,
-        PACKAGE_CREATED,
-        actor_id=actor.id,
-        member_id=package.member_id,
-        minutes=package.total_minutes,
-        price_cents=package.price_cents,
-        day=package.valid_until,
-    )
-    publish_event(context.db_session, Topic.PACKAGES, member_id=package.member_id)
+    charge_package(context, package, kind=ChargeKind.PACKAGE, amount_cents=package.price_cents)
+    record_package_change(context, PACKAGE_CREATED, package, actor=actor)
     return package

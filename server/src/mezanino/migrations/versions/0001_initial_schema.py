@@ -213,28 +213,6 @@ def upgrade() -> None:
         postgresql_where=sa.text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
     )
     op.create_table(
-        "check_in_sessions",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["member_id"],
-            ["members.id"],
-            name=op.f("fk_check_in_sessions_member_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_sessions")),
-    )
-    op.create_index(
-        "uq_check_in_sessions_open",
-        "check_in_sessions",
-        ["member_id"],
-        unique=True,
-        postgresql_where=sa.text("out_at IS NULL"),
-    )
-    op.create_table(
         "hour_packages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -330,6 +308,69 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_password_tokens_member_id"), "password_tokens", ["member_id"], unique=False
+    )
+    op.create_table(
+        "check_in_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("in_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("out_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("auto_close_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("hourly_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("minutes", sa.BigInteger(), nullable=True),
+        sa.Column("package_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("pay_per_use_minutes", sa.BigInteger(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("package_id", sa.Uuid(), nullable=True),
+        sa.Column("is_confirmed", sa.Boolean(), nullable=False),
+        sa.Column("is_auto_closed", sa.Boolean(), nullable=False),
+        sa.Column("is_flagged", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "minutes = package_minutes + pay_per_use_minutes",
+            name=op.f("ck_check_in_sessions_minutes_sum"),
+        ),
+        sa.CheckConstraint(
+            "out_at BETWEEN in_at AND auto_close_at", name=op.f("ck_check_in_sessions_out_at_range")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_check_in_sessions_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["package_id"],
+            ["hour_packages.id"],
+            name=op.f("fk_check_in_sessions_package_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_check_in_sessions")),
+    )
+    op.create_index(
+        "ix_check_in_sessions_flagged",
+        "check_in_sessions",
+        ["in_at"],
+        unique=False,
+        postgresql_where=sa.text("is_flagged"),
+    )
+    op.create_index(
+        op.f("ix_check_in_sessions_in_at"), "check_in_sessions", ["in_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_check_in_sessions_member_id_in_at_id"),
+        "check_in_sessions",
+        ["member_id", "in_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_check_in_sessions_package_id"), "check_in_sessions", ["package_id"], unique=False
+    )
+    op.create_index(
+        "uq_check_in_sessions_open",
+        "check_in_sessions",
+        ["member_id"],
+        unique=True,
+        postgresql_where=sa.text("out_at IS NULL"),
     )
     op.create_table(
         "package_usages",

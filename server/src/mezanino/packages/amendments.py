@@ -1,0 +1,75 @@
+"""An admin changes or deletes a package. A price difference appends an adjustment charge."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+
+from mezanino.audit.service import AuditAction
+from mezanino.charges.models import ChargeKind
+from mezanino.core.errors import NotFoundError
+from mezanino.members.access import Actor
+from mezanino.members.service import lock_member
+from mezanino.office.context import ServiceContext
+from mezanino.packages.errors import PackageUsedError, TotalBelowUsedError
+from mezanino.packages.models import HourPackage
+from mezanino.packages.schemas import PackageUpdate
+from mezanino.packages.service import build_package_read, charge_package, record_package_change
+
+PACKAGE_CHANGED = AuditAction(
+    code="package.changed",
+    en="Changed a package from {previous.total_minutes:duration} for {previous.price_cents:money} "
+    "until {previous.valid_until:date} to {minutes:duration} for {price_cents:money} "
+    "until {day:date}",
+    pt="Alterou um pacote de {previous.total_minutes:duration} por {previous.price_cents:money} "
+    "até {previous.valid_until:date} para {minutes:duration} por {price_cents:money} "
+    "até {day:date}",
+)
+PACKAGE_DELETED = AuditAction(
+    code="package.deleted",
+    en="Deleted a {minutes:duration} package sold for {price_cents:money}",
+    pt="Excluiu um pacote de {minutes:duration} vendido por {price_cents:money}",
+)
+
+
+async def lock_package(context: ServiceContext, *, package_id: UUID) -> HourPackage:
+    """Lock the package's member, then read the package, which may be deleted in between."""
+    statement = select(HourPackage.member_id).where(HourPackage.id == package_id)
+    if member_id := await context.db_session.scalar(statement):
+        await lock_member(context, member_id=member_id)
+    package = await context.db_session.get(HourPackage, package_id)
+    if package is None:
+        raise NotFoundError(package_id=package_id)
+    return package
+
+
+def adjust_price(context: ServiceContext, package: HourPackage, *, amount_cents: int) -> None:
+    if amount_cents:
+        kind = ChargeKind.PACKAGE_ADJUSTMENT
+        charge_package(context, package, kind=kind, amount_cents=amount_cents)
+
+
+async def update_package(
+    context: ServiceContext, *, actor: Actor, package_id: UUID, update: PackageUpdate
+) -> HourPackage:
+    package = await lock_package(context, package_id=package_id)
+    if update.total_minutes and update.total_minutes < package.used_minutes:
+        raise TotalBelowUsedError(
+            total_minutes=update.total_minutes, used_minutes=package.used_minutes
+        )
+    previous = build_package_read(context, package)
+    for name, value in update.get_changes().items():
+        setattr(package, name, value)
+    if context.db_session.is_modified(package):
+        adjust_price(context, package, amount_cents=package.price_cents - previous.price_cents)
+        record_package_change(context, PACKAGE_CHANGED, package, actor=actor, previous=previous)
+    return package
+
+
+async def delete_package(context: ServiceContext, *, actor: Actor, package_id: UUID) -> HourPackage:
+    package = await lock_package(context, package_id=package_id)
+    if package.used_minutes:
+        raise PackageUsedError(package_id=package_id, used_minutes=package.used_minutes)
+    adjust_price(context, package, amount_cents=-package.price_cents)
+    record_package_change(context, PACKAGE_DELETED, package, actor=actor)
+    await context.db_session.delete(package)
+    return package
