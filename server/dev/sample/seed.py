@@ -7,7 +7,9 @@ from dev.sample.checkins import seed_checkins
 from dev.sample.heartbeats import seed_heartbeats
 from dev.sample.members import seed_members
 from dev.sample.office import SampleOffice
+from dev.sample.orders import seed_orders
 from dev.sample.packages import seed_packages
+from dev.sample.printing import seed_printing
 from dev.sample.reservations import seed_reservations
 from dev.sample.rooms import seed_rooms
 from mezanino.core.database import create_database_engine
@@ -21,6 +23,8 @@ SEED_STEPS = (
     seed_packages,
     seed_reservations,
     seed_checkins,
+    seed_orders,
+    seed_printing,
     seed_heartbeats,
 )
 

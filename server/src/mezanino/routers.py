@@ -8,7 +8,10 @@ from mezanino.home.router import router as home_router
 from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
 from mezanino.office.router import router as office_router
+from mezanino.orders.item_router import router as orders_item_router
+from mezanino.orders.router import router as orders_router
 from mezanino.packages.router import router as packages_router
+from mezanino.printing.router import router as printing_router
 from mezanino.reservations.router import router as reservations_router
 from mezanino.rooms.router import router as rooms_router
 
@@ -21,7 +24,10 @@ ROUTERS = (
     members_directory_router,
     members_router,
     office_router,
+    orders_item_router,
+    orders_router,
     packages_router,
+    printing_router,
     reservations_router,
     rooms_router,
 )

@@ -27,6 +27,44 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_companies")),
     )
     op.create_table(
+        "items",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "icon",
+            sa.Enum(
+                "coffee",
+                "tea",
+                "soft_drink",
+                "juice",
+                "water",
+                "pastry",
+                "cookie",
+                "sweet",
+                "sandwich",
+                "fruit",
+                "stationery",
+                "other",
+                name="itemicon",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(name, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_items")),
+    )
+    op.create_table(
         "job_heartbeats",
         sa.Column("job_name", sa.Text(), nullable=False),
         sa.Column("succeeded_at", sa.DateTime(timezone=True), nullable=False),
@@ -267,6 +305,49 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "sent",
+                "preparing",
+                "delivered",
+                "cancelled",
+                name="orderstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_orders_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_orders_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_orders_member_id_sequence_number"),
+        "orders",
+        ["member_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_orders_open",
+        "orders",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("orders.state IN ('sent', 'preparing')"),
+    )
+    op.create_index(op.f("ix_orders_updated_at"), "orders", ["updated_at"], unique=False)
+    op.create_table(
         "outbox_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column(
@@ -309,6 +390,73 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_password_tokens_member_id"), "password_tokens", ["member_id"], unique=False
     )
+    op.create_table(
+        "print_jobs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("file_path", sa.Text(), nullable=True),
+        sa.Column("file_name", sa.Text(), nullable=False),
+        sa.Column(
+            "file_type",
+            sa.Enum("pdf", "docx", "jpg", "png", name="filetype", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("pages", sa.BigInteger(), nullable=True),
+        sa.Column("copies", sa.BigInteger(), nullable=False),
+        sa.Column("color", sa.Boolean(), nullable=False),
+        sa.Column("duplex", sa.Boolean(), nullable=False),
+        sa.Column("page_price_cents", sa.BigInteger(), nullable=False),
+        sa.Column("price_cents", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "sent",
+                "printing",
+                "ready",
+                "collected",
+                "rejected",
+                name="printjobstate",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "pages IS NOT NULL OR state NOT IN ('ready', 'collected')",
+            name=op.f("ck_print_jobs_pages_before_ready"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_print_jobs_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_print_jobs")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_print_jobs_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_print_jobs_member_id_sequence_number"),
+        "print_jobs",
+        ["member_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_print_jobs_pending",
+        "print_jobs",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("print_jobs.state IN ('sent', 'printing')"),
+    )
+    op.create_index(
+        "ix_print_jobs_ready",
+        "print_jobs",
+        ["sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("print_jobs.state = 'ready'"),
+    )
+    op.create_index(op.f("ix_print_jobs_updated_at"), "print_jobs", ["updated_at"], unique=False)
     op.create_table(
         "check_in_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
