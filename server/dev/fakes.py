@@ -1,6 +1,6 @@
 """In-memory stand-ins for the clock, e-mail and push."""
 
-from collections.abc import Mapping
+from collections.abc import Awaitable, Callable, Mapping
 from dataclasses import dataclass, field
 from datetime import UTC, datetime
 
@@ -33,6 +33,7 @@ class SentPush:
     platform: PushPlatform | None
     data: dict[str, str]
     badge: int | None
+    expires_at: datetime | None
 
 
 @dataclass
@@ -45,7 +46,10 @@ class FakeEmailSender:
 
 @dataclass
 class FakePushSender:
+    """Records each push, and passes it to the receiver that is connected for its token."""
+
     sent: list[SentPush] = field(default_factory=list)
+    receivers: dict[str, Callable[[SentPush], Awaitable[None]]] = field(default_factory=dict)
 
     async def send(
         self,
@@ -56,8 +60,12 @@ class FakePushSender:
         platform: PushPlatform | None = None,
         data: Mapping[str, str] | None = None,
         badge: int | None = None,
+        expires_at: datetime | None = None,
     ) -> None:
-        self.sent.append(SentPush(token, title, body, platform, dict(data or {}), badge))
+        push = SentPush(token, title, body, platform, dict(data or {}), badge, expires_at)
+        self.sent.append(push)
+        if receive_push := self.receivers.get(token):
+            await receive_push(push)
 
 
 @dataclass

@@ -3,7 +3,8 @@
 from dataclasses import dataclass, field
 from typing import Annotated
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, WebSocket
+from fastapi.encoders import jsonable_encoder
 from fastapi.requests import HTTPConnection
 
 from dev.fakes import Fakes, SentEmail, SentPush
@@ -60,6 +61,21 @@ async def get_switches(state: DevStateDep) -> dict[str, object]:
 @router.get("/pushes")
 async def list_pushes(state: DevStateDep) -> dict[str, list[SentPush]]:
     return {"items": state.fakes.push_sender.sent}
+
+
+@router.websocket("/pushes/{token}")
+async def stream_pushes(websocket: WebSocket, token: str, state: DevStateDep) -> None:
+    """Deliver the pushes for `token` to the app's fake PushService."""
+
+    async def forward_push(push: SentPush) -> None:
+        await websocket.send_json(jsonable_encoder(push))
+
+    receivers = state.fakes.push_sender.receivers
+    await websocket.accept()
+    receivers[token] = forward_push
+    await websocket.receive()
+    if receivers.get(token) is forward_push:
+        del receivers[token]
 
 
 @router.get("/emails")

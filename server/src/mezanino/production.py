@@ -8,13 +8,13 @@ from pydantic_settings import BaseSettings
 from mezanino.core.clock import SystemClock
 from mezanino.core.services import Services
 from mezanino.core.settings import Settings
-from mezanino.notifications.push_gateway import DisabledPushSender
+from mezanino.notifications.push_gateway import PushGatewaySettings, create_push_sender
 from mezanino.notifications.smtp import SmtpEmailSender, SmtpSettings
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
-class ProductionSettings(SmtpSettings, Settings):
+class ProductionSettings(PushGatewaySettings, SmtpSettings, Settings):
     pass
 
 
@@ -28,8 +28,9 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
 
 
 def create_services(settings: ProductionSettings) -> Services:
+    clock = SystemClock()
     return Services(
-        clock=SystemClock(),
+        clock=clock,
         email_sender=SmtpEmailSender(settings),
-        push_sender=DisabledPushSender(),
+        push_sender=create_push_sender(settings, clock),
     )

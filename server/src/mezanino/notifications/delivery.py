@@ -3,28 +3,39 @@
 import asyncio
 from collections.abc import Sequence
 from datetime import timedelta
+from enum import Enum, auto
 
 import structlog
 from sqlalchemy import delete, select
 
 from mezanino.core.runtime import Runtime, open_transaction
-from mezanino.notifications.models import OutboxEntry, OutboxKind
+from mezanino.core.services import UnregisteredPushTokenError
+from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 
-BATCH_SIZE = 20
+# The entries of a batch are sent concurrently. Each e-mail opens its own SMTP connection.
+BATCH_SIZES = {OutboxKind.EMAIL: 20, OutboxKind.PUSH: 100}
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_BACKOFF_EXPONENT = 5
 
 logger = structlog.get_logger()
 
 
-async def claim_due_entries(runtime: Runtime) -> Sequence[OutboxEntry]:
+class SendResult(Enum):
+    SENT = auto()
+    FAILED = auto()
+    TOKEN_UNREGISTERED = auto()
+
+
+async def claim_due_entries(runtime: Runtime, kind: OutboxKind) -> Sequence[OutboxEntry]:
     """Schedule each due entry's retry before sending it, so a crash while sending loses none."""
     now = runtime.services.clock.get_now()
     statement = (
         select(OutboxEntry)
+        .where(OutboxEntry.kind == kind)
         .where(OutboxEntry.next_attempt_at <= now, OutboxEntry.expires_at > now)
-        .order_by(OutboxEntry.id)
-        .limit(BATCH_SIZE)
+        # Earliest expiry first: a visitor alert does not wait behind a notice to every member.
+        .order_by(OutboxEntry.expires_at, OutboxEntry.id)
+        .limit(BATCH_SIZES[kind])
         .with_for_update(skip_locked=True)
     )
     async with open_transaction(runtime) as db_session:
@@ -36,13 +47,16 @@ async def claim_due_entries(runtime: Runtime) -> Sequence[OutboxEntry]:
     return entries
 
 
-async def send_entry(runtime: Runtime, entry: OutboxEntry) -> bool:
-    """Return whether `entry` was sent."""
+async def send_entry(runtime: Runtime, entry: OutboxEntry) -> SendResult:
     try:
-        if entry.kind is OutboxKind.EMAIL:
+        if entry.push_token is None:
             await runtime.services.email_sender.send(**entry.payload)
         else:
-            await runtime.services.push_sender.send(**entry.payload)
+            await runtime.services.push_sender.send(
+                entry.push_token, **entry.payload, expires_at=entry.expires_at
+            )
+    except UnregisteredPushTokenError:
+        return SendResult.TOKEN_UNREGISTERED
     except Exception as error:
         logger.warning(
             "outbox_send_failed",
@@ -51,18 +65,43 @@ async def send_entry(runtime: Runtime, entry: OutboxEntry) -> bool:
             attempt_count=entry.attempt_count,
             error_type=type(error).__name__,
         )
-        return False
-    return True
+        return SendResult.FAILED
+    return SendResult.SENT
+
+
+async def send_batch(runtime: Runtime, entries: Sequence[OutboxEntry]) -> None:
+    results = await asyncio.gather(*(send_entry(runtime, entry) for entry in entries))
+    outcomes = list(zip(entries, results, strict=True))
+    sent_ids = [entry.id for entry, result in outcomes if result is SendResult.SENT]
+    unregistered_tokens = [
+        entry.push_token for entry, result in outcomes if result is SendResult.TOKEN_UNREGISTERED
+    ]
+    async with open_transaction(runtime) as db_session:
+        if unregistered_tokens:
+            await db_session.execute(
+                delete(PushToken).where(PushToken.token.in_(unregistered_tokens))
+            )
+        await db_session.execute(delete(OutboxEntry).where(OutboxEntry.id.in_(sent_ids)))
+
+
+async def deliver_entries(runtime: Runtime, kind: OutboxKind) -> None:
+    while entries := await claim_due_entries(runtime, kind):
+        await send_batch(runtime, entries)
+        if len(entries) < BATCH_SIZES[kind]:
+            return
+
+
+async def deliver_emails(runtime: Runtime) -> None:
+    await deliver_entries(runtime, OutboxKind.EMAIL)
+
+
+async def deliver_pushes(runtime: Runtime) -> None:
+    await deliver_entries(runtime, OutboxKind.PUSH)
 
 
 async def deliver_outbox_entries(runtime: Runtime) -> None:
-    while entries := await claim_due_entries(runtime):
-        results = await asyncio.gather(*(send_entry(runtime, entry) for entry in entries))
-        sent_ids = [entry.id for entry, is_sent in zip(entries, results, strict=True) if is_sent]
-        async with open_transaction(runtime) as db_session:
-            await db_session.execute(delete(OutboxEntry).where(OutboxEntry.id.in_(sent_ids)))
-        if len(entries) < BATCH_SIZE:
-            return
+    """Deliver both kinds concurrently, so that an SMTP timeout delays no push."""
+    await asyncio.gather(deliver_pushes(runtime), deliver_emails(runtime))
 
 
 async def delete_expired_outbox_entries(runtime: Runtime) -> None:

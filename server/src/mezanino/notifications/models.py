@@ -38,6 +38,10 @@ class OutboxEntry(Base):
     id: Mapped[int] = mapped_column(Identity(), primary_key=True)
     kind: Mapped[OutboxKind]
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
+    push_token: Mapped[str | None] = mapped_column(
+        ForeignKey("push_tokens.token", ondelete="CASCADE"), index=True
+    )
+    record_id: Mapped[UUID | None] = mapped_column(index=True)
     payload: Mapped[dict[str, Any]]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[datetime] = mapped_column(index=True)

@@ -1,19 +1,33 @@
 """Writes e-mails and pushes to the outbox, in the transaction that causes them."""
 
+from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, insert, select
 from sqlalchemy.orm import InstrumentedAttribute
 
-from mezanino.core.i18n import LocalizedText
+from mezanino.core.i18n import Language, LocalizedText
 from mezanino.core.runtime import run_after_commit
+from mezanino.core.services import PushPlatform
 from mezanino.members.models import Member
-from mezanino.notifications.delivery import deliver_outbox_entries
+from mezanino.notifications.delivery import deliver_emails, deliver_pushes
 from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 from mezanino.office.context import ServiceContext
+
+# APNs and FCM accept 4,096 bytes. In the gateway's JSON, a character takes up to 6 ("\u003c").
+MAX_PUSH_TITLE_LENGTH = 150
+MAX_PUSH_BODY_LENGTH = 400
+
+DEVICES_STATEMENT = (
+    select(PushToken.member_id, PushToken.token, PushToken.platform, Member.language)
+    .join(Member, Member.id == PushToken.member_id)
+    .where(PushToken.member_id == any_(bindparam("member_ids", type_=ARRAY(Uuid))))
+    # A concurrent sign-out must not delete a token before the outbox entry refers to it.
+    .with_for_update(read=True, key_share=True, of=PushToken, skip_locked=True)
+)
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -27,49 +41,52 @@ class NotificationTemplate:
 
 @dataclass(frozen=True, kw_only=True)
 class Push:
-    """A push to every device of one member. `link` is the app path that a tap opens."""
+    """A push to every device of one member.
+
+    `link` is the app path that a tap opens. `record_id` is the key for `cancel_pushes`.
+    """
 
     member_id: UUID
     template: NotificationTemplate
     link: str
     values: Mapping[str, object] = field(default_factory=dict)
     badge: int | None = None
-
-
-def add_outbox_entry(
-    context: ServiceContext,
-    *,
-    kind: OutboxKind,
-    member_id: UUID,
-    payload: dict[str, object],
-    time_to_live: timedelta,
-) -> None:
-    context.db_session.add(
-        OutboxEntry(
-            kind=kind,
-            member_id=member_id,
-            payload=payload,
-            next_attempt_at=context.now,
-            expires_at=context.now + time_to_live,
-        )
-    )
-    run_after_commit(context.db_session, deliver_outbox_entries)
+    record_id: UUID | None = None
 
 
 def enqueue_email(
     context: ServiceContext, template: NotificationTemplate, *, member: Member, **values: object
 ) -> None:
-    add_outbox_entry(
-        context,
-        kind=OutboxKind.EMAIL,
-        member_id=member.id,
-        payload={
-            "to": member.email,
-            "subject": template.title.render(member.language, **values),
-            "body": template.body.render(member.language, **values),
-        },
-        time_to_live=template.time_to_live,
+    context.db_session.add(
+        OutboxEntry(
+            kind=OutboxKind.EMAIL,
+            member_id=member.id,
+            payload={
+                "to": member.email,
+                "subject": template.title.render(member.language, **values),
+                "body": template.body.render(member.language, **values),
+            },
+            next_attempt_at=context.now,
+            expires_at=context.now + template.time_to_live,
+        )
     )
+    run_after_commit(context.db_session, deliver_emails)
+
+
+def truncate_text(text: str, max_length: int) -> str:
+    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"
+
+
+def build_push_payload(push: Push, platform: PushPlatform, language: Language) -> dict[str, object]:
+    title = push.template.title.render(language, **push.values)
+    body = push.template.body.render(language, **push.values)
+    return {
+        "platform": platform,
+        "title": truncate_text(title, MAX_PUSH_TITLE_LENGTH),
+        "body": truncate_text(body, MAX_PUSH_BODY_LENGTH),
+        "data": {"link": push.link},
+        "badge": push.badge,
+    }
 
 
 async def enqueue_pushes(
@@ -79,29 +96,29 @@ async def enqueue_pushes(
     preference: InstrumentedAttribute[bool] | None = None,
 ) -> None:
     """Enqueue `pushes`, except for members whose `preference` column is false."""
-    statement = (
-        select(PushToken.member_id, PushToken.token, PushToken.platform, Member.language)
-        .join(Member, Member.id == PushToken.member_id)
-        .where(Member.id.in_({push.member_id for push in pushes}))
-    )
-    if preference is not None:
-        statement = statement.where(preference)
-    pushes_by_member_id: dict[UUID, list[Push]] = {}
+    pushes_by_member_id = defaultdict(list)
     for push in pushes:
-        pushes_by_member_id.setdefault(push.member_id, []).append(push)
-    for member_id, token, platform, language in await context.db_session.execute(statement):
-        for push in pushes_by_member_id[member_id]:
-            add_outbox_entry(
-                context,
-                kind=OutboxKind.PUSH,
-                member_id=member_id,
-                payload={
-                    "token": token,
-                    "platform": platform,
-                    "title": push.template.title.render(language, **push.values),
-                    "body": push.template.body.render(language, **push.values),
-                    "data": {"link": push.link},
-                    "badge": push.badge,
-                },
-                time_to_live=push.template.time_to_live,
-            )
+        pushes_by_member_id[push.member_id].append(push)
+    statement = DEVICES_STATEMENT if preference is None else DEVICES_STATEMENT.where(preference)
+    devices = await context.db_session.execute(statement, {"member_ids": list(pushes_by_member_id)})
+    rows = [
+        {
+            "kind": OutboxKind.PUSH,
+            "member_id": member_id,
+            "push_token": token,
+            "record_id": push.record_id,
+            "payload": build_push_payload(push, platform, language),
+            "next_attempt_at": context.now,
+            "expires_at": context.now + push.template.time_to_live,
+        }
+        for member_id, token, platform, language in devices
+        for push in pushes_by_member_id[member_id]
+    ]
+    if rows:
+        await context.db_session.execute(insert(OutboxEntry), rows)
+        run_after_commit(context.db_session, deliver_pushes)
+
+
+async def cancel_pushes(context: ServiceContext, *, record_id: UUID) -> None:
+    """Delete the unsent pushes that were enqueued with `record_id`."""
+    await context.db_session.execute(delete(OutboxEntry).where(OutboxEntry.record_id == record_id))
