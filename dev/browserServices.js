@@ -4,6 +4,8 @@ import Constants from 'expo-constants';
 import * as DocumentPicker from 'expo-document-picker';
 import { clipboard } from '../src/services/clipboard';
 import { network } from '../src/services/network';
+import { sockets } from '../src/services/sockets';
+import { createFakePushService } from './fakePushService';
 
 const TOKENS_KEY = 'mezanino.tokens';
 
@@ -35,6 +37,10 @@ const files = {
   clearCache() {},
 };
 
+const photos = {
+  pickPhoto: () => files.pickDocument({ mimeTypes: ['image/jpeg', 'image/png'] }),
+};
+
 const links = {
   openUrl: async (url) => window.open(url, '_blank', 'noopener'),
   openSettings: async () => window.alert("On a phone, this opens the app's settings."),
@@ -49,5 +55,8 @@ export const services = {
   haptics: { notifySuccess() {} },
   links,
   network,
+  photos,
+  push: createFakePushService({ apiUrl, initialPermission: 'granted' }),
+  sockets,
   tokenStorage,
 };

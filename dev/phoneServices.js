@@ -1,8 +1,13 @@
 import Constants from 'expo-constants';
-import { deviceServices } from '../src/services';
+import { baseServices } from '../src/services/baseServices';
+import { createFakePushService } from './fakePushService';
 
 const { hostUri, extra } = Constants.expoConfig;
 // The API runs on the computer that serves the bundle.
 const apiUrl = `http://${hostUri.split(':')[0]}:${extra.apiPort}`;
 
-export const services = { ...deviceServices, apiUrl };
+export const services = {
+  ...baseServices,
+  apiUrl,
+  push: createFakePushService({ apiUrl, initialPermission: 'undetermined' }),
+};

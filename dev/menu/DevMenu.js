@@ -3,6 +3,8 @@ import { Pressable } from 'react-native';
 import { createStyleHook } from '../../src/shared/theme';
 import { BottomSheet, Icon } from '../../src/shared/ui';
 import { AccountSwitcher } from './AccountSwitcher';
+import { PushBanner } from './PushBanner';
+import { PushPermissionSwitch } from './PushPermissionSwitch';
 import { SentEmails } from './SentEmails';
 import { ServerSwitches } from './ServerSwitches';
 
@@ -22,10 +24,12 @@ export function DevMenu() {
       >
         <Icon name="wrench" size={10} color="background" />
       </Pressable>
+      <PushBanner />
       {isOpen && (
         <BottomSheet title="Dev menu" onClose={closeMenu}>
           <AccountSwitcher onSwitch={closeMenu} />
           <ServerSwitches />
+          <PushPermissionSwitch onSwitch={closeMenu} />
           <SentEmails />
         </BottomSheet>
       )}

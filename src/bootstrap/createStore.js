@@ -1,6 +1,7 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { REMEMBER_REHYDRATED, rememberEnhancer, rememberReducer } from 'redux-remember';
 import { endSession } from '../features/auth/session';
+import { pushPermissionSlice, pushPromptSlice } from '../features/push/permission';
 import { api } from '../shared/api';
 import { selectPersistedCache } from '../shared/api/cachePersistence';
 import { retainCachedResults } from '../shared/api/cacheRetention';
@@ -11,7 +12,8 @@ import { preferencesSlice } from '../shared/state/preferences';
 import { sessionSlice } from '../shared/state/session';
 import { snackbarSlice } from '../shared/state/snackbar';
 
-const PERSISTED_SLICES = [api, clockSlice, preferencesSlice, sessionSlice];
+const PERSISTED_SLICES = [api, clockSlice, preferencesSlice, pushPromptSlice, sessionSlice];
+const TRANSIENT_SLICES = [networkSlice, pushPermissionSlice, snackbarSlice];
 const PERSIST_THROTTLE_MS = 500;
 
 function serializeSlice(state, key) {
@@ -31,7 +33,7 @@ export async function createStore(services) {
     listeners.startListening({ type: REMEMBER_REHYDRATED, effect: resolve });
   });
   const store = configureStore({
-    reducer: rememberReducer(combineSlices(...PERSISTED_SLICES, networkSlice, snackbarSlice)),
+    reducer: rememberReducer(combineSlices(...PERSISTED_SLICES, ...TRANSIENT_SLICES)),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: { httpClient, services } },

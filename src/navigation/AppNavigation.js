@@ -6,7 +6,7 @@ import { useTheme } from '../shared/theme';
 import { createTabNavigator } from './createTabNavigator';
 import { SIGNED_OUT } from './roles';
 import { buildLinking, selectRoutes } from './routeTable';
-import { SessionEffects } from './SessionEffects';
+import { SessionEffects, SignedOutEffects } from './SessionEffects';
 
 const Stack = createNativeStackNavigator();
 const Tabs = createTabNavigator();
@@ -38,7 +38,7 @@ export function AppNavigation({ onReady }) {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      {member && <SessionEffects />}
+      {member ? <SessionEffects /> : <SignedOutEffects />}
     </NavigationContainer>
   );
 }

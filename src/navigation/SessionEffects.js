@@ -1,15 +1,30 @@
 import { useGetOfficeQuery } from '../features/office/api';
 import { useGetProfileQuery } from '../features/profile/api';
 import { useLanguageSync } from '../features/profile/useLanguageSync';
+import {
+  usePushRegistration,
+  usePushUnregistration,
+  useRefetchOnPush,
+} from '../features/push/hooks';
+import { PushPermissionSheet } from '../features/push/PushPermissionSheet';
 import { useReservationPages } from '../features/reservations/api';
 import { useCurrentMember } from '../shared/state/session';
+import { usePushNavigation } from './usePushNavigation';
 
 /** Runs for as long as someone is signed in. */
 export function SessionEffects() {
   useGetOfficeQuery();
   useGetProfileQuery();
   useLanguageSync();
+  usePushRegistration();
+  usePushNavigation();
+  useRefetchOnPush();
   // Keeps My bookings readable offline, even if it was never opened.
   useReservationPages({ period: 'upcoming' }, { skip: useCurrentMember().role !== 'member' });
+  return <PushPermissionSheet />;
+}
+
+export function SignedOutEffects() {
+  usePushUnregistration();
   return null;
 }

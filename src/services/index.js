@@ -1,19 +1,4 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
-import { clipboard } from './clipboard';
-import { files } from './files';
-import { haptics } from './haptics';
-import { links } from './links';
-import { network } from './network';
-import { tokenStorage } from './tokenStorage';
+import { baseServices } from './baseServices';
+import { createPushService } from './push';
 
-export const deviceServices = {
-  // Only axios's XHR adapter uploads a { uri, name, type } form part and reports progress.
-  httpAdapter: 'xhr',
-  cacheStorage: AsyncStorage,
-  clipboard,
-  files,
-  haptics,
-  links,
-  network,
-  tokenStorage,
-};
+export const deviceServices = { ...baseServices, push: createPushService() };

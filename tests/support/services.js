@@ -31,6 +31,25 @@ export function refuseWith(status, body = { code: 'refused', message: 'Refused b
   return () => [status, body];
 }
 
+/** Returns a PushService. `answer` is the user's choice in the system's permission dialog. */
+export function createMockPushService({ permission = 'granted', answer = 'granted' } = {}) {
+  const createSubscribeMock = () => jest.fn(() => () => {});
+  const getPermission = jest.fn(async () => permission);
+  return {
+    platform: 'ios',
+    getPermission,
+    register: jest.fn(async () => {
+      if ((await getPermission()) === 'undetermined') getPermission.mockResolvedValue(answer);
+      return (await getPermission()) === 'granted' ? 'device-token' : null;
+    }),
+    unregister: jest.fn(async () => {}),
+    onTokenChange: createSubscribeMock(),
+    onReceive: createSubscribeMock(),
+    onOpen: createSubscribeMock(),
+    setBadgeCount: jest.fn(),
+  };
+}
+
 /** Returns stand-ins for every device adapter, with `member` signed in unless it is null. */
 export function createMockServices({ server, member }) {
   const storedValues = { 'mezanino.session': JSON.stringify({ member, hasExpired: false }) };
@@ -47,6 +66,9 @@ export function createMockServices({ server, member }) {
     haptics: { notifySuccess: jest.fn() },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn() },
     network: { subscribe: () => () => {} },
+    photos: { pickPhoto: jest.fn() },
+    push: createMockPushService(),
+    sockets: { openSocket: jest.fn(() => ({ send: jest.fn(), close: jest.fn() })) },
     tokenStorage: { load: async () => tokens, save: jest.fn(), clear: jest.fn() },
   };
 }

@@ -7,6 +7,7 @@ from mezanino.health.router import router as health_router
 from mezanino.home.router import router as home_router
 from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
+from mezanino.notifications.router import router as notifications_router
 from mezanino.office.router import router as office_router
 from mezanino.orders.item_router import router as orders_item_router
 from mezanino.orders.router import router as orders_router
@@ -23,6 +24,7 @@ ROUTERS = (
     home_router,
     members_directory_router,
     members_router,
+    notifications_router,
     office_router,
     orders_item_router,
     orders_router,

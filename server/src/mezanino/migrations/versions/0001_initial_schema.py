@@ -348,33 +348,6 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_orders_updated_at"), "orders", ["updated_at"], unique=False)
     op.create_table(
-        "outbox_entries",
-        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum("email", "push", name="outboxkind", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
-        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["member_id"],
-            ["members.id"],
-            name=op.f("fk_outbox_entries_member_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
-    )
-    op.create_index(
-        op.f("ix_outbox_entries_next_attempt_at"),
-        "outbox_entries",
-        ["next_attempt_at"],
-        unique=False,
-    )
-    op.create_table(
         "password_tokens",
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -643,3 +616,44 @@ def upgrade() -> None:
         op.f("ix_reservations_room_id_start"), "reservations", ["room_id", "start"], unique=False
     )
     op.create_index(op.f("ix_reservations_start"), "reservations", ["start"], unique=False)
+    op.create_table(
+        "outbox_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("email", "push", name="outboxkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("push_token", sa.Text(), nullable=True),
+        sa.Column("record_id", sa.Uuid(), nullable=True),
+        sa.Column("payload", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_outbox_entries_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["push_token"],
+            ["push_tokens.token"],
+            name=op.f("fk_outbox_entries_push_token"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_entries")),
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_next_attempt_at"),
+        "outbox_entries",
+        ["next_attempt_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_push_token"), "outbox_entries", ["push_token"], unique=False
+    )
+    op.create_index(
+        op.f("ix_outbox_entries_record_id"), "outbox_entries", ["record_id"], unique=False
+    )

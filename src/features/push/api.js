@@ -1,0 +1,3 @@
+import { api } from '../../shared/api';
+
+export const { useRegisterPushTokenMutation } = api;
