@@ -18,13 +18,37 @@ class ChargeKind(StrEnum):
     ORDER = "order"
     PRINT_JOB = "print_job"
     MANUAL = "manual"
+    MANUAL_REVERSAL = "manual_reversal"
+
+
+class ChargeCategory(StrEnum):
+    ROOMS = "rooms"
+    HOURS = "hours"
+    ITEMS = "items"
+    PRINTS = "prints"
+    OTHER = "other"
+
+
+CATEGORIES_BY_KIND = {
+    ChargeKind.RESERVATION: ChargeCategory.ROOMS,
+    ChargeKind.LATE_CANCELLATION: ChargeCategory.ROOMS,
+    ChargeKind.PAY_PER_USE: ChargeCategory.HOURS,
+    ChargeKind.PAY_PER_USE_ADJUSTMENT: ChargeCategory.HOURS,
+    ChargeKind.PACKAGE: ChargeCategory.HOURS,
+    ChargeKind.PACKAGE_ADJUSTMENT: ChargeCategory.HOURS,
+    ChargeKind.ORDER: ChargeCategory.ITEMS,
+    ChargeKind.PRINT_JOB: ChargeCategory.PRINTS,
+    ChargeKind.MANUAL: ChargeCategory.OTHER,
+    ChargeKind.MANUAL_REVERSAL: ChargeCategory.OTHER,
+}
 
 
 class Charge(Entity):
     """One statement line. Its amount never changes; a correction appends an adjustment.
 
     `ref_id` is the id of the record that caused it. `description` is a room name, a list of
-    items or a typed label. `quantity` is minutes or pages.
+    items or a typed label. `quantity` is minutes or pages. `invoice_id` is None while the charge
+    is uninvoiced, and changes only under the member's lock.
     """
 
     __tablename__ = "charges"
@@ -36,6 +60,12 @@ class Charge(Entity):
             postgresql_where=text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
         ),
         Index(None, "member_id", "occurred_at"),
+        Index(
+            "ix_charges_uninvoiced",
+            "member_id",
+            "occurred_at",
+            postgresql_where=text("invoice_id IS NULL"),
+        ),
     )
 
     member_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
@@ -46,3 +76,4 @@ class Charge(Entity):
     is_covered_by_package: Mapped[bool] = mapped_column(default=False)
     amount_cents: Mapped[int]
     occurred_at: Mapped[datetime]
+    invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))

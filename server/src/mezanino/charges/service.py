@@ -1,9 +1,35 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import update
+
+from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.charges.models import Charge, ChargeKind
+from mezanino.charges.schemas import ChargeCreate
+from mezanino.core.errors import ForbiddenError
 from mezanino.core.events import Topic, publish_event
+from mezanino.core.i18n import LocalizedText
+from mezanino.members.access import Actor
+from mezanino.members.models import Role
+from mezanino.members.service import lock_member
 from mezanino.office.context import ServiceContext
+
+CHARGE_CREATED = AuditAction(
+    code="charge.created",
+    en="Added a charge of {amount_cents:money}",
+    pt="Lançou uma cobrança de {amount_cents:money}",
+)
+CREDIT_CREATED = AuditAction(
+    code="credit.created",
+    en="Added a credit of {amount_cents:money}",
+    pt="Lançou um crédito de {amount_cents:money}",
+)
+
+
+class CreditForbiddenError(ForbiddenError):
+    message = LocalizedText(
+        en="Only an admin can enter a credit.", pt="Só a administração pode lançar um crédito."
+    )
 
 
 def record_charge(
@@ -17,6 +43,7 @@ def record_charge(
     description: str = "",
     quantity: int = 0,
     is_covered_by_package: bool = False,
+    invoice_id: UUID | None = None,
 ) -> Charge:
     """Add the charge of a billable event. `occurred_at` decides its statement month."""
     charge = Charge(
@@ -29,7 +56,42 @@ def record_charge(
         description=description,
         quantity=quantity,
         is_covered_by_package=is_covered_by_package,
+        invoice_id=invoice_id,
     )
     context.db_session.add(charge)
     publish_event(context.db_session, Topic.CHARGES, member_id=member_id)
     return charge
+
+
+async def create_manual_charge(
+    context: ServiceContext, *, actor: Actor, create: ChargeCreate
+) -> Charge:
+    is_credit = create.amount_cents < 0
+    if is_credit and actor.role is not Role.ADMIN:
+        raise CreditForbiddenError(role=actor.role, amount_cents=create.amount_cents)
+    await lock_member(context, member_id=create.member_id)
+    record_audit_entry(
+        context,
+        CREDIT_CREATED if is_credit else CHARGE_CREATED,
+        actor_id=actor.id,
+        member_id=create.member_id,
+        amount_cents=abs(create.amount_cents),
+    )
+    return record_charge(
+        context,
+        member_id=create.member_id,
+        kind=ChargeKind.MANUAL,
+        ref_id=None,
+        amount_cents=create.amount_cents,
+        occurred_at=context.now,
+        description=create.label,
+    )
+
+
+async def release_charges(context: ServiceContext, *, member_id: UUID, invoice_id: UUID) -> None:
+    """Make an invoice's charges uninvoiced again. The caller holds the member's lock."""
+    await context.db_session.execute(
+        update(Charge)
+        .where(Charge.member_id == member_id, Charge.invoice_id == invoice_id)
+        .values(invoice_id=None)
+    )

@@ -1,0 +1,66 @@
+"""A month's invoices as spreadsheet rows, for the accountant."""
+
+from sqlalchemy import select
+from validate_docbr import CNPJ, CPF
+
+from mezanino.core.i18n import Language, LocalizedText
+from mezanino.core.spreadsheets import Cell, convert_cents_to_reais
+from mezanino.invoices.models import Invoice, InvoiceState
+from mezanino.invoices.queries import SUMMARY_ROW, build_invoice_summary
+from mezanino.invoices.schemas import InvoiceSummaryRead
+from mezanino.office.context import ServiceContext
+
+CPF_LENGTH = 11
+COLUMN_TITLES = (
+    LocalizedText(en="Invoice", pt="Fatura"),
+    LocalizedText(en="Member", pt="Membro"),
+    LocalizedText(en="Payer", pt="Pagador"),
+    LocalizedText(en="CPF/CNPJ", pt="CPF/CNPJ"),
+    LocalizedText(en="Issued", pt="Emissão"),
+    LocalizedText(en="Due", pt="Vencimento"),
+    LocalizedText(en="State", pt="Situação"),
+    LocalizedText(en="Paid on", pt="Pagamento"),
+    LocalizedText(en="Amount (R$)", pt="Valor (R$)"),
+    LocalizedText(en="Voided amount (R$)", pt="Valor cancelado (R$)"),
+)
+STATE_LABELS = {
+    InvoiceState.OPEN: LocalizedText(en="Open", pt="Em aberto"),
+    InvoiceState.OVERDUE: LocalizedText(en="Overdue", pt="Vencida"),
+    InvoiceState.PAID: LocalizedText(en="Paid", pt="Paga"),
+    InvoiceState.VOID: LocalizedText(en="Void", pt="Cancelada"),
+}
+
+
+def format_tax_id(tax_id: str) -> str:
+    """Add the punctuation, without which a spreadsheet reads a number and drops leading zeros."""
+    if not tax_id:
+        return ""
+    return (CPF() if len(tax_id) == CPF_LENGTH else CNPJ()).mask(tax_id)
+
+
+def build_invoice_row(invoice: InvoiceSummaryRead, language: Language) -> list[Cell]:
+    """A void invoice's total has its own column, so the amount column sums to what is billed."""
+    total = convert_cents_to_reais(invoice.total_cents)
+    is_void = invoice.state is InvoiceState.VOID
+    return [
+        invoice.number,
+        invoice.member_name,
+        invoice.payer_name,
+        format_tax_id(invoice.payer_tax_id),
+        invoice.issued_at.date(),
+        invoice.due_date,
+        STATE_LABELS[invoice.state].render(language),
+        invoice.paid_on,
+        None if is_void else total,
+        total if is_void else None,
+    ]
+
+
+async def build_invoice_rows(
+    context: ServiceContext, *, month: str, language: Language
+) -> list[list[Cell]]:
+    statement = select(SUMMARY_ROW).where(Invoice.month == month).order_by(Invoice.sequence_number)
+    rows: list[list[Cell]] = [[title.render(language) for title in COLUMN_TITLES]]
+    for row in await context.db_session.scalars(statement):
+        rows.append(build_invoice_row(build_invoice_summary(context, row), language))
+    return rows

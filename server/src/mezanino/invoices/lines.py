@@ -1,0 +1,94 @@
+"""An invoice's copies of its charges, and the lines that an admin types on it."""
+
+from collections.abc import Sequence
+from datetime import timedelta
+from uuid import UUID
+
+from mezanino.charges.models import ChargeKind
+from mezanino.charges.schemas import ChargeDetails, ManualLine
+from mezanino.charges.service import record_charge
+from mezanino.invoices.errors import NothingToInvoiceError
+from mezanino.invoices.models import Invoice
+from mezanino.office.calendar import get_month_interval
+from mezanino.office.context import ServiceContext
+
+
+class InvoiceLine(ChargeDetails):
+    is_editable: bool = False
+
+
+def load_lines(invoice: Invoice) -> list[InvoiceLine]:
+    return [InvoiceLine.model_validate(line) for line in invoice.lines]
+
+
+def store_lines(invoice: Invoice, lines: Sequence[InvoiceLine]) -> None:
+    total_cents = sum(line.amount_cents for line in lines)
+    if total_cents <= 0:
+        raise NothingToInvoiceError(total_cents=total_cents)
+    invoice.lines = [line.model_dump(mode="json") for line in lines]
+    invoice.total_cents = total_cents
+
+
+def record_manual_line(
+    context: ServiceContext,
+    manual_line: ManualLine,
+    *,
+    member_id: UUID,
+    month: str,
+    invoice_id: UUID | None = None,
+) -> InvoiceLine:
+    """Record the line's charge. It is never dated after `month`, so a reissue takes it again."""
+    last_second = get_month_interval(context.office, month).end - timedelta(seconds=1)
+    charge = record_charge(
+        context,
+        member_id=member_id,
+        kind=ChargeKind.MANUAL,
+        ref_id=None,
+        amount_cents=manual_line.amount_cents,
+        occurred_at=min(context.now, last_second),
+        description=manual_line.label,
+        invoice_id=invoice_id,
+    )
+    return InvoiceLine.model_validate(charge).model_copy(update={"is_editable": True})
+
+
+def replace_editable_lines(
+    context: ServiceContext,
+    invoice: Invoice,
+    *,
+    member_id: UUID,
+    manual_lines: Sequence[ManualLine],
+) -> None:
+    """Make `manual_lines` the editable lines. Repeating the call changes nothing.
+
+    A removed line's charge is cancelled by a reversal. Both stay linked to the invoice, and
+    appear only on the statement.
+    """
+    new_lines = list(manual_lines)
+    kept_lines = []
+    for line in load_lines(invoice):
+        if not line.is_editable:
+            kept_lines.append(line)
+            continue
+        manual_line = ManualLine(label=line.description, amount_cents=line.amount_cents)
+        if manual_line in new_lines:
+            new_lines.remove(manual_line)
+            kept_lines.append(line)
+        else:
+            record_charge(
+                context,
+                member_id=member_id,
+                kind=ChargeKind.MANUAL_REVERSAL,
+                ref_id=line.id,
+                amount_cents=-line.amount_cents,
+                occurred_at=line.occurred_at,
+                description=line.description,
+                invoice_id=invoice.id,
+            )
+    added_lines = [
+        record_manual_line(
+            context, new_line, member_id=member_id, month=invoice.month, invoice_id=invoice.id
+        )
+        for new_line in new_lines
+    ]
+    store_lines(invoice, kept_lines + added_lines)
