@@ -2,9 +2,12 @@
 
 from mezanino.auth.password_page_router import router as auth_password_page_router
 from mezanino.auth.router import router as auth_router
+from mezanino.charges.router import router as charges_router
 from mezanino.checkins.router import router as checkins_router
 from mezanino.health.router import router as health_router
 from mezanino.home.router import router as home_router
+from mezanino.invoices.billing_run_router import router as invoices_billing_run_router
+from mezanino.invoices.router import router as invoices_router
 from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
 from mezanino.notifications.router import router as notifications_router
@@ -20,8 +23,11 @@ ROUTERS = (
     health_router,
     auth_password_page_router,
     auth_router,
+    charges_router,
     checkins_router,
     home_router,
+    invoices_billing_run_router,
+    invoices_router,
     members_directory_router,
     members_router,
     notifications_router,

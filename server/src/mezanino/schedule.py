@@ -2,6 +2,7 @@
 
 from mezanino.auth import jobs as auth_jobs
 from mezanino.checkins import jobs as checkins_jobs
+from mezanino.invoices import jobs as invoices_jobs
 from mezanino.notifications import jobs as notifications_jobs
 from mezanino.reservations import jobs as reservations_jobs
 
@@ -9,5 +10,6 @@ JOBS = (
     *reservations_jobs.JOBS,
     *checkins_jobs.JOBS,
     *auth_jobs.JOBS,
+    *invoices_jobs.JOBS,
     *notifications_jobs.JOBS,
 )

@@ -70,7 +70,9 @@ def replace_editable_lines(
         if not line.is_editable:
             kept_lines.append(line)
             continue
-        manual_line = ManualLine(label=line.description, amount_cents=line.amount_cents)
+        manual_line = ManualLine.model_construct(
+            label=line.description, amount_cents=line.amount_cents
+        )
         if manual_line in new_lines:
             new_lines.remove(manual_line)
             kept_lines.append(line)

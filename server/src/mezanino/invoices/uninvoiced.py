@@ -1,7 +1,5 @@
 """The charges that the next invoices will take."""
 
-from uuid import UUID
-
 from sqlalchemy import ColumnElement, Subquery, and_, func, select
 
 from mezanino.charges.labels import build_charge_read

@@ -11,6 +11,16 @@ down_revision = None
 def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
     op.create_table(
+        "billing_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("invoice_count", sa.BigInteger(), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billing_runs")),
+    )
+    op.create_table(
         "companies",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
@@ -205,52 +215,6 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
-        "charges",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
-        sa.Column(
-            "kind",
-            sa.Enum(
-                "reservation",
-                "late_cancellation",
-                "pay_per_use",
-                "pay_per_use_adjustment",
-                "package",
-                "package_adjustment",
-                "order",
-                "print_job",
-                "manual",
-                name="chargekind",
-                native_enum=False,
-                length=32,
-            ),
-            nullable=False,
-        ),
-        sa.Column("ref_id", sa.Uuid(), nullable=True),
-        sa.Column("description", sa.Text(), nullable=False),
-        sa.Column("quantity", sa.BigInteger(), nullable=False),
-        sa.Column("is_covered_by_package", sa.Boolean(), nullable=False),
-        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
-        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
-        sa.ForeignKeyConstraint(
-            ["member_id"], ["members.id"], name=op.f("fk_charges_member_id"), ondelete="CASCADE"
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
-    )
-    op.create_index(
-        op.f("ix_charges_member_id_occurred_at"),
-        "charges",
-        ["member_id", "occurred_at"],
-        unique=False,
-    )
-    op.create_index(
-        "uq_charges_event",
-        "charges",
-        ["ref_id"],
-        unique=True,
-        postgresql_where=sa.text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
-    )
-    op.create_table(
         "hour_packages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -303,6 +267,81 @@ def upgrade() -> None:
         "idempotency_records",
         ["created_at"],
         unique=False,
+    )
+    op.create_table(
+        "invoices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column("month", sa.Text(), nullable=False),
+        sa.Column("member_name", sa.Text(), nullable=False),
+        sa.Column("payer_name", sa.Text(), nullable=False),
+        sa.Column("payer_tax_id", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "state",
+            sa.Enum(
+                "open", "overdue", "paid", "void", name="invoicestate", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("paid_on", sa.Date(), nullable=True),
+        sa.Column("slip_path", sa.Text(), nullable=True),
+        sa.Column("slip_barcode", sa.Text(), nullable=True),
+        sa.Column(
+            "is_overdue_push_sent", sa.Boolean(), server_default=sa.text("false"), nullable=False
+        ),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(number || ' '::text || member_name || ' '::text || payer_name, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "(state = 'paid') = (paid_on IS NOT NULL)", name=op.f("ck_invoices_payment_date")
+        ),
+        sa.CheckConstraint(
+            "state IN ('open', 'paid', 'void')", name=op.f("ck_invoices_stored_state")
+        ),
+        sa.CheckConstraint("total_cents > 0", name=op.f("ck_invoices_positive_total")),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_invoices_member_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("sequence_number", name=op.f("uq_invoices_sequence_number")),
+    )
+    op.create_index(
+        op.f("ix_invoices_member_id_sequence_number"),
+        "invoices",
+        ["member_id", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_month_sequence_number"),
+        "invoices",
+        ["month", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_invoices_sequence_number_search_text"),
+        "invoices",
+        ["sequence_number", "search_text"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_invoices_unpaid",
+        "invoices",
+        ["member_id", "due_date"],
+        unique=False,
+        postgresql_include=["total_cents"],
+        postgresql_where=sa.text("invoices.state = 'open'"),
     )
     op.create_table(
         "orders",
@@ -430,6 +469,64 @@ def upgrade() -> None:
         postgresql_where=sa.text("print_jobs.state = 'ready'"),
     )
     op.create_index(op.f("ix_print_jobs_updated_at"), "print_jobs", ["updated_at"], unique=False)
+    op.create_table(
+        "charges",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "reservation",
+                "late_cancellation",
+                "pay_per_use",
+                "pay_per_use_adjustment",
+                "package",
+                "package_adjustment",
+                "order",
+                "print_job",
+                "manual",
+                "manual_reversal",
+                name="chargekind",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("ref_id", sa.Uuid(), nullable=True),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("quantity", sa.BigInteger(), nullable=False),
+        sa.Column("is_covered_by_package", sa.Boolean(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("invoice_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["invoice_id"], ["invoices.id"], name=op.f("fk_charges_invoice_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_charges_member_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_charges")),
+    )
+    op.create_index(
+        op.f("ix_charges_member_id_occurred_at"),
+        "charges",
+        ["member_id", "occurred_at"],
+        unique=False,
+    )
+    op.create_index(
+        "ix_charges_uninvoiced",
+        "charges",
+        ["member_id", "occurred_at"],
+        unique=False,
+        postgresql_where=sa.text("invoice_id IS NULL"),
+    )
+    op.create_index(
+        "uq_charges_event",
+        "charges",
+        ["ref_id"],
+        unique=True,
+        postgresql_where=sa.text("kind NOT IN ('pay_per_use_adjustment', 'package_adjustment')"),
+    )
     op.create_table(
         "check_in_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
