@@ -10,8 +10,11 @@ from dev.sample.office import SampleOffice
 from dev.sample.orders import seed_orders
 from dev.sample.packages import seed_packages
 from dev.sample.printing import seed_printing
+from dev.sample.reservation_series import seed_reservation_series
 from dev.sample.reservations import seed_reservations
+from dev.sample.room_blocks import seed_room_blocks
 from dev.sample.rooms import seed_rooms
+from dev.sample.waitlist import seed_waitlist
 from mezanino.core.database import create_database_engine
 from mezanino.core.runtime import Runtime, open_transaction
 from mezanino.core.settings import Settings
@@ -26,6 +29,9 @@ SEED_STEPS = (
     seed_orders,
     seed_printing,
     seed_heartbeats,
+    seed_reservation_series,
+    seed_room_blocks,
+    seed_waitlist,
 )
 
 

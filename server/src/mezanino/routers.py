@@ -2,6 +2,7 @@
 
 from mezanino.auth.password_page_router import router as auth_password_page_router
 from mezanino.auth.router import router as auth_router
+from mezanino.calendar_feeds.router import router as calendar_feeds_router
 from mezanino.charges.router import router as charges_router
 from mezanino.checkins.router import router as checkins_router
 from mezanino.health.router import router as health_router
@@ -16,13 +17,17 @@ from mezanino.orders.item_router import router as orders_item_router
 from mezanino.orders.router import router as orders_router
 from mezanino.packages.router import router as packages_router
 from mezanino.printing.router import router as printing_router
+from mezanino.reservations.blocks.router import router as reservations_blocks_router
 from mezanino.reservations.router import router as reservations_router
+from mezanino.reservations.series.router import router as reservations_series_router
+from mezanino.reservations.waitlist.router import router as reservations_waitlist_router
 from mezanino.rooms.router import router as rooms_router
 
 ROUTERS = (
     health_router,
     auth_password_page_router,
     auth_router,
+    calendar_feeds_router,
     charges_router,
     checkins_router,
     home_router,
@@ -37,5 +42,8 @@ ROUTERS = (
     packages_router,
     printing_router,
     reservations_router,
+    reservations_blocks_router,
+    reservations_series_router,
+    reservations_waitlist_router,
     rooms_router,
 )

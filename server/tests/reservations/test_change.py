@@ -97,3 +97,11 @@ async def test_cancelled_reservation_cannot_be_changed(member, room):
     response = await move_reservation(member, reservation, "14:00", "15:00")
 
     assert get_refusal(response) == (409, "reservation_cancelled")
+
+
+async def test_saving_without_a_change_keeps_the_reservation(member, room):
+    reservation = await create_reservation(member, room, "10:00", "11:00")
+
+    response = await move_reservation(member, reservation, "10:00", "11:00")
+
+    assert response.json() == reservation

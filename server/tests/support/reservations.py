@@ -21,11 +21,15 @@ def build_interval(start, end, *, day_offset=0):
     }
 
 
+def build_slot(room, start, end, *, day_offset=0):
+    return {"roomId": str(room.id), **build_interval(start, end, day_offset=day_offset)}
+
+
 async def post_reservation(
     user, room, start="10:00", end="11:00", *, day_offset=0, headers=None, **values
 ):
-    interval = build_interval(start, end, day_offset=day_offset)
-    body = {"roomId": str(room.id), "title": "Client meeting", **interval, **values}
+    slot = build_slot(room, start, end, day_offset=day_offset)
+    body = {"title": "Client meeting", **slot, **values}
     return await user.post("/reservations", json=body, headers=headers)
 
 

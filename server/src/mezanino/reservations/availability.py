@@ -1,11 +1,22 @@
 """Which slots are taken."""
 
 from collections import defaultdict
+from collections.abc import Sequence
 from datetime import date, datetime
 from functools import cache
 from uuid import UUID
 
-from sqlalchemy import and_, bindparam, case, select
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    SQLColumnExpression,
+    and_,
+    bindparam,
+    case,
+    column,
+    select,
+    values,
+)
 
 from mezanino.office.calendar import (
     Interval,
@@ -14,17 +25,28 @@ from mezanino.office.calendar import (
     get_opening_interval,
 )
 from mezanino.office.context import ServiceContext
-from mezanino.reservations.models import Reservation, ReservationState
+from mezanino.reservations.models import OCCUPIES_ROOM, Reservation
 from mezanino.reservations.rules import MAX_DURATION
 from mezanino.reservations.schemas import AvailabilityRead, RoomAvailabilityRead
 from mezanino.rooms.models import Room
 
-# `earliest_start` bounds `start` on both sides, which keeps the index scan short.
-OVERLAPS_INTERVAL = and_(
-    Reservation.state != ReservationState.CANCELLED,
-    Reservation.start > bindparam("earliest_start"),
-    Reservation.start < bindparam("interval_end"),
-    Reservation.end > bindparam("interval_start"),
+
+def match_overlap(
+    start: SQLColumnExpression[datetime], end: SQLColumnExpression[datetime]
+) -> ColumnElement[bool]:
+    """Match the rows, of any room, that occupy part of the time from `start` to `end`."""
+    return and_(
+        OCCUPIES_ROOM,
+        # No row is longer than MAX_DURATION. A bound on both sides keeps the index scan short.
+        Reservation.start > start - MAX_DURATION,
+        Reservation.start < end,
+        Reservation.end > start,
+    )
+
+
+TIMESTAMP = DateTime(timezone=True)
+OVERLAPS_INTERVAL = match_overlap(
+    bindparam("interval_start", type_=TIMESTAMP), bindparam("interval_end", type_=TIMESTAMP)
 )
 CLASH_STATEMENT = select(Reservation.id).where(
     OVERLAPS_INTERVAL, Reservation.room_id == bindparam("room_id")
@@ -40,11 +62,7 @@ ACTIVE_ROOMS_STATEMENT = select(Room.__table__).where(Room.active).order_by(Room
 
 def build_overlap_parameters(interval: Interval) -> dict[str, datetime]:
     """Return the parameters of a statement that uses OVERLAPS_INTERVAL."""
-    return {
-        "earliest_start": interval.start - MAX_DURATION,
-        "interval_start": interval.start,
-        "interval_end": interval.end,
-    }
+    return {"interval_start": interval.start, "interval_end": interval.end}
 
 
 async def is_slot_taken(
@@ -57,6 +75,16 @@ async def is_slot_taken(
     parameters = {**build_overlap_parameters(interval), "room_id": room_id}
     reservation_ids = await context.db_session.scalars(CLASH_STATEMENT, parameters)
     return any(reservation_id != ignored_reservation_id for reservation_id in reservation_ids)
+
+
+async def find_taken_starts(
+    context: ServiceContext, *, room_id: UUID, intervals: Sequence[Interval]
+) -> set[datetime]:
+    """Return the start of each of `intervals` in which the room is not entirely free."""
+    candidates = values(column("start", TIMESTAMP), column("end", TIMESTAMP), name="candidates")
+    start, end = candidates.data(intervals).columns
+    statement = select(start).where(Reservation.room_id == room_id, match_overlap(start, end))
+    return set(await context.db_session.scalars(statement))
 
 
 async def get_availability(

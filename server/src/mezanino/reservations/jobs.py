@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import select
+from sqlalchemy import delete, select
 
 from mezanino.charges.models import ChargeKind
 from mezanino.core.events import Topic, publish_event
@@ -9,6 +9,7 @@ from mezanino.core.runtime import Runtime
 from mezanino.office.context import ServiceContext, open_context
 from mezanino.reservations.models import IS_ACTIVE, Reservation, ReservationState
 from mezanino.reservations.service import charge_reservation
+from mezanino.reservations.waitlist.models import WaitlistEntry
 from mezanino.rooms.models import Room
 
 BATCH_SIZE = 500
@@ -45,4 +46,14 @@ async def complete_reservations(runtime: Runtime) -> None:
             completed_count = await complete_reservation_batch(context)
 
 
-JOBS = (Job(complete_reservations, timedelta(minutes=1)),)
+async def delete_expired_waitlist_entries(runtime: Runtime) -> None:
+    async with open_context(runtime) as context:
+        await context.db_session.execute(
+            delete(WaitlistEntry).where(WaitlistEntry.start <= context.now)
+        )
+
+
+JOBS = (
+    Job(complete_reservations, timedelta(minutes=1)),
+    Job(delete_expired_waitlist_entries, timedelta(hours=1)),
+)

@@ -1,6 +1,7 @@
 """Decides whether a package covers a slot, or what the slot costs."""
 
 from dataclasses import dataclass
+from datetime import date, datetime
 from uuid import UUID
 
 from mezanino.core.money import calculate_time_price_cents
@@ -23,43 +24,43 @@ class PricedSlot:
     quote: QuoteRead
 
 
-def calculate_available_minutes(package: HourPackage, moved_reservation: Reservation | None) -> int:
-    """Return the package's balance, counting the minutes that `moved_reservation` releases."""
-    if moved_reservation and moved_reservation.package_id == package.id:
-        return package.remaining_minutes + moved_reservation.interval.duration_minutes
-    return package.remaining_minutes
+# The minutes available in each package, oldest package first.
+PackageBalances = dict[HourPackage, int]
 
 
-async def find_covering_package(
-    context: ServiceContext,
-    *,
-    member_id: UUID,
-    interval: Interval,
-    moved_reservation: Reservation | None,
+async def load_package_balances(
+    context: ServiceContext, *, member_id: UUID, valid_at: datetime
+) -> PackageBalances:
+    day = get_office_date(context.office, valid_at)
+    packages = await list_valid_packages(context, member_id=member_id, day=day)
+    return {package: package.remaining_minutes for package in packages}
+
+
+def find_covering_package(
+    balances: PackageBalances, *, day: date, minutes: int
 ) -> HourPackage | None:
-    day = get_office_date(context.office, interval.start)
-    for package in await list_valid_packages(context, member_id=member_id, day=day):
-        if calculate_available_minutes(package, moved_reservation) >= interval.duration_minutes:
+    for package, available_minutes in balances.items():
+        if package.valid_until >= day and available_minutes >= minutes:
             return package
     return None
 
 
-async def price_slot(
-    context: ServiceContext,
-    *,
-    member_id: UUID,
-    room: Room,
-    interval: Interval,
-    moved_reservation: Reservation | None = None,
-) -> PricedSlot:
-    """Validate and price a new reservation, or the move of `moved_reservation`."""
+def validate_slot(context: ServiceContext, *, room: Room, interval: Interval) -> None:
     rules.validate_interval(context.office, interval, now=context.now)
     if not room.active:
         raise RoomInactiveError(room_id=room.id)
+
+
+def price_slot_from_balances(
+    context: ServiceContext,
+    balances: PackageBalances,
+    *,
+    room: Room,
+    interval: Interval,
+    is_late_change: bool = False,
+) -> PricedSlot:
+    validate_slot(context, room=room, interval=interval)
     minutes = interval.duration_minutes
-    is_late_change = moved_reservation is not None and not rules.is_cancellation_free(
-        start=moved_reservation.start, is_cost_due=moved_reservation.is_cost_due, now=context.now
-    )
     quote = QuoteRead(
         minutes=minutes,
         price_cents=calculate_time_price_cents(
@@ -75,13 +76,38 @@ async def price_slot(
     )
     package = None
     if room.package_eligible:
-        package = await find_covering_package(
-            context, member_id=member_id, interval=interval, moved_reservation=moved_reservation
-        )
+        day = get_office_date(context.office, interval.start)
+        package = find_covering_package(balances, day=day, minutes=minutes)
     if package:
-        available_minutes = calculate_available_minutes(package, moved_reservation)
         quote.price_cents = 0
         quote.package_id = package.id
         quote.package_total_minutes = package.total_minutes
-        quote.package_remaining_minutes = available_minutes - minutes
+        quote.package_remaining_minutes = balances[package] - minutes
     return PricedSlot(room, interval, package, quote)
+
+
+async def price_slot(
+    context: ServiceContext,
+    *,
+    member_id: UUID,
+    room: Room,
+    interval: Interval,
+    moved_reservation: Reservation | None = None,
+) -> PricedSlot:
+    """Validate and price a new reservation, or the move of `moved_reservation`."""
+    balances = await load_package_balances(context, member_id=member_id, valid_at=interval.start)
+    is_late_change = False
+    if moved_reservation:
+        is_late_change = not can_cancel_for_free(context, moved_reservation)
+        for package in balances:
+            if package.id == moved_reservation.package_id:
+                balances[package] += moved_reservation.interval.duration_minutes
+    return price_slot_from_balances(
+        context, balances, room=room, interval=interval, is_late_change=is_late_change
+    )
+
+
+def can_cancel_for_free(context: ServiceContext, reservation: Reservation) -> bool:
+    return rules.is_cancellation_free(
+        start=reservation.start, is_cost_due=reservation.is_cost_due, now=context.now
+    )

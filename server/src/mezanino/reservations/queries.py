@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, not_, select
+from sqlalchemy import ColumnElement, Row, and_, literal, not_, select
 from sqlalchemy.orm import Bundle
 
 from mezanino.core.errors import NotFoundError
@@ -12,6 +12,7 @@ from mezanino.core.pagination import Page, PageQuery, fetch_page
 from mezanino.members.access import Actor
 from mezanino.office.calendar import get_day_interval
 from mezanino.office.context import ServiceContext
+from mezanino.reservations.availability import match_overlap
 from mezanino.reservations.models import Reservation, ReservationState
 from mezanino.reservations.rules import MAX_DURATION, get_free_cancellation_deadline
 from mezanino.reservations.schemas import Period, ReservationQuery, ReservationRead, TakenSlotRead
@@ -50,7 +51,7 @@ async def get_reservation_read(
 ) -> ReservationRead:
     statement = RESERVATION_ROWS_STATEMENT.where(Reservation.id == reservation_id)
     row = await context.db_session.scalar(statement)
-    if row is None or not actor.can_access(row.member_id):
+    if row is None or row.block_id or not actor.can_access(row.member_id):
         raise NotFoundError(reservation_id=reservation_id)
     return build_reservation_read(row)
 
@@ -80,7 +81,7 @@ async def list_room_reservations(
     context: ServiceContext, *, actor: Actor, room_id: UUID, day: date, query: PageQuery
 ) -> Page[ReservationRead | TakenSlotRead]:
     def build_item(row: Row[Any]) -> ReservationRead | TakenSlotRead:
-        if actor.can_access(row.member_id):
+        if row.block_id is None and actor.can_access(row.member_id):
             return build_reservation_read(row)
         return TakenSlotRead.model_validate(row)
 
@@ -88,8 +89,7 @@ async def list_room_reservations(
         context.db_session,
         RESERVATION_ROWS_STATEMENT.where(
             Reservation.room_id == room_id,
-            Reservation.state != ReservationState.CANCELLED,
-            match_day(context, day),
+            match_overlap(*map(literal, get_day_interval(context.office, day))),
         ),
         query=query,
         order_by=[Reservation.start, Reservation.id],

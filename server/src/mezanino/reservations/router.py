@@ -6,7 +6,7 @@ from fastapi import APIRouter, Query
 from mezanino.auth.dependencies import ActorDep, IdempotencyDep
 from mezanino.core.pagination import Page
 from mezanino.office.context import ContextDep
-from mezanino.reservations import availability, queries, service
+from mezanino.reservations import availability, cancellation, queries, service
 from mezanino.reservations.schemas import (
     AvailabilityQuery,
     AvailabilityRead,
@@ -79,6 +79,6 @@ async def cancel_reservation(
     actor: ActorDep,
     expect_no_charge: Annotated[bool, Query(alias="expectNoCharge")] = False,
 ) -> ReservationRead:
-    return await service.cancel_reservation(
+    return await cancellation.cancel_reservation(
         context, actor=actor, reservation_id=id, expect_no_charge=expect_no_charge
     )

@@ -7,17 +7,23 @@ from mezanino.office.models import OfficeSettings
 from mezanino.reservations import errors
 
 STEP_MINUTES = 30
+STEP = timedelta(minutes=STEP_MINUTES)
 MAX_DURATION_MINUTES = 480
 MAX_DURATION = timedelta(minutes=MAX_DURATION_MINUTES)
 FREE_CANCELLATION_NOTICE = timedelta(minutes=120)
 
 
+def validate_steps(office: OfficeSettings, interval: Interval) -> None:
+    for bound in interval:
+        timestamp = convert_to_office_time(office, bound)
+        if timestamp.minute % STEP_MINUTES or timestamp.second or timestamp.microsecond:
+            raise errors.OffStepTimeError(timestamp=timestamp, step_minutes=STEP_MINUTES)
+
+
 def validate_interval(office: OfficeSettings, interval: Interval, *, now: datetime) -> None:
     """Raise unless `interval` is on the step grid, of a valid length, future, and in open hours."""
     start, end = (convert_to_office_time(office, timestamp) for timestamp in interval)
-    for timestamp in (start, end):
-        if timestamp.minute % STEP_MINUTES or timestamp.second or timestamp.microsecond:
-            raise errors.OffStepTimeError(timestamp=timestamp, step_minutes=STEP_MINUTES)
+    validate_steps(office, interval)
     if interval.duration_minutes < STEP_MINUTES:
         raise errors.DurationTooShortError(duration_minutes=interval.duration_minutes)
     if interval.duration_minutes > MAX_DURATION_MINUTES:

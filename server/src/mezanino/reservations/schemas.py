@@ -74,6 +74,7 @@ class ReservationRead(ResponseModel):
     room_name: str
     room_type: RoomType
     member_id: UUID
+    series_id: UUID | None
     title: str
     start: OfficeTimestamp
     end: OfficeTimestamp
@@ -83,6 +84,17 @@ class ReservationRead(ResponseModel):
     is_cost_due: bool
     free_cancellation_until: OfficeTimestamp | None
     updated_at: OfficeTimestamp
+
+
+class ExtensionOfferRead(ResponseModel):
+    """The free slot that follows a reservation in progress."""
+
+    room_id: UUID
+    room_name: str
+    title: str
+    start: OfficeTimestamp
+    end: OfficeTimestamp
+    quote: QuoteRead
 
 
 class TakenSlotRead(ResponseModel):

@@ -1,4 +1,4 @@
-"""Creates, changes and cancels reservations. Locks: the member, then rooms in id order."""
+"""Creates and changes reservations. Locks: the member, then rooms in id order."""
 
 from datetime import datetime
 from uuid import UUID, uuid4
@@ -19,7 +19,6 @@ from mezanino.reservations.availability import is_slot_taken
 from mezanino.reservations.models import Reservation, ReservationState
 from mezanino.reservations.pricing import PricedSlot, price_slot
 from mezanino.reservations.queries import build_reservation_read
-from mezanino.reservations.rules import is_cancellation_free
 from mezanino.reservations.schemas import (
     QuoteQuery,
     QuoteRead,
@@ -27,6 +26,7 @@ from mezanino.reservations.schemas import (
     ReservationRead,
     ReservationUpdate,
 )
+from mezanino.reservations.waitlist.service import announce_released_slot
 from mezanino.rooms.models import Room
 from mezanino.rooms.service import get_room
 
@@ -36,7 +36,7 @@ async def get_reservation(
 ) -> Reservation:
     """Return a reservation. With `lock`, lock its member and read the row again under the lock."""
     reservation = await context.db_session.get(Reservation, reservation_id)
-    if reservation is None or not actor.can_access(reservation.member_id):
+    if reservation is None or reservation.block_id or not actor.can_access(reservation.member_id):
         raise NotFoundError(reservation_id=reservation_id)
     if lock:
         await lock_member(context, member_id=reservation.member_id)
@@ -44,26 +44,37 @@ async def get_reservation(
     return reservation
 
 
+async def lock_rooms(context: ServiceContext, room_ids: set[UUID]) -> dict[UUID, Room]:
+    return {
+        room_id: await get_room(context, room_id=room_id, lock=True) for room_id in sorted(room_ids)
+    }
+
+
 def require_not_started(context: ServiceContext, reservation: Reservation) -> None:
     if reservation.start <= context.now or reservation.state is ReservationState.COMPLETED:
         raise errors.ReservationStartedError(start=reservation.start, now=context.now)
 
 
-async def assign_slot(
+async def require_bookable_slot(
     context: ServiceContext,
-    reservation: Reservation,
-    *,
     slot: PricedSlot,
+    *,
     expected_price_cents: int | None,
+    moved_reservation_id: UUID | None = None,
 ) -> None:
-    """Give `reservation` the slot and its cost. The caller holds the member and room locks."""
     if await is_slot_taken(
-        context, room_id=slot.room.id, interval=slot.interval, ignored_reservation_id=reservation.id
+        context,
+        room_id=slot.room.id,
+        interval=slot.interval,
+        ignored_reservation_id=moved_reservation_id,
     ):
         raise errors.SlotTakenError(room_id=slot.room.id, start=slot.interval.start)
     if expected_price_cents is not None and expected_price_cents != slot.quote.price_cents:
         raise errors.PriceChangedError(quote=slot.quote, expected_price_cents=expected_price_cents)
-    await release_package_minutes(context, reservation)
+
+
+def assign_slot(context: ServiceContext, reservation: Reservation, slot: PricedSlot) -> None:
+    """Give `reservation` the slot and its cost. The caller holds the member and room locks."""
     reservation.room_id = slot.room.id
     reservation.start, reservation.end = slot.interval
     reservation.package_id = slot.quote.package_id
@@ -123,6 +134,28 @@ def save_reservation(
     return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
 
 
+def book_slot(
+    context: ServiceContext,
+    slot: PricedSlot,
+    *,
+    actor: Actor,
+    member_id: UUID,
+    title: str,
+    series_id: UUID | None = None,
+) -> ReservationRead:
+    reservation = Reservation(
+        id=uuid4(),
+        member_id=member_id,
+        series_id=series_id,
+        title=title or slot.room.name,
+        state=ReservationState.BOOKED,
+    )
+    assign_slot(context, reservation, slot)
+    return save_reservation(
+        context, reservation, room=slot.room, actor=actor, action=audit.RESERVATION_CREATED
+    )
+
+
 async def quote_reservation(
     context: ServiceContext, *, actor: Actor, query: QuoteQuery
 ) -> QuoteRead:
@@ -149,17 +182,33 @@ async def create_reservation(
     room = await get_room(context, room_id=create.room_id, lock=True)
     interval = Interval(create.start, create.end)
     slot = await price_slot(context, member_id=member_id, room=room, interval=interval)
-    reservation = Reservation(
-        id=uuid4(),
-        member_id=member_id,
-        title=create.title or room.name,
-        state=ReservationState.BOOKED,
+    await require_bookable_slot(context, slot, expected_price_cents=create.expected_price_cents)
+    return book_slot(context, slot, actor=actor, member_id=member_id, title=create.title)
+
+
+async def move_reservation(
+    context: ServiceContext,
+    reservation: Reservation,
+    *,
+    room: Room,
+    interval: Interval,
+    expected_price_cents: int | None,
+) -> None:
+    member_id = reservation.member_id
+    slot = await price_slot(
+        context, member_id=member_id, room=room, interval=interval, moved_reservation=reservation
     )
-    await assign_slot(
-        context, reservation, slot=slot, expected_price_cents=create.expected_price_cents
+    await require_bookable_slot(
+        context,
+        slot,
+        expected_price_cents=expected_price_cents,
+        moved_reservation_id=reservation.id,
     )
-    return save_reservation(
-        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CREATED
+    previous_room_id, previous_interval = reservation.room_id, reservation.interval
+    await release_package_minutes(context, reservation)
+    assign_slot(context, reservation, slot)
+    await announce_released_slot(
+        context, room_id=previous_room_id, interval=previous_interval, former_member_id=member_id
     )
 
 
@@ -173,57 +222,23 @@ async def update_reservation(
         raise errors.ReservationCancelledError(reservation_id=reservation_id)
     require_not_started(context, reservation)
     new_room_id = update.room_id or reservation.room_id
-    locked_rooms = {
-        room_id: await get_room(context, room_id=room_id, lock=True)
-        for room_id in sorted({reservation.room_id, new_room_id})
-    }
+    locked_rooms = await lock_rooms(context, {reservation.room_id, new_room_id})
     room = locked_rooms[new_room_id]
     interval = Interval(update.start or reservation.start, update.end or reservation.end)
+    title = update.title or reservation.title
     if room.id != reservation.room_id or interval != reservation.interval:
-        slot = await price_slot(
-            context,
-            member_id=reservation.member_id,
-            room=room,
-            interval=interval,
-            moved_reservation=reservation,
-        )
-        await assign_slot(
-            context, reservation, slot=slot, expected_price_cents=update.expected_price_cents
-        )
-    reservation.title = update.title or reservation.title
-    reservation.state = ReservationState.CHANGED
-    return save_reservation(
-        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CHANGED
-    )
-
-
-async def cancel_reservation(
-    context: ServiceContext, *, actor: Actor, reservation_id: UUID, expect_no_charge: bool
-) -> ReservationRead:
-    """Cancel a reservation. Repeating the cancellation returns it unchanged."""
-    reservation = await get_reservation(
-        context, actor=actor, reservation_id=reservation_id, lock=True
-    )
-    room = await get_room(context, room_id=reservation.room_id, lock=True)
-    if reservation.state is ReservationState.CANCELLED:
-        return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
-    require_not_started(context, reservation)
-    if is_cancellation_free(
-        start=reservation.start, is_cost_due=reservation.is_cost_due, now=context.now
-    ):
-        await release_package_minutes(context, reservation)
-    elif expect_no_charge:
-        raise errors.CancellationChargeError(start=reservation.start, now=context.now)
-    else:
-        reservation.is_cost_due = True
-        charge_reservation(
+        await move_reservation(
             context,
             reservation,
-            kind=ChargeKind.LATE_CANCELLATION,
-            room_name=room.name,
-            occurred_at=context.now,
+            room=room,
+            interval=interval,
+            expected_price_cents=update.expected_price_cents,
         )
-    reservation.state = ReservationState.CANCELLED
+    elif title == reservation.title:
+        return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
+    reservation.title = title
+    reservation.state = ReservationState.CHANGED
+    reservation.revision += 1
     return save_reservation(
-        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CANCELLED
+        context, reservation, room=room, actor=actor, action=audit.RESERVATION_CHANGED
     )

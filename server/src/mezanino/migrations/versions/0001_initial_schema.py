@@ -215,6 +215,22 @@ def upgrade() -> None:
         op.f("ix_auth_sessions_member_id"), "auth_sessions", ["member_id"], unique=False
     )
     op.create_table(
+        "calendar_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_calendar_feeds_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("member_id", name=op.f("uq_calendar_feeds_member_id")),
+        sa.UniqueConstraint("token", name=op.f("uq_calendar_feeds_token")),
+    )
+    op.create_table(
         "hour_packages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -470,6 +486,76 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_print_jobs_updated_at"), "print_jobs", ["updated_at"], unique=False)
     op.create_table(
+        "room_blocks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("created_by_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by_id"],
+            ["members.id"],
+            name=op.f("fk_room_blocks_created_by_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_room_blocks_room_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_room_blocks")),
+    )
+    op.create_index(op.f("ix_room_blocks_end"), "room_blocks", ["end"], unique=False)
+    op.create_table(
+        "sent_reminders",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_sent_reminders_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_sent_reminders")),
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_expires_at"), "sent_reminders", ["expires_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_sent_reminders_member_id"), "sent_reminders", ["member_id"], unique=False
+    )
+    op.create_table(
+        "waitlist_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("room_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("end", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_waitlist_entries_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["room_id"], ["rooms.id"], name=op.f("fk_waitlist_entries_room_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entries")),
+        sa.UniqueConstraint(
+            "member_id",
+            "start",
+            "end",
+            "room_id",
+            name=op.f("uq_waitlist_entries_member_id_start_end_room_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_waitlist_entries_room_id_start"),
+        "waitlist_entries",
+        ["room_id", "start"],
+        unique=False,
+    )
+    op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -649,7 +735,9 @@ def upgrade() -> None:
         "reservations",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("room_id", sa.Uuid(), nullable=False),
-        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=True),
+        sa.Column("block_id", sa.Uuid(), nullable=True),
+        sa.Column("series_id", sa.Uuid(), nullable=True),
         sa.Column("title", sa.Text(), nullable=False),
         sa.Column("start", sa.DateTime(timezone=True), nullable=False),
         sa.Column("end", sa.DateTime(timezone=True), nullable=False),
@@ -664,20 +752,31 @@ def upgrade() -> None:
                 native_enum=False,
                 length=32,
             ),
-            nullable=False,
+            nullable=True,
         ),
         sa.Column("package_id", sa.Uuid(), nullable=True),
         sa.Column("price_cents", sa.BigInteger(), nullable=False),
         sa.Column("is_cost_due", sa.Boolean(), nullable=False),
+        sa.Column("revision", sa.BigInteger(), server_default="0", nullable=False),
         sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
         postgresql.ExcludeConstraint(
             (sa.text('tstzrange(start, "end")'), "&&"),
             (sa.column("room_id"), "="),
-            where=sa.text("state <> 'cancelled'"),
+            where=sa.text("reservations.state IS DISTINCT FROM 'cancelled'"),
             using="gist",
             name="ex_reservations_overlap",
         ),
+        sa.CheckConstraint(
+            "num_nulls(member_id, block_id) = 1 AND num_nulls(state, block_id) = 1",
+            name=op.f("ck_reservations_member_or_block"),
+        ),
         sa.CheckConstraint('start < "end"', name=op.f("ck_reservations_start_before_end")),
+        sa.ForeignKeyConstraint(
+            ["block_id"],
+            ["room_blocks.id"],
+            name=op.f("fk_reservations_block_id"),
+            ondelete="CASCADE",
+        ),
         sa.ForeignKeyConstraint(
             ["member_id"],
             ["members.id"],
@@ -699,6 +798,13 @@ def upgrade() -> None:
         ["end"],
         unique=False,
         postgresql_where=sa.text("reservations.state IN ('booked', 'changed')"),
+    )
+    op.create_index(
+        op.f("ix_reservations_block_id"),
+        "reservations",
+        ["block_id"],
+        unique=False,
+        postgresql_where=sa.text("block_id IS NOT NULL"),
     )
     op.create_index(
         op.f("ix_reservations_member_id_start_id"),

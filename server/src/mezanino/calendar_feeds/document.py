@@ -1,0 +1,50 @@
+"""Writes a member's reservations as an iCalendar document."""
+
+from datetime import timedelta
+from typing import Any
+
+from icalendar import STATUS, Calendar, Event, vDuration
+from sqlalchemy import Row
+
+from mezanino.calendar_feeds.models import CalendarFeed
+from mezanino.office.context import ServiceContext
+from mezanino.reservations.models import Reservation, ReservationState
+from mezanino.reservations.queries import RESERVATION_ROWS_STATEMENT
+
+PRODUCT_ID = "-//Mezanino//Reservations//EN"
+HISTORY_DURATION = timedelta(days=90)
+REFRESH_INTERVAL = timedelta(minutes=15)
+
+
+def build_event(reservation: Row[Any], *, office_name: str) -> Event:
+    is_cancelled = reservation.state is ReservationState.CANCELLED
+    return Event.new(
+        uid=str(reservation.id),
+        sequence=reservation.revision,
+        stamp=reservation.updated_at,
+        last_modified=reservation.updated_at,
+        start=reservation.start,
+        end=reservation.end,
+        summary=reservation.title,
+        location=f"{reservation.room_name}, {office_name}",
+        status=STATUS.CANCELLED if is_cancelled else STATUS.CONFIRMED,
+    )
+
+
+async def render_feed(context: ServiceContext, feed: CalendarFeed) -> bytes:
+    rows = await context.db_session.scalars(
+        RESERVATION_ROWS_STATEMENT.where(
+            Reservation.member_id == feed.member_id,
+            Reservation.start > context.now - HISTORY_DURATION,
+        ).order_by(Reservation.start)
+    )
+    calendar = Calendar.new(
+        uid=str(feed.id),
+        prodid=PRODUCT_ID,
+        name=context.office.name,
+        refresh_interval=REFRESH_INTERVAL,
+        subcomponents=[build_event(row, office_name=context.office.name) for row in rows],
+    )
+    # Outlook reads this property instead of REFRESH-INTERVAL.
+    calendar.add("X-PUBLISHED-TTL", vDuration(REFRESH_INTERVAL))
+    return bytes(calendar.to_ical())

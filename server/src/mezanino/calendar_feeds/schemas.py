@@ -1,0 +1,7 @@
+from mezanino.core.schemas import ResponseModel
+
+
+class CalendarFeedRead(ResponseModel):
+    """`url` is null while the member has no link."""
+
+    url: str | None
