@@ -13,6 +13,7 @@ from dev.snapshot import Snapshot
 from mezanino.core.fields import Timestamp
 from mezanino.core.runtime import RuntimeDep
 from mezanino.core.schemas import RequestModel
+from mezanino.health.heartbeat import run_job
 from mezanino.schedule import JOBS
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
@@ -86,7 +87,7 @@ async def list_emails(state: DevStateDep) -> dict[str, list[SentEmail]]:
 @router.post("/jobs/run")
 async def run_jobs(runtime: RuntimeDep) -> dict[str, list[str]]:
     for job in JOBS:
-        await job.run(runtime)
+        await run_job(runtime, job)
     return {"items": [job.name for job in JOBS]}
 
 

@@ -1,3 +1,4 @@
+import { useLiveUpdates } from '../features/live/useLiveUpdates';
 import { useGetOfficeQuery } from '../features/office/api';
 import { useGetProfileQuery } from '../features/profile/api';
 import { useLanguageSync } from '../features/profile/useLanguageSync';
@@ -16,6 +17,7 @@ export function SessionEffects() {
   useGetOfficeQuery();
   useGetProfileQuery();
   useLanguageSync();
+  useLiveUpdates();
   usePushRegistration();
   usePushNavigation();
   useRefetchOnPush();

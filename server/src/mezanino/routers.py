@@ -9,6 +9,7 @@ from mezanino.health.router import router as health_router
 from mezanino.home.router import router as home_router
 from mezanino.invoices.billing_run_router import router as invoices_billing_run_router
 from mezanino.invoices.router import router as invoices_router
+from mezanino.live.router import router as live_router
 from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
 from mezanino.notifications.router import router as notifications_router
@@ -33,6 +34,7 @@ ROUTERS = (
     home_router,
     invoices_billing_run_router,
     invoices_router,
+    live_router,
     members_directory_router,
     members_router,
     notifications_router,

@@ -4,12 +4,14 @@ from datetime import timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
 
 from mezanino.auth import tokens
 from mezanino.auth.errors import InvalidCredentialsError
 from mezanino.auth.models import AuthSession
 from mezanino.auth.schemas import AuthTokensRead
 from mezanino.core.errors import UnauthorizedError
+from mezanino.core.events import notify_revocation
 from mezanino.core.i18n import Language
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
@@ -73,10 +75,14 @@ async def refresh_auth_session(context: ServiceContext, *, refresh_token: str) -
     return issue_tokens(context, auth_session=auth_session, member=member)
 
 
+async def require_auth_session(db_session: AsyncSession, *, actor: Actor) -> None:
+    if not await db_session.scalar(AUTH_SESSION_STATEMENT, {"id": actor.auth_session_id}):
+        raise UnauthorizedError(auth_session_id=actor.auth_session_id)
+
+
 async def authenticate_access_token(context: ServiceContext, *, access_token: str) -> Actor:
     actor = tokens.decode_access_token(context.settings, access_token, now=context.now)
-    if not await context.db_session.scalar(AUTH_SESSION_STATEMENT, {"id": actor.auth_session_id}):
-        raise UnauthorizedError(auth_session_id=actor.auth_session_id)
+    await require_auth_session(context.db_session, actor=actor)
     return actor
 
 
@@ -84,7 +90,16 @@ async def revoke_auth_session(context: ServiceContext, *, actor: Actor) -> None:
     await context.db_session.execute(
         delete(AuthSession).where(AuthSession.id == actor.auth_session_id)
     )
+    await notify_revocation(context.db_session)
 
 
-async def revoke_member_auth_sessions(context: ServiceContext, *, member_id: UUID) -> None:
-    await context.db_session.execute(delete(AuthSession).where(AuthSession.member_id == member_id))
+async def revoke_member_auth_sessions(
+    context: ServiceContext, *, member_id: UUID, kept_auth_session_id: UUID | None = None
+) -> None:
+    await context.db_session.execute(
+        delete(AuthSession).where(
+            AuthSession.member_id == member_id,
+            AuthSession.id.is_distinct_from(kept_auth_session_id),
+        )
+    )
+    await notify_revocation(context.db_session)

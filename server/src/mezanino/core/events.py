@@ -9,6 +9,7 @@ from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 EVENT_CHANNEL = "mezanino_events"
+REVOCATION_CHANNEL = "mezanino_revocations"
 NOTIFY_STATEMENT = text(
     "SELECT pg_notify(:channel, payload) FROM unnest(CAST(:payloads AS text[])) AS payload"
 )
@@ -55,3 +56,8 @@ async def notify_published_events(db_session: AsyncSession) -> None:
     events = db_session.info.pop("events", ())
     if payloads := [LIVE_EVENT_ADAPTER.dump_json(event).decode() for event in events]:
         await db_session.execute(NOTIFY_STATEMENT, {"channel": EVENT_CHANNEL, "payloads": payloads})
+
+
+async def notify_revocation(db_session: AsyncSession) -> None:
+    """On commit, make every process close the WebSockets of AuthSessions that no longer exist."""
+    await db_session.execute(NOTIFY_STATEMENT, {"channel": REVOCATION_CHANNEL, "payloads": [""]})
