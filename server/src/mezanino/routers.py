@@ -1,5 +1,6 @@
 """Every router of the API."""
 
+from mezanino.auth.password_change_router import router as auth_password_change_router
 from mezanino.auth.password_page_router import router as auth_password_page_router
 from mezanino.auth.router import router as auth_router
 from mezanino.calendar_feeds.router import router as calendar_feeds_router
@@ -10,6 +11,8 @@ from mezanino.home.router import router as home_router
 from mezanino.invoices.billing_run_router import router as invoices_billing_run_router
 from mezanino.invoices.router import router as invoices_router
 from mezanino.live.router import router as live_router
+from mezanino.members.administration_router import router as members_administration_router
+from mezanino.members.company_router import router as members_company_router
 from mezanino.members.directory_router import router as members_directory_router
 from mezanino.members.router import router as members_router
 from mezanino.notifications.router import router as notifications_router
@@ -26,6 +29,7 @@ from mezanino.rooms.router import router as rooms_router
 
 ROUTERS = (
     health_router,
+    auth_password_change_router,
     auth_password_page_router,
     auth_router,
     calendar_feeds_router,
@@ -35,6 +39,8 @@ ROUTERS = (
     invoices_billing_run_router,
     invoices_router,
     live_router,
+    members_administration_router,
+    members_company_router,
     members_directory_router,
     members_router,
     notifications_router,

@@ -27,3 +27,11 @@ async def test_invalid_phone_is_refused_with_a_field_message(member):
     response = await member.patch("/me", json={"phone": "call me"})
 
     assert response.json()["fields"] == {"phone": "Enter a phone number of 8 to 15 digits."}
+
+
+async def test_notification_toggle_changes_only_its_category(member):
+    prefs = (await member.patch("/me", json={"prefs": {"bookingStart": False}})).json()["prefs"]
+
+    assert [category for category, is_enabled in prefs.items() if not is_enabled] == [
+        "bookingStart"
+    ]

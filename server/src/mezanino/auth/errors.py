@@ -1,4 +1,4 @@
-from mezanino.core.errors import InvalidInputError, UnauthorizedError
+from mezanino.core.errors import ConflictError, InvalidInputError, UnauthorizedError
 from mezanino.core.i18n import LocalizedText
 
 
@@ -12,4 +12,20 @@ class InvalidPasswordTokenError(InvalidInputError):
     message = LocalizedText(
         en="This link has expired or was already used. Ask for a new one in the app.",
         pt="Este link expirou ou já foi usado. Peça um novo no aplicativo.",
+    )
+
+
+class WrongCurrentPasswordError(InvalidInputError):
+    code = "wrong_current_password"
+    field = "currentPassword"
+    message = LocalizedText(
+        en="This is not your current password.", pt="Esta não é a sua senha atual."
+    )
+
+
+class InvitationAcceptedError(ConflictError):
+    code = "invitation_accepted"
+    message = LocalizedText(
+        en="This person has already accepted the invitation.",
+        pt="Esta pessoa já aceitou o convite.",
     )

@@ -69,16 +69,17 @@ async def get_token_member_id(context: ServiceContext, *, token: str) -> UUID:
     return member_id
 
 
+async def revoke_password_links(context: ServiceContext, *, member_id: UUID) -> set[str]:
+    """Delete every token of the member, and return their hashes."""
+    statement = delete(PasswordToken).where(PasswordToken.member_id == member_id)
+    return set(await context.db_session.scalars(statement.returning(PasswordToken.token_hash)))
+
+
 async def redeem_password_token(context: ServiceContext, *, token: str, password_hash: str) -> None:
     """Set the password, and end every link and AuthSession of the token's member."""
     member_id = await get_token_member_id(context, token=token)
     await lock_member(context, member_id=member_id)
-    deleted_hashes = await context.db_session.scalars(
-        delete(PasswordToken)
-        .where(PasswordToken.member_id == member_id)
-        .returning(PasswordToken.token_hash)
-    )
-    if hash_token(token) not in deleted_hashes.all():
+    if hash_token(token) not in await revoke_password_links(context, member_id=member_id):
         raise InvalidPasswordTokenError
     member = await get_member(context, member_id=member_id)
     member.password_hash = password_hash

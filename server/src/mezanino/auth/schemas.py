@@ -37,6 +37,11 @@ class PasswordResetConfirmation(RequestModel):
     password: NewPassword
 
 
+class PasswordChange(RequestModel):
+    current_password: Password
+    new_password: NewPassword
+
+
 class AuthTokensRead(ResponseModel):
     access_token: str
     refresh_token: str

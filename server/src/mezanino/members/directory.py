@@ -21,6 +21,10 @@ async def list_members(context: ServiceContext, *, query: MemberQuery) -> Page[D
         statement = statement.where(Member.role == query.role)
     if query.active is not None:
         statement = statement.where(Member.active == query.active)
+    if query.company_id:
+        statement = statement.where(Member.company_id == query.company_id)
+    if query.is_invitation_pending is not None:
+        statement = statement.where(Member.password_hash.is_(None) == query.is_invitation_pending)
     return await fetch_page(
         context.db_session,
         statement.options(undefer(Member.search_text)),

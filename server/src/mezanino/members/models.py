@@ -51,6 +51,10 @@ class Member(Entity):
     company: Mapped[Company | None] = relationship(lazy="joined")
 
     @property
+    def is_invitation_pending(self) -> bool:
+        return self.password_hash is None
+
+    @property
     def prefs(self) -> dict[str, bool]:
         return {
             "front_desk": self.notify_front_desk,

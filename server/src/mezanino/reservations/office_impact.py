@@ -1,0 +1,51 @@
+"""Finds the reservations that a change to a room or to opening hours affects."""
+
+from uuid import UUID
+
+from sqlalchemy import exists, func, select
+
+from mezanino.members.models import Member
+from mezanino.office.calendar import Interval, get_office_date, get_opening_interval
+from mezanino.office.context import ServiceContext
+from mezanino.office.models import OfficeSettings
+from mezanino.office.schemas import AffectedReservationRead
+from mezanino.reservations.models import Reservation
+from mezanino.reservations.queries import match_upcoming
+from mezanino.rooms.models import Room
+from mezanino.rooms.service import RoomUsage
+
+
+def is_within_opening_hours(office: OfficeSettings, interval: Interval) -> bool:
+    opening = get_opening_interval(office, get_office_date(office, interval.start))
+    return opening is not None and opening.start <= interval.start and interval.end <= opening.end
+
+
+async def list_reservations_outside_opening_hours(
+    context: ServiceContext,
+) -> list[AffectedReservationRead]:
+    rows = await context.db_session.execute(
+        select(
+            Reservation.id,
+            Reservation.start,
+            Reservation.end,
+            Reservation.member_id,
+            Member.name.label("member_name"),
+            Room.name.label("room_name"),
+        )
+        .join(Member, Member.id == Reservation.member_id)
+        .join(Room, Room.id == Reservation.room_id)
+        .where(match_upcoming(context))
+        .order_by(Reservation.start, Reservation.id)
+    )
+    return [
+        AffectedReservationRead.model_validate(row)
+        for row in rows
+        if not is_within_opening_hours(context.office, Interval(row.start, row.end))
+    ]
+
+
+async def get_room_usage(context: ServiceContext, *, room_id: UUID) -> RoomUsage:
+    is_in_room = Reservation.room_id == room_id
+    upcoming_count = select(func.count()).where(is_in_room, match_upcoming(context))
+    statement = select(upcoming_count.scalar_subquery(), exists().where(is_in_room))
+    return RoomUsage(*(await context.db_session.execute(statement)).one())
