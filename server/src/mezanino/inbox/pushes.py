@@ -1,0 +1,82 @@
+"""The pushes of alerts and notices. Each carries the member's unread count as its badge."""
+
+from datetime import timedelta
+
+from sqlalchemy import select
+
+from mezanino.core.i18n import LocalizedText
+from mezanino.front_desk.models import Alert, AlertKind
+from mezanino.inbox.service import UNREAD_ALERT_COUNT, UNREAD_NOTICE_COUNT, get_unread_counts
+from mezanino.members.models import Member, Role
+from mezanino.notices.models import Notice
+from mezanino.notices.queries import build_unread_parameters
+from mezanino.notifications.service import NotificationTemplate, Push, enqueue_pushes
+from mezanino.office.context import ServiceContext
+
+VERBATIM_BODY = LocalizedText(en="{body}", pt="{body}")
+ALERT_TEMPLATES = {
+    AlertKind.CALL: NotificationTemplate(
+        title=LocalizedText(en="{sender} called", pt="{sender} ligou"),
+        body=VERBATIM_BODY,
+        time_to_live=timedelta(hours=12),
+    ),
+    AlertKind.VISITOR: NotificationTemplate(
+        title=LocalizedText(en="{sender} is at reception", pt="{sender} está na recepção"),
+        body=VERBATIM_BODY,
+        time_to_live=timedelta(minutes=15),
+    ),
+    AlertKind.MAIL: NotificationTemplate(
+        title=LocalizedText(en="Mail from {sender}", pt="Entrega de {sender}"),
+        body=VERBATIM_BODY,
+        time_to_live=timedelta(days=2),
+    ),
+}
+MESSAGE_TEMPLATE = NotificationTemplate(
+    title=LocalizedText(en="{sender} left a message", pt="{sender} deixou um recado"),
+    body=VERBATIM_BODY,
+    time_to_live=timedelta(days=1),
+)
+NOTICE_TEMPLATE = NotificationTemplate(
+    title=LocalizedText(en="{title}", pt="{title}"),
+    body=VERBATIM_BODY,
+    time_to_live=timedelta(days=1),
+)
+DEFAULT_ALERT_BODIES = {
+    AlertKind.CALL: LocalizedText(en="Reception took the call.", pt="A recepção atendeu."),
+    AlertKind.VISITOR: LocalizedText(en="Tap to reply.", pt="Toque para responder."),
+    AlertKind.MAIL: LocalizedText(en="Collect it at reception.", pt="Retire na recepção."),
+}
+NOTICE_RECIPIENTS_STATEMENT = select(Member.id, UNREAD_ALERT_COUNT + UNREAD_NOTICE_COUNT).where(
+    Member.role == Role.MEMBER, Member.active, Member.notify_notices
+)
+
+
+async def push_alert(context: ServiceContext, *, alert: Alert) -> None:
+    unread_counts = await get_unread_counts(context, member_id=alert.member_id)
+    push = Push(
+        member_id=alert.member_id,
+        record_id=alert.id,
+        template=MESSAGE_TEMPLATE if alert.message_id else ALERT_TEMPLATES[alert.kind],
+        values={"sender": alert.sender, "body": alert.detail or DEFAULT_ALERT_BODIES[alert.kind]},
+        link="/alerts?section=frontDesk",
+        badge=unread_counts.total,
+    )
+    await enqueue_pushes(context, [push], preference=Member.notify_front_desk)
+
+
+async def push_notice(context: ServiceContext, *, notice: Notice) -> None:
+    recipients = await context.db_session.execute(
+        NOTICE_RECIPIENTS_STATEMENT, build_unread_parameters(context)
+    )
+    pushes = [
+        Push(
+            member_id=member_id,
+            record_id=notice.id,
+            template=NOTICE_TEMPLATE,
+            values={"title": notice.title, "body": notice.body},
+            link="/alerts?section=notices",
+            badge=unread_count,
+        )
+        for member_id, unread_count in recipients
+    ]
+    await enqueue_pushes(context, pushes)

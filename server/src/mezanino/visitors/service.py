@@ -1,0 +1,88 @@
+from datetime import datetime
+from uuid import UUID
+
+from mezanino.core.errors import ConflictError, InvalidInputError, NotFoundError
+from mezanino.core.events import Topic, publish_event
+from mezanino.core.i18n import LocalizedText
+from mezanino.front_desk.models import Alert, AlertKind
+from mezanino.front_desk.schemas import AlertCreate
+from mezanino.front_desk.service import create_alert
+from mezanino.members.access import Actor
+from mezanino.members.service import lock_member
+from mezanino.office.calendar import get_office_date
+from mezanino.office.context import ServiceContext
+from mezanino.visitors.models import ExpectedVisitor
+from mezanino.visitors.queries import get_visitor_read
+from mezanino.visitors.schemas import VisitorCreate, VisitorUpdate
+
+
+class VisitInPastError(InvalidInputError):
+    code = "visit_in_past"
+    field = "expectedAt"
+    message = LocalizedText(
+        en="Choose today or a later date.", pt="Escolha hoje ou uma data futura."
+    )
+
+
+class VisitorArrivedError(ConflictError):
+    code = "visitor_already_arrived"
+    message = LocalizedText(en="This visitor has already arrived.", pt="Esta visita já chegou.")
+
+
+def validate_expected_at(context: ServiceContext, expected_at: datetime) -> None:
+    if get_office_date(context.office, expected_at) < context.today:
+        raise VisitInPastError(expected_at=expected_at, today=context.today)
+
+
+async def create_visitor(
+    context: ServiceContext, *, actor: Actor, create: VisitorCreate
+) -> ExpectedVisitor:
+    member_id = actor.resolve_member_id(create.member_id)
+    validate_expected_at(context, create.expected_at)
+    await lock_member(context, member_id=member_id, require_active=True)
+    visitor = ExpectedVisitor(**create.model_dump(exclude={"member_id"}), member_id=member_id)
+    context.db_session.add(visitor)
+    await context.db_session.flush()
+    publish_event(context.db_session, Topic.VISITORS, member_id=member_id)
+    return visitor
+
+
+async def lock_pending_visitor(
+    context: ServiceContext, *, actor: Actor, visitor_id: UUID
+) -> ExpectedVisitor:
+    """Lock the visitor's member, and return the visitor unless they have arrived."""
+    member_id = (await get_visitor_read(context, actor=actor, visitor_id=visitor_id)).member_id
+    await lock_member(context, member_id=member_id)
+    visitor = await context.db_session.get(ExpectedVisitor, visitor_id)
+    if visitor is None:
+        raise NotFoundError(visitor_id=visitor_id)
+    if visitor.alert_id:
+        raise VisitorArrivedError(visitor_id=visitor_id, alert_id=visitor.alert_id)
+    return visitor
+
+
+async def update_visitor(
+    context: ServiceContext, *, actor: Actor, visitor_id: UUID, update: VisitorUpdate
+) -> None:
+    visitor = await lock_pending_visitor(context, actor=actor, visitor_id=visitor_id)
+    if update.expected_at:
+        validate_expected_at(context, update.expected_at)
+    for name, value in update.get_changes().items():
+        setattr(visitor, name, value)
+    publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
+
+
+async def delete_visitor(context: ServiceContext, *, actor: Actor, visitor_id: UUID) -> None:
+    visitor = await lock_pending_visitor(context, actor=actor, visitor_id=visitor_id)
+    await context.db_session.delete(visitor)
+    publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
+
+
+async def record_arrival(context: ServiceContext, *, actor: Actor, visitor_id: UUID) -> Alert:
+    """Raise the visitor alert, and return it."""
+    visitor = await lock_pending_visitor(context, actor=actor, visitor_id=visitor_id)
+    create = AlertCreate(member_id=visitor.member_id, kind=AlertKind.VISITOR, sender=visitor.name)
+    alert = await create_alert(context, create=create)
+    visitor.alert_id = alert.id
+    publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
+    return alert
