@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { useIsOnline } from '../../shared/state/network';
+import { spacing } from '../../shared/theme';
+import { LinkButton, Row, Text, WriteFeedback } from '../../shared/ui';
+
+/** The number of unread items in a list. `markAllMutation` marks them all read. */
+export function UnreadSummary({ count, markAllMutation }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const markAll = useWrite(markAllMutation);
+  if (!count) return null;
+  return (
+    <>
+      <Row justify="space-between" isWrapping style={styles.summary}>
+        <Text variant="label" color="textSecondary">
+          {t('alerts.unreadCount', { count })}
+        </Text>
+        <LinkButton
+          label={t('alerts.markAllRead')}
+          disabled={!isOnline || markAll.isPending}
+          onPress={markAll.submit}
+        />
+      </Row>
+      {markAll.error && <WriteFeedback write={markAll} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The link's touch target overlaps the gaps around the row.
+  summary: { marginVertical: -spacing.sm },
+});

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { useOfficeNow } from '../../shared/state/clock';
+import { QueryList } from '../../shared/ui';
+import { useReadOnOpen } from '../alerts/useReadOnOpen';
+import { useMarkNoticeReadMutation } from './api';
+import { NoticeActions } from './NoticeActions';
+import { NoticeCard } from './NoticeCard';
+import { NoticeSheet } from './NoticeSheet';
+
+export function NoticeList({ query, header, isEditable }) {
+  const { t } = useTranslation();
+  const now = useOfficeNow();
+  const { openedItem, openItem, closeItem } = useReadOnOpen(useMarkNoticeReadMutation(), {
+    items: query.items,
+    isUnread: (notice) => notice.isUnread,
+  });
+  return (
+    <>
+      <QueryList
+        query={query}
+        header={header}
+        isCard={() => true}
+        renderItem={(notice) => <NoticeCard notice={notice} now={now} onPress={openItem} />}
+        empty={{
+          icon: 'bullhorn-outline',
+          title: t('notices.empty.title'),
+          message: t('notices.empty.message'),
+        }}
+        errorTitle={t('notices.error')}
+      />
+      {openedItem && (
+        <NoticeSheet notice={openedItem} now={now} onClose={closeItem}>
+          {isEditable && <NoticeActions noticeId={openedItem.id} onClose={closeItem} />}
+        </NoticeSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { formatLongDay, formatTimeAgo, getTimeOfDay, joinDetails } from '../../shared/format';
+import { i18n } from '../../shared/i18n';
+
+/** The time of day of an `eventAt` that is only a date. */
+export const ALL_DAY_TIME = '00:00';
+
+export const CATEGORY_ICONS = {
+  notice: { icon: 'bullhorn-outline', tone: 'blue' },
+  event: { icon: 'calendar-star', tone: 'pink' },
+  lecture: { icon: 'microphone-outline', tone: 'purple' },
+  course: { icon: 'school-outline', tone: 'green' },
+  promotion: { icon: 'tag-outline', tone: 'orange' },
+};
+
+export function formatCategory(category) {
+  return i18n.t(`notices.categories.${category}`);
+}
+
+export function formatNoticeSubtitle(notice, now) {
+  return joinDetails(formatCategory(notice.category), formatTimeAgo(notice.createdAt, now));
+}
+
+export function formatEventTime(eventAt, today) {
+  const timeOfDay = getTimeOfDay(eventAt);
+  return joinDetails(formatLongDay(eventAt, today), timeOfDay !== ALL_DAY_TIME && timeOfDay);
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { formatDayAndTime, getDay, getTimeOfDay, joinDetails } from '../../shared/format';
+import { ListRow } from '../../shared/ui';
+import { buildMailBadge, buildReplyBadge, ENTRY_ICONS, getEntryType } from '../alerts/alertLabels';
+
+/** @param {{ entry: import('../../shared/api').Schemas['LogEntryRead'] }} props */
+export function LogEntryRow({ entry, today, onPress }) {
+  const { t } = useTranslation();
+  const { createdAt } = entry;
+
+  function buildBadge() {
+    if (entry.reply) return buildReplyBadge(entry.reply);
+    if (entry.collectedAt) return buildMailBadge(entry);
+    if (entry.readAt) return { label: t('reception.read'), tone: 'blue' };
+    return { label: t('alerts.unread') };
+  }
+
+  return (
+    <ListRow
+      {...ENTRY_ICONS[getEntryType(entry)]}
+      title={entry.from}
+      subtitle={joinDetails(
+        t('common.forMember', { name: entry.memberName }),
+        getDay(createdAt) === today ? getTimeOfDay(createdAt) : formatDayAndTime(createdAt, today),
+      )}
+      badge={buildBadge()}
+      accessibilityHint={t(`reception.types.${getEntryType(entry)}`)}
+      onPress={onPress}
+    />
+  );
+}

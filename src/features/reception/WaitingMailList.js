@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { QueryList, Text } from '../../shared/ui';
+import { ENTRY_ICONS } from '../alerts/alertLabels';
+import { RowCard } from '../alerts/RowCard';
+import { CollectMailButton } from './CollectMailButton';
+
+export function WaitingMailList({ query, renderRow }) {
+  const { t } = useTranslation();
+  return (
+    <QueryList
+      query={query}
+      isCard={() => true}
+      renderItem={(entry) => (
+        <RowCard key={entry.id} row={renderRow(entry)}>
+          {entry.detail !== '' && <Text>{entry.detail}</Text>}
+          <CollectMailButton alertId={entry.id} variant="tonal" isCompact />
+        </RowCard>
+      )}
+      empty={{
+        ...ENTRY_ICONS.mail,
+        title: t('reception.mail.emptyTitle'),
+        message: t('reception.mail.emptyMessage'),
+      }}
+      errorTitle={t('reception.mail.error')}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useOfficeToday } from '../../shared/state/clock';
+import { DateField, SelectField } from '../../shared/ui';
+import { findOpeningHours, useIsClosedOn, useOffice } from '../office/openingHours';
+import { buildTimeOptions } from './timeOptions';
+
+const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
+
+/** The `day` and `timeOfDay` of a visitor's form. */
+export function VisitTimeFields({ control }) {
+  const { t } = useTranslation();
+  const today = useOfficeToday();
+  const office = useOffice();
+  const isClosedOn = useIsClosedOn();
+  const { field: day } = useController({ control, name: 'day' });
+  const { field: timeOfDay, fieldState } = useController({
+    control,
+    name: 'timeOfDay',
+    rules: { required: t('common.validation.required') },
+  });
+  const openingHours = office && findOpeningHours(office, day.value);
+  return (
+    <>
+      <DateField
+        label={t('common.date')}
+        hint={isClosedOn(day.value) && t('visitors.form.closed')}
+        minDay={today}
+        value={day.value}
+        onChange={day.onChange}
+      />
+      <SelectField
+        isCompact
+        label={t('visitors.form.time')}
+        placeholder={t('visitors.form.chooseTime')}
+        errorMessage={fieldState.error?.message}
+        options={buildTimeOptions(openingHours ?? WHOLE_DAY, timeOfDay.value)}
+        value={timeOfDay.value}
+        onChange={timeOfDay.onChange}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { inputLimits } from '../../shared/api';
+import { buildTimestamp, getDay, getTimeOfDay, getUtcOffset } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { useOfficeNow } from '../../shared/state/clock';
+import { FormField, FormScreen, InlineBanner } from '../../shared/ui';
+import { useTargetMember } from '../members/useTargetMember';
+import { useCreateVisitorMutation, useUpdateVisitorMutation } from './api';
+import { VisitTimeFields } from './VisitTimeFields';
+
+/** Announces a visitor, optionally starting from `expectedAt`, or changes `visitor`. */
+export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved }) {
+  const { t } = useTranslation();
+  const now = useOfficeNow();
+  const { memberId, subtitle } = useTargetMember();
+  const form = useForm({
+    // Unlike `defaultValues`, `values` follows today's date when the office clock synchronizes.
+    values: {
+      name: visitor?.name ?? '',
+      note: visitor?.note ?? '',
+      day: getDay(expectedAt ?? now),
+      timeOfDay: expectedAt ? getTimeOfDay(expectedAt) : '',
+    },
+    resetOptions: { keepDirtyValues: true },
+  });
+  const createMutation = useCreateVisitorMutation();
+  const updateMutation = useUpdateVisitorMutation();
+  const save = useWrite(visitor ? updateMutation : createMutation, {
+    form,
+    successMessage: ({ name }) => t('visitors.form.saved', { name }),
+    onSuccess: onSaved,
+  });
+
+  function submitVisitor({ day, timeOfDay, ...values }) {
+    const timestamp = buildTimestamp(day, timeOfDay, getUtcOffset(now));
+    return save.submit({ id: visitor?.id, body: { ...values, memberId, expectedAt: timestamp } });
+  }
+
+  return (
+    <FormScreen
+      title={visitor ? t('visitors.edit') : t('visitors.add')}
+      subtitle={subtitle}
+      form={form}
+      write={save}
+      submitLabel={visitor ? t('common.saveChanges') : t('visitors.form.submit')}
+      onSubmit={submitVisitor}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('visitors.form.name')}
+        limits={inputLimits.VisitorCreate.name}
+        autoCapitalize="words"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <VisitTimeFields control={form.control} />
+      <FormField
+        control={form.control}
+        name="note"
+        label={t('visitors.form.note')}
+        placeholder={t('visitors.form.notePlaceholder')}
+        limits={inputLimits.VisitorCreate.note}
+      />
+      <InlineBanner icon="bell-ring-outline" message={t('visitors.form.hint')} />
+    </FormScreen>
+  );
+}

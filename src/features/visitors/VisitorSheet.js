@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatLongDay, getTimeOfDay, joinDetails } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { BottomSheet, ConfirmActions, Text, WriteButton, WriteFeedback } from '../../shared/ui';
+import { useDeleteVisitorMutation } from './api';
+
+/** The actions on a visitor who has not arrived. Cancel turns the sheet into its confirmation. */
+export function VisitorSheet({ visitor, today, onEdit, onClose }) {
+  const { t } = useTranslation();
+  const [isCancelling, setIsCancelling] = useState(false);
+  const cancellation = useWrite(useDeleteVisitorMutation(), {
+    successMessage: t('visitors.cancel.success'),
+    onSuccess: onClose,
+  });
+  const { id, name, note, expectedAt } = visitor;
+
+  if (isCancelling) {
+    return (
+      <BottomSheet
+        title={t('visitors.cancel.title')}
+        subtitle={t('visitors.cancel.message', { name })}
+        onClose={onClose}
+      >
+        <ConfirmActions
+          write={cancellation}
+          confirmLabel={t('visitors.cancel.action')}
+          onConfirm={() => cancellation.submit({ id })}
+          onClose={onClose}
+        />
+      </BottomSheet>
+    );
+  }
+  return (
+    <BottomSheet
+      title={name}
+      subtitle={joinDetails(formatLongDay(expectedAt, today), getTimeOfDay(expectedAt))}
+      onClose={onClose}
+    >
+      {note !== '' && <Text>{note}</Text>}
+      <WriteFeedback />
+      <WriteButton icon="pencil-outline" label={t('visitors.edit')} onPress={onEdit} />
+      <WriteButton
+        variant="plainDanger"
+        label={t('visitors.cancel.action')}
+        onPress={() => setIsCancelling(true)}
+      />
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { AlertList } from '../../features/alerts/AlertList';
+import {
+  useAlertPages,
+  useGetUnreadCountsQuery,
+  useMarkAllAlertsReadMutation,
+} from '../../features/alerts/api';
+import { UnreadSummary } from '../../features/alerts/UnreadSummary';
+import { usePollingOptions } from '../../features/alerts/usePollingOptions';
+import { useMarkAllNoticesReadMutation, useNoticePages } from '../../features/notices/api';
+import { NoticeList } from '../../features/notices/NoticeList';
+import { NotificationsOffBanner } from '../../features/push/NotificationsOffBanner';
+import { joinDetails } from '../../shared/format';
+import { LinkButton, Row, Screen, SegmentedControl } from '../../shared/ui';
+
+/** Takes `section`: "frontDesk" (the default) or "notices". */
+export function AlertsScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const pollingOptions = usePollingOptions();
+  const countsQuery = useGetUnreadCountsQuery(undefined, pollingOptions);
+  const sections = {
+    frontDesk: {
+      List: AlertList,
+      query: useAlertPages({}, pollingOptions),
+      markAllMutation: useMarkAllAlertsReadMutation(),
+      unreadCount: countsQuery.data?.alerts,
+    },
+    notices: {
+      List: NoticeList,
+      query: useNoticePages({}, pollingOptions),
+      markAllMutation: useMarkAllNoticesReadMutation(),
+      unreadCount: countsQuery.data?.notices,
+    },
+  };
+  const sectionName = route.params?.section === 'notices' ? 'notices' : 'frontDesk';
+  const { List, markAllMutation, unreadCount } = sections[sectionName];
+  const allQueries = [countsQuery, sections.frontDesk.query, sections.notices.query];
+  // The counts and both lists are refetched together, so that they agree.
+  const query = {
+    ...sections[sectionName].query,
+    refetch: () => Promise.all(allQueries.map(({ refetch }) => refetch())),
+  };
+
+  return (
+    <Screen
+      title={t('alerts.title')}
+      query={query}
+      actions={
+        <Row gap="lg">
+          <LinkButton label={t('visitors.link')} onPress={() => navigation.navigate('Visitors')} />
+          <LinkButton label={t('messages.title')} onPress={() => navigation.navigate('Messages')} />
+        </Row>
+      }
+      toolbar={
+        <SegmentedControl
+          options={Object.entries(sections).map(([value, section]) => ({
+            value,
+            label: joinDetails(t(`alerts.sections.${value}`), section.unreadCount),
+          }))}
+          value={sectionName}
+          onChange={(section) => navigation.setParams({ section })}
+        />
+      }
+    >
+      <List
+        query={query}
+        header={
+          <>
+            <NotificationsOffBanner />
+            <UnreadSummary count={unreadCount} markAllMutation={markAllMutation} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_ICONS } from '../../features/alerts/alertLabels';
+import { useTargetMember } from '../../features/members/useTargetMember';
+import { useMessagePages } from '../../features/messages/api';
+import { MessageCard } from '../../features/messages/MessageCard';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useOfficeToday } from '../../shared/state/clock';
+import { QueryList, Screen, SearchField } from '../../shared/ui';
+
+export function MessagesScreen() {
+  const { t } = useTranslation();
+  const today = useOfficeToday();
+  const { memberId, subtitle } = useTargetMember();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useMessagePages({ q: searchQuery, memberId });
+  const noMatch = {
+    icon: 'magnify',
+    tone: 'neutral',
+    title: t('messages.noMatch'),
+    action: { variant: 'tonal', label: t('messages.showAll'), onPress: () => setSearchText('') },
+  };
+  const noMessages = {
+    ...ENTRY_ICONS.message,
+    title: t('messages.empty.title'),
+    message: t('messages.empty.message'),
+  };
+  return (
+    <Screen
+      title={t('messages.title')}
+      subtitle={subtitle}
+      query={query}
+      toolbar={
+        <SearchField label={t('messages.search')} value={searchText} onChange={setSearchText} />
+      }
+    >
+      <QueryList
+        query={query}
+        isCard={() => true}
+        renderItem={(message) => <MessageCard message={message} today={today} />}
+        empty={searchQuery ? noMatch : noMessages}
+        errorTitle={t('messages.error')}
+      />
+    </Screen>
+  );
+}
