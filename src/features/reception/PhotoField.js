@@ -19,11 +19,12 @@ const SOURCE_ICONS = { camera: 'camera-outline', library: 'image-outline' };
 export function PhotoField({ value, onChange }) {
   const { t } = useTranslation();
   const { links, photos } = useServices();
-  const [hasFailed, setHasFailed] = useState(false);
+  const [pickerError, setPickerError] = useState(null);
+  const isCameraDenied = pickerError?.code === 'camera_permission_denied';
 
   function pickPhoto(source) {
-    setHasFailed(false);
-    photos.pickPhoto({ source }).then(onChange, () => setHasFailed(true));
+    setPickerError(null);
+    photos.pickPhoto({ source }).then(onChange, setPickerError);
   }
 
   return (
@@ -57,11 +58,13 @@ export function PhotoField({ value, onChange }) {
           ))}
         </Row>
       )}
-      {hasFailed && (
+      {pickerError && (
         <InlineBanner
           tone="red"
-          message={t('reception.photo.error')}
-          action={{ label: t('reception.photo.settings'), onPress: links.openSettings }}
+          message={isCameraDenied ? t('reception.photo.cameraDenied') : t('reception.photo.error')}
+          action={
+            isCameraDenied && { label: t('reception.photo.settings'), onPress: links.openSettings }
+          }
         />
       )}
     </FieldFrame>

@@ -1,0 +1,88 @@
+const path = require('node:path');
+const { pickMember } = require('../support/frontDesk');
+const { fillField, pressButton, selectTab } = require('../support/locators');
+
+const PHOTO_PATH = path.resolve(__dirname, '../../src/assets/icon.png');
+const emptyResponse = { items: [], nextCursor: null };
+const alerts = { account: 'member', path: '/alerts' };
+const log = { account: 'staff', path: '/log' };
+
+function selectEntryType(page, t, entryType) {
+  return page.getByRole('radio', { name: t(`reception.types.${entryType}`) }).click();
+}
+
+async function fillMailWithPhoto({ page, t }) {
+  await selectEntryType(page, t, 'mail');
+  await pickMember(page, 'Ana Souza');
+  await fillField(page, t('reception.form.from.mail'), 'Correios');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, t('reception.photo.sources.library'));
+  await (await fileChooser).setFiles(PHOTO_PATH);
+  await page.getByText(t('reception.photo.attached')).waitFor();
+}
+
+module.exports = [
+  { ...alerts, name: 'alerts', queryPath: '/alerts', emptyResponse },
+  {
+    ...alerts,
+    name: 'alerts-replied',
+    prepare: ({ page, t }) => pressButton(page, t('alerts.replies.fiveMinutes')),
+  },
+  { ...alerts, name: 'alerts-message', prepare: ({ page }) => pressButton(page, /Dr\. Nunes/) },
+  { ...alerts, name: 'alerts-mail', prepare: ({ page }) => pressButton(page, /Livraria/) },
+  { name: 'messages', account: 'member', path: '/messages', queryPath: '/messages', emptyResponse },
+  {
+    name: 'messages-no-match',
+    account: 'member',
+    path: '/messages',
+    async prepare({ page, t }) {
+      await page.getByRole('searchbox').fill('inventário');
+      await page.getByText(t('messages.noMatch')).waitFor();
+    },
+  },
+  { ...log, name: 'log', queryPath: '/alerts/today', emptyResponse },
+  {
+    ...log,
+    name: 'log-call',
+    async prepare({ page, t }) {
+      await pickMember(page, 'Ana Souza');
+      await fillField(page, t('reception.form.from.call'), 'Cartório Central');
+    },
+  },
+  {
+    ...log,
+    name: 'log-message-invalid',
+    async prepare({ page, t }) {
+      await selectEntryType(page, t, 'message');
+      await pressButton(page, t('reception.form.submit'));
+    },
+  },
+  { ...log, name: 'log-mail-photo', prepare: fillMailWithPhoto },
+  {
+    ...log,
+    name: 'log-entry',
+    async prepare({ page, t }) {
+      await fillMailWithPhoto({ page, t });
+      await pressButton(page, t('reception.form.submitFor', { name: 'Ana' }));
+      await pressButton(page, /Correios/);
+      await page.getByLabel(t('alerts.mail.photo')).waitFor();
+    },
+  },
+  {
+    ...log,
+    name: 'log-withdraw',
+    async prepare({ page, t }) {
+      await pressButton(page, /Cartório Central/);
+      await pressButton(page, t('reception.withdraw.action'));
+    },
+  },
+  ...Object.entries({ mail: '/alerts/mail', visitors: '/visitors/today' }).map(
+    ([section, queryPath]) => ({
+      ...log,
+      name: `log-${section}`,
+      prepare: ({ page, t }) => selectTab(page, t(`reception.sections.${section}`)),
+      queryPath,
+      emptyResponse,
+    }),
+  ),
+];

@@ -1,0 +1,25 @@
+const { pressButton } = require('../support/locators');
+
+const listStates = { queryPath: '/notices', emptyResponse: { items: [], nextCursor: null } };
+const memberList = { account: 'member', path: '/alerts?section=notices' };
+const staffList = { account: 'staff', path: '/notices' };
+
+const openNotice = ({ page }) => pressButton(page, /Reforma tributária/);
+
+function buildActionScene(name, labelKey) {
+  async function prepare({ page, t }) {
+    await openNotice({ page });
+    await pressButton(page, t(labelKey));
+  }
+  return { ...staffList, name, prepare };
+}
+
+module.exports = [
+  { ...memberList, ...listStates, name: 'notices' },
+  { ...memberList, name: 'notices-details', prepare: openNotice },
+  { ...staffList, ...listStates, name: 'notices-staff' },
+  { ...staffList, name: 'notices-staff-details', prepare: openNotice },
+  { name: 'notices-form', account: 'staff', path: '/notices/form' },
+  buildActionScene('notices-form-edit', 'notices.edit'),
+  buildActionScene('notices-withdraw', 'notices.withdraw.action'),
+];
