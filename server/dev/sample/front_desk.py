@@ -27,7 +27,13 @@ RECENT_ALERTS = (
 )
 # Day offset, time, sender, phone, body.
 MESSAGES = (
-    (-72, "17:45", "Clínica São Lucas", "(11) 3000-0142", "Pede uma proposta de assessoria mensal."),
+    (
+        -72,
+        "17:45",
+        "Clínica São Lucas",
+        "(11) 3000-0142",
+        "Pede uma proposta de assessoria mensal.",
+    ),
     (-33, "08:20", "Otávio Brandão", "(11) 90000-0177", "Enviou a procuração por e-mail."),
     (-12, "19:10", "Dona Célia", "", "Agradece pelo acordo. Não precisa retornar."),
     (-1, "11:05", "Dr. Nunes", "(11) 90000-0164", "A audiência foi remarcada. Pede que retorne."),

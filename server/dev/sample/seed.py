@@ -4,8 +4,10 @@ from datetime import datetime
 
 from dev.fakes import Fakes
 from dev.sample.checkins import seed_checkins
+from dev.sample.front_desk import seed_front_desk
 from dev.sample.heartbeats import seed_heartbeats
 from dev.sample.members import seed_members
+from dev.sample.notices import seed_notices
 from dev.sample.office import SampleOffice
 from dev.sample.orders import seed_orders
 from dev.sample.packages import seed_packages
@@ -14,6 +16,7 @@ from dev.sample.reservation_series import seed_reservation_series
 from dev.sample.reservations import seed_reservations
 from dev.sample.room_blocks import seed_room_blocks
 from dev.sample.rooms import seed_rooms
+from dev.sample.visitors import seed_visitors
 from dev.sample.waitlist import seed_waitlist
 from mezanino.core.database import create_database_engine
 from mezanino.core.runtime import Runtime, open_transaction
@@ -28,9 +31,12 @@ SEED_STEPS = (
     seed_checkins,
     seed_orders,
     seed_printing,
+    seed_front_desk,
     seed_heartbeats,
+    seed_notices,
     seed_reservation_series,
     seed_room_blocks,
+    seed_visitors,
     seed_waitlist,
 )
 

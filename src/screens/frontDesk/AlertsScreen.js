@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AlertList } from '../../features/alerts/AlertList';
 import {
@@ -6,17 +7,21 @@ import {
   useMarkAllAlertsReadMutation,
 } from '../../features/alerts/api';
 import { UnreadSummary } from '../../features/alerts/UnreadSummary';
-import { usePollingOptions } from '../../features/alerts/usePollingOptions';
 import { useMarkAllNoticesReadMutation, useNoticePages } from '../../features/notices/api';
 import { NoticeList } from '../../features/notices/NoticeList';
 import { NotificationsOffBanner } from '../../features/push/NotificationsOffBanner';
 import { joinDetails } from '../../shared/format';
 import { LinkButton, Row, Screen, SegmentedControl } from '../../shared/ui';
 
+const POLLING_INTERVAL_MS = 30_000;
+
 /** Takes `section`: "frontDesk" (the default) or "notices". */
 export function AlertsScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const pollingOptions = usePollingOptions();
+  const pollingOptions = {
+    pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
+    skipPollingIfUnfocused: true,
+  };
   const countsQuery = useGetUnreadCountsQuery(undefined, pollingOptions);
   const sections = {
     frontDesk: {

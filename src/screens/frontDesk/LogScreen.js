@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePollingOptions } from '../../features/alerts/usePollingOptions';
 import { useTodayEntryPages, useWaitingMailPages } from '../../features/reception/api';
 import { LogEntryRow } from '../../features/reception/LogEntryRow';
 import { LogEntrySheet } from '../../features/reception/LogEntrySheet';
@@ -20,11 +19,10 @@ export function LogScreen() {
   const [section, setSection] = useState('entries');
   const [openedEntryId, setOpenedEntryId] = useState(null);
   const { copyEntry, ...logForm } = useLogForm();
-  const pollingOptions = usePollingOptions();
   const queries = {
-    entries: useTodayEntryPages({}, pollingOptions),
-    visitors: useTodayVisitorPages({}, pollingOptions),
-    mail: useWaitingMailPages({}, pollingOptions),
+    entries: useTodayEntryPages(),
+    visitors: useTodayVisitorPages(),
+    mail: useWaitingMailPages(),
   };
   const counts = {
     visitors: queries.visitors.firstPage?.pendingCount,

@@ -86,28 +86,31 @@ async def mark_all_alerts_read(context: ServiceContext, *, member_id: UUID) -> N
     publish_event(context.db_session, Topic.ALERTS, member_id=member_id)
 
 
+async def mark_alert_handled(context: ServiceContext, alert: Alert) -> None:
+    """Mark read an alert that needs no more attention, and cancel its unsent pushes."""
+    alert.read_at = alert.read_at or context.now
+    await cancel_pushes(context, record_id=alert.id)
+    publish_alert_change(context, alert)
+
+
 async def reply_to_alert(
     context: ServiceContext, *, actor: Actor, alert_id: UUID, reply: VisitorReply
 ) -> Alert:
-    """Set or replace the reply to a visitor alert, and mark the alert read."""
+    """Set or replace the reply to a visitor alert."""
     alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
     if alert.reply_until is None or context.now >= alert.reply_until:
         raise ReplyClosedError(kind=alert.kind, reply_until=alert.reply_until)
     alert.reply = reply
-    alert.read_at = alert.read_at or context.now
-    publish_alert_change(context, alert)
+    await mark_alert_handled(context, alert)
     return alert
 
 
 async def collect_mail(context: ServiceContext, *, actor: Actor, alert_id: UUID) -> Alert:
-    """Record the handover. The alert needs no more attention, so it also becomes read."""
     alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
     if alert.kind is not AlertKind.MAIL or alert.collected_at:
         raise MailNotWaitingError(kind=alert.kind, collected_at=alert.collected_at)
     alert.collected_at = context.now
-    alert.read_at = alert.read_at or context.now
-    await cancel_pushes(context, record_id=alert.id)
-    publish_alert_change(context, alert)
+    await mark_alert_handled(context, alert)
     return alert
 
 

@@ -52,9 +52,7 @@ async def mark_notices_read(
     context: ServiceContext, *, member_id: UUID, notice_id: UUID | None = None
 ) -> None:
     """Mark the notice `notice_id` read, or every unread notice if it is None."""
-    unread_rows = (
-        select(Member.id, Notice.id).join(Notice, IS_UNREAD).where(Member.id == member_id)
-    )
+    unread_rows = select(Member.id, Notice.id).join(Notice, IS_UNREAD).where(Member.id == member_id)
     if notice_id:
         unread_rows = unread_rows.where(Notice.id == notice_id)
     statement = insert(NoticeReceipt).from_select(["member_id", "notice_id"], unread_rows)

@@ -360,6 +360,74 @@ def upgrade() -> None:
         postgresql_where=sa.text("invoices.state = 'open'"),
     )
     op.create_table(
+        "messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("sender", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("taken_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "search_text",
+            sa.Text(),
+            sa.Computed(
+                "lower(regexp_replace(NORMALIZE(sender || ' '::text || body, NFKD), '[\\u0300-\\u036f]'::text, ''::text, 'g'::text))",
+                persisted=True,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_messages_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["taken_by"], ["members.id"], name=op.f("fk_messages_taken_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_messages")),
+    )
+    op.create_index(
+        op.f("ix_messages_member_id_created_at_sequence_number"),
+        "messages",
+        ["member_id", "created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_messages_taken_by"), "messages", ["taken_by"], unique=False)
+    op.create_table(
+        "notices",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "event",
+                "lecture",
+                "course",
+                "notice",
+                "promotion",
+                name="noticecategory",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("event_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["created_by"], ["members.id"], name=op.f("fk_notices_created_by"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(
+        op.f("ix_notices_created_at_sequence_number"),
+        "notices",
+        ["created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -556,6 +624,71 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "alerts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("call", "visitor", "mail", name="alertkind", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("sender", sa.Text(), nullable=False),
+        sa.Column("detail", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("photo_path", sa.Text(), nullable=True),
+        sa.Column(
+            "reply",
+            sa.Enum(
+                "onMyWay",
+                "fiveMinutes",
+                "notAvailable",
+                name="visitorreply",
+                native_enum=False,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("collected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["member_id"], ["members.id"], name=op.f("fk_alerts_member_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["message_id"], ["messages.id"], name=op.f("fk_alerts_message_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_alerts")),
+    )
+    op.create_index(
+        op.f("ix_alerts_created_at_sequence_number"),
+        "alerts",
+        ["created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_alerts_member_id_created_at_sequence_number"),
+        "alerts",
+        ["member_id", "created_at", "sequence_number"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_alerts_message_id"), "alerts", ["message_id"], unique=False)
+    op.create_index(
+        "ix_alerts_unread",
+        "alerts",
+        ["member_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
+    )
+    op.create_index(
+        "ix_alerts_waiting_mail",
+        "alerts",
+        ["created_at", "sequence_number"],
+        unique=False,
+        postgresql_where=sa.text("alerts.kind = 'mail' AND alerts.collected_at IS NULL"),
+    )
+    op.create_table(
         "charges",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("member_id", sa.Uuid(), nullable=False),
@@ -675,6 +808,27 @@ def upgrade() -> None:
         ["member_id"],
         unique=True,
         postgresql_where=sa.text("out_at IS NULL"),
+    )
+    op.create_table(
+        "notice_receipts",
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_notice_receipts_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_receipts_notice_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("member_id", "notice_id", name=op.f("pk_notice_receipts")),
+    )
+    op.create_index(
+        op.f("ix_notice_receipts_notice_id"), "notice_receipts", ["notice_id"], unique=False
     )
     op.create_table(
         "package_usages",
@@ -819,6 +973,40 @@ def upgrade() -> None:
         op.f("ix_reservations_room_id_start"), "reservations", ["room_id", "start"], unique=False
     )
     op.create_index(op.f("ix_reservations_start"), "reservations", ["start"], unique=False)
+    op.create_table(
+        "expected_visitors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("member_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=False),
+        sa.Column("expected_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("alert_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["alert_id"],
+            ["alerts.id"],
+            name=op.f("fk_expected_visitors_alert_id"),
+            ondelete="SET NULL",
+        ),
+        sa.ForeignKeyConstraint(
+            ["member_id"],
+            ["members.id"],
+            name=op.f("fk_expected_visitors_member_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_expected_visitors")),
+    )
+    op.create_index(
+        op.f("ix_expected_visitors_alert_id"), "expected_visitors", ["alert_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_expected_visitors_expected_at"), "expected_visitors", ["expected_at"], unique=False
+    )
+    op.create_index(
+        op.f("ix_expected_visitors_member_id_expected_at_id"),
+        "expected_visitors",
+        ["member_id", "expected_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "outbox_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
