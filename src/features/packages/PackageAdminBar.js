@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatCents, joinDetails } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { ActionBar, ConfirmSheet, InlineBanner, Row, WriteButton } from '../../shared/ui';
+import { useDeletePackageMutation } from './api';
+import { formatPackageName } from './packageLabels';
+
+function DeletionSheet({ hourPackage, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id, memberName, priceCents } = hourPackage;
+  const deletion = useWrite(useDeletePackageMutation(), {
+    successMessage: t('packages.deletion.success'),
+    onSuccess: () => {
+      onClose();
+      navigation.goBack();
+    },
+  });
+  return (
+    <ConfirmSheet
+      title={t('packages.deletion.title')}
+      subtitle={joinDetails(memberName, formatPackageName(hourPackage))}
+      write={deletion}
+      confirmLabel={t('packages.deletion.confirm')}
+      onConfirm={() => deletion.submit({ id })}
+      onClose={onClose}
+    >
+      <InlineBanner
+        tone="orange"
+        icon="alert-outline"
+        title={t('packages.deletion.consequence')}
+        message={
+          priceCents > 0 && t('packages.deletion.credit', { price: formatCents(priceCents) })
+        }
+      />
+    </ConfirmSheet>
+  );
+}
+
+/** The footer with an admin's actions on one package. */
+export function PackageAdminBar({ hourPackage }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isDeleting, setIsDeleting] = useState(false);
+  return (
+    <ActionBar>
+      <Row gap="sm" isWrapping>
+        <WriteButton
+          variant="plainDanger"
+          label={t('packages.deletion.action')}
+          onPress={() => setIsDeleting(true)}
+        />
+        <WriteButton
+          isFlexible
+          icon="pencil-outline"
+          label={t('packages.form.editTitle')}
+          onPress={() => navigation.navigate('PackageForm', { packageId: hourPackage.id })}
+        />
+      </Row>
+      {isDeleting && (
+        <DeletionSheet hourPackage={hourPackage} onClose={() => setIsDeleting(false)} />
+      )}
+    </ActionBar>
+  );
+}

@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../shared/format';
+import { useOfficeToday } from '../../shared/state/clock';
+import {
+  Card,
+  Column,
+  Icon,
+  ProgressBar,
+  Row,
+  StatusBadge,
+  Text,
+  Touchable,
+} from '../../shared/ui';
+import { useTargetMember } from '../members/useTargetMember';
+import {
+  buildPackageBadge,
+  formatPackageName,
+  formatValidity,
+  isPackageUsable,
+} from './packageLabels';
+
+/** @param {{ hourPackage: import('../../shared/api').Schemas['PackageRead'] }} props */
+export function PackageCard({ hourPackage, trailing }) {
+  const { t } = useTranslation();
+  const today = useOfficeToday();
+  const { usedMinutes, totalMinutes, remainingMinutes } = hourPackage;
+  const isUsable = isPackageUsable(hourPackage);
+  const badge = buildPackageBadge(hourPackage);
+  return (
+    <Card>
+      <Row gap="xs">
+        <Column isFlexible>
+          <Text variant={isUsable ? 'secondary' : 'bodyStrong'}>
+            {formatPackageName(hourPackage)}
+          </Text>
+          {isUsable && (
+            <Text variant="title">
+              {t('packages.left', { duration: formatDuration(remainingMinutes) })}
+            </Text>
+          )}
+        </Column>
+        {badge && <StatusBadge {...badge} />}
+        {trailing}
+      </Row>
+      <Column gap="sm">
+        <ProgressBar
+          label={t('packages.usedLabel')}
+          fraction={usedMinutes / totalMinutes}
+          tone={badge?.tone}
+        />
+        <Row gap="xs" justify="space-between" isWrapping>
+          <Text variant="secondary">
+            {t('packages.used', {
+              used: formatDuration(usedMinutes),
+              total: formatDuration(totalMinutes),
+            })}
+          </Text>
+          <Text variant="secondary">{formatValidity(hourPackage, today)}</Text>
+        </Row>
+      </Column>
+    </Card>
+  );
+}
+
+/** One card per package, each opening that package's usage. */
+export function PackageLinks({ packages }) {
+  const navigation = useNavigation();
+  const { params } = useTargetMember();
+  return packages.map((hourPackage) => (
+    <Touchable
+      key={hourPackage.id}
+      onPress={() => navigation.navigate('Package', { ...params, packageId: hourPackage.id })}
+    >
+      <PackageCard hourPackage={hourPackage} trailing={<Icon name="chevron-right" />} />
+    </Touchable>
+  ));
+}

@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../shared/ui';
+import { NoPackageBanner } from './NoPackage';
+import { PackageLinks } from './PackageCard';
+import { isPackageUsable } from './packageLabels';
+
+export function UsablePackages({ packages }) {
+  const usablePackages = packages.filter(isPackageUsable);
+  if (usablePackages.length === 0) return <NoPackageBanner />;
+  return <PackageLinks packages={usablePackages} />;
+}
+
+/** Every usable package of the paged `query`, then the last one that ended, or all on request. */
+export function PackageOverview({ query }) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const endedPackages = query.items.filter((hourPackage) => !isPackageUsable(hourPackage));
+  const visiblePackages = isExpanded ? endedPackages : endedPackages.slice(0, 1);
+
+  function showEarlierPackages() {
+    setIsExpanded(true);
+    if (query.hasNextPage) query.fetchNextPage();
+  }
+
+  return (
+    <>
+      <UsablePackages packages={query.items} />
+      <PackageLinks packages={visiblePackages} />
+      {(query.hasNextPage || visiblePackages.length < endedPackages.length) && (
+        <Button
+          isCompact
+          variant="plain"
+          label={t('packages.showEarlier')}
+          isLoading={query.isFetchingNextPage}
+          onPress={showEarlierPackages}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import { useCurrentMember } from '../../shared/state/session';
+
+export function useIsAdmin() {
+  return useCurrentMember().role === 'admin';
+}

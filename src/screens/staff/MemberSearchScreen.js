@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMemberPages } from '../../features/members/api';
+import { MemberRow } from '../../features/members/MemberRow';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { LinkButton, QueryList, Screen, SearchField } from '../../shared/ui';
+
+export function MemberSearchScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useMemberPages({ q: searchQuery, role: 'member' });
+  const emptyTexts = searchQuery
+    ? { title: t('members.noMatch'), message: t('members.searchHint') }
+    : { title: t('staff.noMembers.title'), message: t('staff.noMembers.message') };
+  return (
+    <Screen
+      title={t('staff.members')}
+      query={query}
+      actions={
+        <LinkButton
+          label={t('staff.roomBlocks')}
+          onPress={() => navigation.navigate('RoomBlocks')}
+        />
+      }
+      toolbar={
+        <SearchField
+          autoFocus
+          label={t('members.searchPlaceholder')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
+    >
+      <QueryList
+        query={query}
+        renderItem={(member) => (
+          <MemberRow
+            member={member}
+            {...(!member.active && { badge: { label: t('staff.member.deactivated') } })}
+            onPress={() => navigation.navigate('Member', { memberId: member.id })}
+          />
+        )}
+        empty={{ icon: 'account-search-outline', ...emptyTexts }}
+        errorTitle={t('members.error')}
+      />
+    </Screen>
+  );
+}
