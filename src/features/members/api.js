@@ -7,4 +7,7 @@ export const { useGetMemberQuery, useListMembersQuery } = api.enhanceEndpoints({
   endpoints: { getMember: { providesTags }, listMembers: { providesTags, keepUnusedDataFor: 60 } },
 });
 
-export const useMemberPages = createPagedQueryHook('listMembers', { providesTags });
+export const useMemberPages = createPagedQueryHook('listMembers', {
+  providesTags,
+  keepUnusedDataFor: 60,
+});

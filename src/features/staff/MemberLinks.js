@@ -18,6 +18,8 @@ const ACTION_ROWS = [
 const RECORD_LINKS = [
   { name: 'sessions', routeName: 'CheckInHistory', icon: 'history', tone: 'green' },
   { name: 'orders', routeName: 'Orders', icon: 'coffee-outline', tone: 'orange' },
+  { name: 'messages', routeName: 'Messages', icon: 'message-text-outline', tone: 'purple' },
+  { name: 'visitors', routeName: 'Visitors', icon: 'account-outline', tone: 'green' },
   { name: 'statement', routeName: 'Statement', icon: 'format-list-bulleted', tone: 'blue' },
   { name: 'invoices', routeName: 'Invoices', icon: 'receipt-text-outline', tone: 'pink' },
 ];

@@ -1,9 +1,12 @@
 // Each export lists one area's routes: { name, component, path, roles, tab }. `path` is the deep
 // link. `tab` ({ index, labelKey, icon, activeIcon, useBadgeCount }) puts a route in the tab bar.
 export { authRoutes } from './auth';
+export { checkInRoutes } from './checkins';
 export { frontDeskRoutes } from './frontDesk';
 export { homeRoutes } from './home';
+export { hourRoutes } from './hours';
 export { noticeRoutes } from './notices';
 export { profileRoutes } from './profile';
 export { reservationRoutes } from './reservations';
+export { staffRoutes } from './staff';
 export { visitorRoutes } from './visitors';

@@ -1,13 +1,16 @@
 export { default as alerts } from './alerts.json';
 export { default as auth } from './auth.json';
+export { default as checkins } from './checkins.json';
 export { default as common } from './common.json';
 export { default as home } from './home.json';
 export { default as members } from './members.json';
 export { default as messages } from './messages.json';
 export { default as notices } from './notices.json';
+export { default as packages } from './packages.json';
 export { default as profile } from './profile.json';
 export { default as push } from './push.json';
 export { default as reception } from './reception.json';
 export { default as reservations } from './reservations.json';
 export { default as rooms } from './rooms.json';
+export { default as staff } from './staff.json';
 export { default as visitors } from './visitors.json';

@@ -1,0 +1,21 @@
+const { getButton } = require('../support/locators');
+
+const memberPath = async ({ createClient }) =>
+  `/members/${(await createClient('member')).member.id}`;
+
+module.exports = [
+  {
+    name: 'member-search',
+    account: 'staff',
+    path: '/members',
+    queryPath: '/members',
+    emptyResponse: { items: [], nextCursor: null },
+  },
+  { name: 'member-page', account: 'staff', path: memberPath, queryPath: /^\/members\// },
+  {
+    name: 'member-page-end',
+    account: 'admin',
+    path: memberPath,
+    prepare: ({ page, t }) => getButton(page, t('staff.records.invoices')).scrollIntoViewIfNeeded(),
+  },
+];
