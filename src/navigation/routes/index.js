@@ -6,6 +6,8 @@ export { frontDeskRoutes } from './frontDesk';
 export { homeRoutes } from './home';
 export { hourRoutes } from './hours';
 export { noticeRoutes } from './notices';
+export { orderRoutes } from './orders';
+export { printingRoutes } from './printing';
 export { profileRoutes } from './profile';
 export { reservationRoutes } from './reservations';
 export { staffRoutes } from './staff';

@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { inputLimits } from '../../shared/api';
+import { formatCents } from '../../shared/format';
+import { InlineBanner, ListRow, QuantityStepper, RowGroup } from '../../shared/ui';
+import { ITEM_ICONS } from '../items/itemIcons';
+
+export function CatalogueList({ items, cart }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      {cart.hasUnavailableItems && (
+        <InlineBanner tone="orange" message={t('orders.form.unavailableItems')} />
+      )}
+      <RowGroup>
+        {items.map((item) => (
+          <ListRow
+            key={item.id}
+            {...ITEM_ICONS[item.icon]}
+            title={item.name}
+            subtitle={formatCents(item.priceCents)}
+            trailing={
+              <QuantityStepper
+                label={item.name}
+                value={cart.getQuantity(item)}
+                max={inputLimits.OrderLineCreate.qty.maximum}
+                onChange={(quantity) => cart.setQuantity(item, quantity)}
+              />
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import { formatCents, getTimeOfDay, joinDetails } from '../../shared/format';
+import { Button, Card, IconCircle, WriteButton } from '../../shared/ui';
+import { ITEM_ICONS } from '../items/itemIcons';
+import { CardHeader, QuotedNote } from '../queues/cardParts';
+import { buildOrderBadge, formatOrderLines } from './orderLabels';
+
+/** An order in a member's history. */
+export function OrderCard({ order, onCancel, onRepeat }) {
+  const { t } = useTranslation();
+  return (
+    <Card>
+      <CardHeader
+        leading={<IconCircle {...ITEM_ICONS[order.lines[0].icon]} />}
+        title={formatOrderLines(order)}
+        subtitle={joinDetails(getTimeOfDay(order.createdAt), formatCents(order.totalCents))}
+        badge={buildOrderBadge(order)}
+      />
+      <QuotedNote note={order.note} />
+      {order.state === 'sent' ? (
+        <WriteButton
+          isCompact
+          variant="plainDanger"
+          label={t('orders.cancel.action')}
+          onPress={onCancel}
+        />
+      ) : (
+        <Button
+          isCompact
+          variant="tonal"
+          icon="repeat"
+          label={t('orders.history.repeat')}
+          onPress={onRepeat}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,12 @@
+import { i18n } from '../../shared/i18n';
+
+const STATE_TONES = { sent: 'blue', preparing: 'orange', delivered: 'green', cancelled: 'neutral' };
+
+export function buildOrderBadge({ state }) {
+  return { label: i18n.t(`orders.states.${state}`), tone: STATE_TONES[state] };
+}
+
+/** "2 × Espresso, 1 × Guaraná". A line never breaks between a quantity and its item. */
+export function formatOrderLines({ lines }) {
+  return lines.map(({ qty, name }) => `${qty}\u00a0×\u00a0${name}`).join(', ');
+}

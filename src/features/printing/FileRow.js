@@ -1,0 +1,8 @@
+import { ListRow } from '../../shared/ui';
+import { FILE_TYPES } from './printFiles';
+
+/** A ListRow with the icon of `fileType`. */
+export function FileRow({ fileType, ...rowProps }) {
+  const { icon, tone } = FILE_TYPES[fileType];
+  return <ListRow icon={icon} tone={tone} {...rowProps} />;
+}

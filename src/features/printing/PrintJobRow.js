@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { formatCents, formatDay, joinDetails } from '../../shared/format';
+import { FileRow } from './FileRow';
+import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
+
+/** A print job in a member's list. */
+export function PrintJobRow({ job, today }) {
+  const { t } = useTranslation();
+  const price = job.pages ? formatCents(job.priceCents) : t('printing.list.pricePending');
+  const outcome = joinDetails(formatDay(job.createdAt, today), job.reason ?? price);
+  return (
+    <FileRow
+      fileType={job.fileType}
+      title={job.fileName}
+      subtitle={`${formatPrintQuantity(job)}\n${outcome}`}
+      badge={buildPrintJobBadge(job)}
+    />
+  );
+}

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useShareDownloadMutation } from '../../shared/api/download';
+import { formatCents, getFirstName, joinDetails } from '../../shared/format';
+import { useTheme } from '../../shared/theme';
+import { Icon, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
+import { QuotedNote } from '../queues/cardParts';
+import { NextStateButton } from '../queues/NextStateButton';
+import { QueueCard } from '../queues/QueueCard';
+import { useCardWrite } from '../queues/useCardWrite';
+import { useUpdatePrintJobMutation } from './api';
+import { FileRow } from './FileRow';
+import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
+
+const NEXT_STEPS = {
+  sent: { state: 'printing', successKey: 'printing.queue.started' },
+  printing: { state: 'ready', successKey: 'printing.queue.markedReady' },
+  ready: { state: 'collected', successKey: 'queues.charged' },
+};
+
+function PrintFile({ job, isDeleted }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const download = useCardWrite(useShareDownloadMutation());
+  const settings = joinDetails(
+    job.color ? t('printing.color') : t('printing.mono'),
+    job.duplex ? t('printing.duplex') : t('printing.simplex'),
+  );
+  const downloadProps = {
+    accessibilityHint: t('printing.queue.openFile'),
+    onPress: () => download.submit({ url: `/print-jobs/${job.id}/file`, fileName: job.fileName }),
+    trailing: download.isPending ? (
+      <ActivityIndicator color={colors.primary} />
+    ) : (
+      <Icon name="export-variant" color="primary" />
+    ),
+  };
+  return (
+    <RowGroup>
+      <FileRow
+        fileType={job.fileType}
+        title={job.fileName}
+        subtitle={`${formatPrintQuantity(job)}\n${settings}`}
+        {...(isDeleted ? {} : downloadProps)}
+      />
+    </RowGroup>
+  );
+}
+
+function PrintJobActions({ job, onEnterPages, onReject }) {
+  const { t } = useTranslation();
+  const mutation = useUpdatePrintJobMutation();
+  const { state, successKey } = NEXT_STEPS[job.state];
+  const label = t(`printing.queue.moveTo.${state}`);
+  const values = { name: getFirstName(job.memberName), price: formatCents(job.priceCents ?? 0) };
+  return (
+    <Row gap="sm" isWrapping>
+      <WriteButton
+        isCompact
+        isFlexible
+        variant="plain"
+        label={t('printing.queue.reject')}
+        onPress={onReject}
+      />
+      <WriteButton
+        isCompact
+        isFlexible
+        variant="tonal"
+        label={t('printing.queue.pages')}
+        onPress={onEnterPages}
+      />
+      {state === 'ready' && job.pages === null ? (
+        <WriteButton isCompact isFlexible label={label} onPress={() => onEnterPages(state)} />
+      ) : (
+        <NextStateButton
+          mutation={mutation}
+          id={job.id}
+          state={state}
+          label={label}
+          successMessage={t(successKey, values)}
+        />
+      )}
+    </Row>
+  );
+}
+
+/** `onEnterPages(nextState)` gets a state if the page count must be entered to reach it. */
+export function PrintQueueCard({ job, ...actionProps }) {
+  const isDone = !NEXT_STEPS[job.state];
+  const priceCents = job.state === 'rejected' ? null : job.priceCents;
+  return (
+    <QueueCard entry={job} priceCents={priceCents} badge={buildPrintJobBadge(job)} isDone={isDone}>
+      <PrintFile job={job} isDeleted={isDone} />
+      <QuotedNote note={job.note} />
+      {job.state === 'rejected' && (
+        <Text variant="secondary" color="error">
+          {job.reason}
+        </Text>
+      )}
+      {!isDone && <PrintJobActions key={job.state} job={job} {...actionProps} />}
+    </QueueCard>
+  );
+}

@@ -1,0 +1,38 @@
+import { i18n } from '../../shared/i18n';
+
+const BYTES_PER_KILOBYTE = 1024;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
+export const MAX_FILE_MEGABYTES = 20;
+
+export const FILE_TYPES = {
+  pdf: { pattern: /\.pdf$/i, mimeType: 'application/pdf', icon: 'file-pdf-box', tone: 'pink' },
+  docx: {
+    pattern: /\.docx$/i,
+    mimeType: 'application/vnd.openxmlformats-officedocument.wordprocessingml.document',
+    icon: 'file-word-outline',
+    tone: 'blue',
+  },
+  jpg: { pattern: /\.jpe?g$/i, mimeType: 'image/jpeg', icon: 'image-outline', tone: 'purple' },
+  png: { pattern: /\.png$/i, mimeType: 'image/png', icon: 'image-outline', tone: 'purple' },
+};
+
+/** Returns the key of FILE_TYPES that the extension of `fileName` names, if any. */
+export function findFileType(fileName) {
+  return Object.keys(FILE_TYPES).find((fileType) => FILE_TYPES[fileType].pattern.test(fileName));
+}
+
+/** "320 KB" or "1,4 MB". Rounds up, so that a file over the limit never reads as the limit. */
+export function formatFileSize(sizeBytes) {
+  if (sizeBytes < BYTES_PER_MEGABYTE) return `${Math.ceil(sizeBytes / BYTES_PER_KILOBYTE)} KB`;
+  const megabytes = Math.ceil((sizeBytes * 10) / BYTES_PER_MEGABYTE) / 10;
+  return `${String(megabytes).replace('.', ',')} MB`;
+}
+
+/** Returns why a PickedFile cannot be printed, or null if it can. */
+export function findFileError({ name, sizeBytes }) {
+  if (!findFileType(name)) return i18n.t('printing.file.wrongType', { name });
+  if (!sizeBytes) return i18n.t('printing.file.unreadable');
+  if (sizeBytes <= MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) return null;
+  const size = formatFileSize(sizeBytes);
+  return i18n.t('printing.file.tooLarge', { name, size, limit: MAX_FILE_MEGABYTES });
+}

@@ -1,0 +1,18 @@
+import { api } from '../../shared/api';
+
+const { useGetQueueCountsQuery } = api.enhanceEndpoints({
+  endpoints: { getQueueCounts: { providesTags: ['orders', 'printJobs'] } },
+});
+
+/** @returns {Partial<import('../../shared/api').Schemas['QueueCountsRead']>} */
+export function useQueueCounts() {
+  return useGetQueueCountsQuery().data ?? {};
+}
+
+export function useOpenOrderCount() {
+  return useQueueCounts().openOrderCount;
+}
+
+export function usePendingPrintJobCount() {
+  return useQueueCounts().pendingPrintJobCount;
+}

@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePrintJobPages } from '../../features/printing/api';
+import { PageCountSheet } from '../../features/printing/PageCountSheet';
+import { PrintQueueCard } from '../../features/printing/PrintQueueCard';
+import { RejectionSheet } from '../../features/printing/RejectionSheet';
+import { QueueScreen } from '../../features/queues/QueueScreen';
+import { useQueueCounts } from '../../features/queues/useQueueCounts';
+
+export function PrintQueueScreen() {
+  const { t } = useTranslation();
+  const [view, setView] = useState('pending');
+  const [pageCountProps, setPageCountProps] = useState(null);
+  const [jobToReject, setJobToReject] = useState(null);
+  const { pendingPrintJobCount, readyPrintJobCount } = useQueueCounts();
+  const query = usePrintJobPages({ view });
+  return (
+    <QueueScreen
+      title={t('printing.queue.title')}
+      counts={{ pending: pendingPrintJobCount, ready: readyPrintJobCount, done_today: null }}
+      view={view}
+      onViewChange={setView}
+      query={query}
+      renderItem={(job) => (
+        <PrintQueueCard
+          key={job.id}
+          job={job}
+          onEnterPages={(nextState) => setPageCountProps({ job, nextState })}
+          onReject={() => setJobToReject(job)}
+        />
+      )}
+      empty={{
+        icon: 'printer-outline',
+        tone: 'purple',
+        title: t(`printing.queue.empty.${view}.title`),
+        message: t(`printing.queue.empty.${view}.message`),
+      }}
+      errorTitle={t('printing.error')}
+    >
+      {pageCountProps && (
+        <PageCountSheet {...pageCountProps} onClose={() => setPageCountProps(null)} />
+      )}
+      {jobToReject && <RejectionSheet job={jobToReject} onClose={() => setJobToReject(null)} />}
+    </QueueScreen>
+  );
+}

@@ -1,0 +1,238 @@
+import { screen } from '@testing-library/react-native';
+import { AdminItemsScreen } from '../../src/screens/items/AdminItemsScreen';
+import { ItemFormScreen } from '../../src/screens/items/ItemFormScreen';
+import { OrderQueueScreen } from '../../src/screens/orders/OrderQueueScreen';
+import { OrderScreen } from '../../src/screens/orders/OrderScreen';
+import { OrdersScreen } from '../../src/screens/orders/OrdersScreen';
+import { buildPage } from '../factories/account';
+import { buildItem, buildOrder, buildQueueCounts } from '../factories/orders';
+import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { refuseWith } from '../support/services';
+
+describe('OrderScreen', () => {
+  const renderOrder = (params, responses) =>
+    renderScreen(OrderScreen, {
+      params,
+      responses: {
+        'GET /items': buildPage([buildItem()]),
+        'POST /orders': buildOrder(),
+        ...responses,
+      },
+    });
+
+  it('sends the quantities with the total on screen, then opens the history', async () => {
+    const { server, getNavigations } = await renderOrder();
+    await pressControl('More: Espresso');
+    await pressControl('More: Espresso');
+    await fillField('Note for reception', 'Room Ipê');
+
+    await pressControl('Send order');
+
+    expect(server.getRequests('POST /orders')[0].body).toEqual({
+      lines: [{ itemId: 'item-1', qty: 2 }],
+      note: 'Room Ipê',
+      expectedTotalCents: 1200,
+    });
+    expect(getNavigations()).toEqual([{ name: 'Orders', params: {} }]);
+  });
+
+  it('cannot send an empty order', async () => {
+    await renderOrder();
+
+    expect(screen.getByRole('button', { name: 'Send order' })).toBeDisabled();
+  });
+
+  it('stops a quantity at 20', async () => {
+    await renderOrder({ quantities: { 'item-1': 20 } });
+
+    expect(screen.getByRole('button', { name: 'More: Espresso' })).toBeDisabled();
+  });
+
+  it('orders for the target member', async () => {
+    const params = { memberId: 'member-2', memberName: 'Caio', quantities: { 'item-1': 1 } };
+    const { server } = await renderOrder(params);
+
+    await pressControl('Send order');
+
+    expect(server.getRequests('POST /orders')[0].body.memberId).toBe('member-2');
+  });
+
+  it('says when a repeated order holds an item that left the menu', async () => {
+    await renderOrder({ quantities: { 'item-1': 1, 'archived-item': 3 } });
+
+    expect(screen.getByText(/no longer on the menu/)).toBeOnTheScreen();
+    expect(screen.getByText('1 item')).toBeOnTheScreen();
+  });
+
+  it('shows the new total after the price has changed', async () => {
+    const { server } = await renderOrder(
+      { quantities: { 'item-1': 2 } },
+      { 'POST /orders': refuseWith(409) },
+    );
+    server.setResponse('GET /items', buildPage([buildItem({ priceCents: 700 })]));
+
+    await pressControl('Send order');
+
+    expect(screen.getByText('R$ 14,00')).toBeOnTheScreen();
+  });
+
+  it('retries with the same Idempotency-Key', async () => {
+    const { server } = await renderOrder(
+      { quantities: { 'item-1': 1 } },
+      { 'POST /orders': refuseWith(504) },
+    );
+    await pressControl('Send order');
+
+    await pressControl('Try again');
+
+    const [first, second] = server.getRequests('POST /orders');
+    expect(second.headers['Idempotency-Key']).toMatch(first.headers['Idempotency-Key']);
+  });
+
+  it('loads every page of the catalogue', async () => {
+    const firstPage = buildPage([buildItem()], { nextCursor: 'next' });
+    const lastPage = buildPage([buildItem({ id: 'item-2', name: 'Guaraná' })]);
+
+    await renderOrder(
+      {},
+      { 'GET /items': ({ params }) => [200, params.cursor ? lastPage : firstPage] },
+    );
+
+    expect(await screen.findByText('Guaraná')).toBeOnTheScreen();
+  });
+});
+
+describe('OrdersScreen', () => {
+  const renderHistory = (...orders) =>
+    renderScreen(OrdersScreen, {
+      responses: { 'GET /orders': buildPage(orders), 'PATCH /orders/order-1': buildOrder() },
+    });
+
+  it('shows the empty state', async () => {
+    await renderHistory();
+
+    expect(screen.getByText('No orders yet')).toBeOnTheScreen();
+  });
+
+  it('cancels a sent order after a confirmation', async () => {
+    const { server } = await renderHistory(buildOrder());
+    await pressControl('Cancel order');
+
+    await pressControl('Cancel order');
+
+    expect(server.getRequests('PATCH /orders/order-1')).toMatchObject([
+      { body: { state: 'cancelled' } },
+    ]);
+  });
+
+  it('offers no cancellation once the order is being prepared', async () => {
+    await renderHistory(buildOrder({ state: 'preparing' }));
+
+    expect(screen.getByText('Preparing')).toBeOnTheScreen();
+    expect(screen.queryByText('Cancel order')).toBeNull();
+  });
+
+  it('opens the catalogue with the quantities of an earlier order', async () => {
+    const { getNavigations } = await renderHistory(buildOrder({ state: 'delivered' }));
+
+    await pressControl('Order again');
+
+    expect(getNavigations()).toEqual([{ name: 'Order', params: { quantities: { 'item-1': 2 } } }]);
+  });
+});
+
+describe('OrderQueueScreen', () => {
+  const renderQueue = (updateResponse = buildOrder()) =>
+    renderScreen(OrderQueueScreen, {
+      responses: {
+        'GET /orders': buildPage([buildOrder()]),
+        'GET /queue-counts': buildQueueCounts(),
+        'PATCH /orders/order-1': updateResponse,
+      },
+    });
+
+  it('shows the count and the waiting time', async () => {
+    await renderQueue();
+
+    expect(screen.getByText('To do · 1')).toBeOnTheScreen();
+    expect(screen.getByText('9 min ago · R$ 12,00')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Prepare', 'preparing'],
+    ['Mark delivered', 'delivered'],
+  ])('sends "%s" in one tap', async (label, state) => {
+    const { server } = await renderQueue();
+
+    await pressControl(label);
+
+    expect(server.getRequests('PATCH /orders/order-1')[0].body).toEqual({ state });
+  });
+
+  it('explains a lost race after the card has left the queue', async () => {
+    const message = 'This order was already cancelled.';
+    const { server } = await renderQueue(refuseWith(409, { message }));
+    server.setResponse('GET /orders', buildPage([]));
+
+    await pressControl('Mark delivered');
+
+    expect(screen.getByText('No orders waiting')).toBeOnTheScreen();
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+});
+
+describe('item administration', () => {
+  const renderEditForm = () =>
+    renderScreen(ItemFormScreen, {
+      params: { itemId: 'item-1' },
+      responses: {
+        'GET /items/item-1': buildItem(),
+        'PATCH /items/item-1': buildItem(),
+        'DELETE /items/item-1': buildItem({ isArchived: true }),
+      },
+    });
+
+  it('lists archived items after the menu', async () => {
+    const items = [buildItem({ id: 'item-2', name: 'Chá', active: false }), buildItem()];
+
+    await renderScreen(AdminItemsScreen, { responses: { 'GET /items': buildPage(items) } });
+
+    expect(screen.root).toHaveTextContent(/On the menu.*Espresso.*Archived.*Chá/);
+  });
+
+  it('creates an item with a typed price and a chosen icon', async () => {
+    const responses = { 'POST /items': buildItem() };
+    const { server } = await renderScreen(ItemFormScreen, { responses });
+    await fillField('Name', 'Guaraná');
+    await fillField('Price', '5,50');
+    await pressControl('Soft drink', 'radio');
+
+    await pressControl('Save');
+
+    expect(server.getRequests('POST /items')[0].body).toEqual({
+      name: 'Guaraná',
+      priceCents: 550,
+      icon: 'soft_drink',
+      active: true,
+    });
+  });
+
+  it('takes an item off the menu and keeps its price', async () => {
+    const { server } = await renderEditForm();
+    await pressControl('On the menu', 'switch');
+
+    await pressControl('Save');
+
+    const [{ body }] = server.getRequests('PATCH /items/item-1');
+    expect(body).toMatchObject({ active: false, priceCents: 600 });
+  });
+
+  it('says that a deleted item with orders was archived', async () => {
+    await renderEditForm();
+    await pressControl('Delete item');
+
+    await pressControl('Delete item');
+
+    expect(screen.getByText('Item archived, since it has orders')).toBeOnTheScreen();
+  });
+});
