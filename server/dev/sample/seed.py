@@ -6,6 +6,7 @@ from dev.fakes import Fakes
 from dev.sample.checkins import seed_checkins
 from dev.sample.front_desk import seed_front_desk
 from dev.sample.heartbeats import seed_heartbeats
+from dev.sample.invitations import seed_invitations
 from dev.sample.members import seed_members
 from dev.sample.notices import seed_notices
 from dev.sample.office import SampleOffice
@@ -33,6 +34,7 @@ SEED_STEPS = (
     seed_printing,
     seed_front_desk,
     seed_heartbeats,
+    seed_invitations,
     seed_notices,
     seed_reservation_series,
     seed_room_blocks,

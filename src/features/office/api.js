@@ -1,5 +1,10 @@
 import { api } from '../../shared/api';
 
-export const { useGetOfficeQuery } = api.enhanceEndpoints({
-  endpoints: { getOffice: { providesTags: ['office'] } },
-});
+export const { useGetOfficeQuery, useListAffectedReservationsQuery, useUpdateOfficeMutation } =
+  api.enhanceEndpoints({
+    endpoints: {
+      getOffice: { providesTags: ['office'] },
+      listAffectedReservations: { providesTags: ['office', 'reservations'], keepUnusedDataFor: 0 },
+      updateOffice: { invalidatesTags: ['office'] },
+    },
+  });

@@ -1,8 +1,9 @@
 import { api } from '../../shared/api';
 
-export const { useGetProfileQuery, useUpdateProfileMutation } = api.enhanceEndpoints({
-  endpoints: {
-    getProfile: { providesTags: ['members'] },
-    updateProfile: { invalidatesTags: ['members'] },
-  },
-});
+export const { useChangePasswordMutation, useGetProfileQuery, useUpdateProfileMutation } =
+  api.enhanceEndpoints({
+    endpoints: {
+      getProfile: { providesTags: ['members'] },
+      updateProfile: { invalidatesTags: ['members'] },
+    },
+  });

@@ -1,11 +1,13 @@
 // Each export lists one area's routes: { name, component, path, roles, tab }. `path` is the deep
 // link. `tab` ({ index, labelKey, icon, activeIcon, useBadgeCount }) puts a route in the tab bar.
+export { accountRoutes } from './accounts';
 export { authRoutes } from './auth';
 export { checkInRoutes } from './checkins';
 export { frontDeskRoutes } from './frontDesk';
 export { homeRoutes } from './home';
 export { hourRoutes } from './hours';
 export { noticeRoutes } from './notices';
+export { officeRoutes } from './office';
 export { orderRoutes } from './orders';
 export { printingRoutes } from './printing';
 export { profileRoutes } from './profile';

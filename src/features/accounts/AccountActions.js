@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
+import { ConfirmedAction } from '../management/ConfirmedAction';
+import { useUpdateMemberMutation } from './api';
+
+export function AccountActions({ member }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const updateMutation = useUpdateMemberMutation();
+  const params = { memberId: member.id };
+  return (
+    <>
+      <SectionHeader title={t('accounts.actions.title')} />
+      <RowGroup>
+        {member.role === 'member' && (
+          <ListRow
+            icon="history"
+            title={t('accounts.actions.activity')}
+            subtitle={t('accounts.actions.activityHint')}
+            onPress={() => navigation.navigate('Member', params)}
+          />
+        )}
+        <ListRow
+          icon="account-remove-outline"
+          tone="red"
+          title={t('accounts.actions.delete')}
+          subtitle={t('accounts.actions.deleteHint')}
+          onPress={() => navigation.navigate('MemberDeletion', params)}
+        />
+      </RowGroup>
+      {member.active && (
+        <ConfirmedAction
+          mutation={updateMutation}
+          args={{ id: member.id, body: { active: false } }}
+          label={t('accounts.deactivation.action')}
+          title={t('accounts.deactivation.title', { name: member.name })}
+          consequence={t('accounts.deactivation.consequence')}
+          successMessage={t('accounts.deactivation.done')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useWrite } from '../../shared/hooks/useWrite';
+import {
+  BottomSheet,
+  Icon,
+  ListRow,
+  PickerField,
+  QueryContent,
+  RowGroup,
+  SearchField,
+  Text,
+  WriteButton,
+  WriteFeedback,
+} from '../../shared/ui';
+import { useCreateCompanyMutation, useListCompaniesQuery } from './api';
+import { formatTaxId } from './taxId';
+
+function CompanySheet({ selectedCompany, onChange, onClose }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const name = useDebouncedValue(searchText.trim());
+  const query = useListCompaniesQuery({ q: name });
+  const create = useWrite(useCreateCompanyMutation(), { onSuccess: selectCompany });
+
+  function selectCompany(company) {
+    onClose();
+    onChange(company && { id: company.id, name: company.name, taxId: company.taxId });
+  }
+
+  function renderOption(company) {
+    const isSelected = company?.id === selectedCompany?.id;
+    return (
+      <ListRow
+        key={company?.id}
+        role="radio"
+        aria-checked={isSelected}
+        title={company?.name ?? t('accounts.companyField.none')}
+        subtitle={company && formatTaxId(company.taxId)}
+        trailing={isSelected && <Icon name="check" color="primary" />}
+        onPress={() => selectCompany(company)}
+      />
+    );
+  }
+
+  return (
+    <BottomSheet title={t('accounts.company')} onClose={onClose}>
+      <SearchField
+        label={t('accounts.companyField.search')}
+        value={searchText}
+        onChange={setSearchText}
+      />
+      <QueryContent query={query} errorTitle={t('accounts.companies.error')} skeletonRowCount={2}>
+        {({ items, nextCursor }) => (
+          <>
+            <RowGroup role="radiogroup" aria-label={t('accounts.company')}>
+              {renderOption(null)}
+              {items.map(renderOption)}
+            </RowGroup>
+            {Boolean(nextCursor) && (
+              <Text variant="secondary">{t('accounts.companyField.more')}</Text>
+            )}
+            {name !== '' && items.every((company) => company.name !== name) && (
+              <WriteButton
+                write={create}
+                variant="tonal"
+                icon="plus"
+                label={t('accounts.companyField.create', { name })}
+                onPress={() => create.submit({ body: { name } })}
+              />
+            )}
+            <WriteFeedback write={create} />
+          </>
+        )}
+      </QueryContent>
+    </BottomSheet>
+  );
+}
+
+/** Picks or creates the company that is billed. The form holds the company, or null. */
+export function CompanyField({ control }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'company' });
+  return (
+    <PickerField
+      label={t('accounts.company')}
+      text={field.value?.name ?? t('accounts.companyField.none')}
+      hint={
+        field.value ? t('accounts.companyField.companyPays') : t('accounts.companyField.memberPays')
+      }
+      renderSheet={(onClose) => (
+        <CompanySheet selectedCompany={field.value} onChange={field.onChange} onClose={onClose} />
+      )}
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import { useTranslation } from 'react-i18next';
+import { inputLimits } from '../../shared/api';
+import { useWrite } from '../../shared/hooks/useWrite';
+import {
+  Button,
+  FormField,
+  FormScreen,
+  QueryContent,
+  RowGroup,
+  SectionHeader,
+  Text,
+} from '../../shared/ui';
+import { ConfirmedAction } from '../management/ConfirmedAction';
+import { buildSaveArgs, useRecordForm } from '../management/recordForm';
+import { useMemberPages } from '../members/api';
+import { AccountRow } from './AccountRow';
+import {
+  useCreateCompanyMutation,
+  useDeleteCompanyMutation,
+  useUpdateCompanyMutation,
+} from './api';
+import { formatTaxId } from './taxId';
+import { TaxIdField } from './TaxIdField';
+
+const LIMITS = inputLimits.CompanyCreate;
+
+function CompanyMembers({ companyId }) {
+  const { t } = useTranslation();
+  const query = useMemberPages({ companyId });
+  return (
+    <>
+      <SectionHeader title={t('accounts.members.title')} />
+      <QueryContent query={query} errorTitle={t('members.error')} skeletonRowCount={2}>
+        {() =>
+          query.items.length === 0 ? (
+            <Text color="textSecondary">{t('accounts.companies.noMembers')}</Text>
+          ) : (
+            <RowGroup>
+              {query.items.map((member) => (
+                <AccountRow key={member.id} member={member} subtitle={member.email} />
+              ))}
+            </RowGroup>
+          )
+        }
+      </QueryContent>
+      {query.hasNextPage && (
+        <Button
+          variant="plain"
+          label={t('accounts.companies.moreMembers')}
+          isLoading={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits `company`, or creates one. */
+export function CompanyForm({ company, onDone }) {
+  const { t } = useTranslation();
+  const form = useRecordForm({
+    name: company?.name ?? '',
+    taxId: formatTaxId(company?.taxId ?? ''),
+  });
+  const createMutation = useCreateCompanyMutation();
+  const updateMutation = useUpdateCompanyMutation();
+  const deleteMutation = useDeleteCompanyMutation();
+  const save = useWrite(company ? updateMutation : createMutation, {
+    form,
+    successMessage: t('accounts.companies.saved'),
+    onSuccess: onDone,
+  });
+
+  function discardForm() {
+    form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+    onDone();
+  }
+
+  return (
+    <FormScreen
+      title={company?.name ?? t('accounts.companies.add')}
+      form={form}
+      write={save}
+      onSubmit={(body) => save.submit(buildSaveArgs(company, body))}
+    >
+      <FormField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        limits={LIMITS.name}
+        autoCapitalize="words"
+      />
+      <TaxIdField control={form.control} label="CNPJ" limits={LIMITS.taxId} />
+      {company && (
+        <>
+          <CompanyMembers companyId={company.id} />
+          <ConfirmedAction
+            mutation={deleteMutation}
+            args={{ id: company.id }}
+            label={t('accounts.companies.delete')}
+            title={t('accounts.companies.deleteTitle', { name: company.name })}
+            consequence={t('accounts.companies.deleteConsequence')}
+            successMessage={t('accounts.companies.deleted')}
+            onSuccess={discardForm}
+          />
+        </>
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCompanyPages } from '../../features/accounts/api';
+import { formatTaxId } from '../../features/accounts/taxId';
+import { joinDetails } from '../../shared/format';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { ActionBar, ListRow, QueryList, Screen, SearchField, WriteButton } from '../../shared/ui';
+
+export function AdminCompaniesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useCompanyPages({ q: searchQuery });
+  const emptyTexts = searchQuery
+    ? { title: t('accounts.companies.noMatch') }
+    : { title: t('accounts.companies.emptyTitle'), message: t('accounts.companies.emptyMessage') };
+
+  return (
+    <Screen
+      title={t('accounts.companies.title')}
+      query={query}
+      toolbar={
+        <SearchField
+          label={t('accounts.companies.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      }
+      footer={
+        <ActionBar>
+          <WriteButton
+            icon="plus"
+            label={t('accounts.companies.add')}
+            onPress={() => navigation.navigate('CompanyForm')}
+          />
+        </ActionBar>
+      }
+    >
+      <QueryList
+        query={query}
+        renderItem={(company) => (
+          <ListRow
+            icon="domain"
+            title={company.name}
+            subtitle={joinDetails(
+              formatTaxId(company.taxId),
+              t('accounts.companies.memberCount', { count: company.memberCount }),
+            )}
+            onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
+          />
+        )}
+        empty={{ icon: 'domain', ...emptyTexts }}
+        errorTitle={t('accounts.companies.error')}
+      />
+    </Screen>
+  );
+}

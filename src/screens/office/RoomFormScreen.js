@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { RecordLoader } from '../../features/management/RecordLoader';
+import { useGetRoomQuery } from '../../features/roomAdmin/api';
+import { RoomForm } from '../../features/roomAdmin/RoomForm';
+
+/** Takes `roomId` to edit a room, or no parameter to add one. */
+export function RoomFormScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const id = route.params?.roomId;
+  const query = useGetRoomQuery({ id }, { skip: !id });
+  return (
+    <RecordLoader
+      query={query}
+      title={t('roomAdmin.form.title')}
+      errorTitle={t('roomAdmin.form.error')}
+    >
+      {(room) => <RoomForm room={room} onDone={() => navigation.goBack()} />}
+    </RecordLoader>
+  );
+}
