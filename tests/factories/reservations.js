@@ -1,7 +1,7 @@
 import { buildTimestamp, NOW, TODAY } from './account';
 
-export function buildInterval(startTime, endTime) {
-  return { start: buildTimestamp(startTime), end: buildTimestamp(endTime) };
+export function buildInterval(startTime, endTime, day) {
+  return { start: buildTimestamp(startTime, day), end: buildTimestamp(endTime, day) };
 }
 
 export function buildRoom(values) {
@@ -36,6 +36,7 @@ export function buildReservation(values) {
     roomName: 'Ipê',
     roomType: 'meeting',
     memberId: 'member-1',
+    seriesId: null,
     title: 'Contract review',
     ...buildInterval('14:00', '15:00'),
     state: 'booked',

@@ -169,6 +169,17 @@ describe('ReservationsScreen', () => {
     expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
   });
 
+  it("opens the visitor form at the booking's start", async () => {
+    const { getNavigations } = await renderList([buildReservation()]);
+    await pressControl(/Contract review/);
+
+    await pressControl('Expect a visitor');
+
+    expect(getNavigations()).toEqual([
+      { name: 'VisitorForm', params: { expectedAt: buildTimestamp('14:00') } },
+    ]);
+  });
+
   it('warns of the charge inside the two-hour window', async () => {
     await renderList([buildReservation({ freeCancellationUntil: buildTimestamp('09:00') })]);
 

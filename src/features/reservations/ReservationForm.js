@@ -1,9 +1,8 @@
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { formatDuration } from '../../shared/format';
-import { useWrite } from '../../shared/hooks/useWrite';
-import { useOfficeToday } from '../../shared/state/clock';
 import {
   ActionBar,
   DiscardGuard,
@@ -14,52 +13,31 @@ import {
   WriteButton,
 } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
-import {
-  useCreateReservationMutation,
-  useQuoteReservationQuery,
-  useUpdateReservationMutation,
-} from './api';
-import { QuoteBanners } from './QuoteBanners';
-import { formatCost, formatSchedule } from './reservationLabels';
+import { CostQueryContent } from './CostQueryContent';
+import { QuoteDetails } from './QuoteDetails';
 import { RoomSelector } from './RoomSelector';
 import { ScheduleFields } from './ScheduleFields';
+import { RepeatFields } from './series/RepeatFields';
+import { SeriesPreview } from './series/SeriesPreview';
+import { useSeriesSubmission } from './series/useSeriesSubmission';
+import { useSingleSubmission } from './useSingleSubmission';
 import { useSlotSelection } from './useSlotSelection';
 
-/** Books `initialSlot` ({ roomId, start, end }), or changes `reservation`. */
+/** Books `initialSlot` ({ roomId, start, end }), once or weekly, or changes `reservation`. */
 export function ReservationForm({ reservation, initialSlot = reservation, onSaved }) {
   const { t } = useTranslation();
-  const today = useOfficeToday();
   const { memberId, subtitle } = useTargetMember();
-  const reservationId = reservation?.id;
-  const selection = useSlotSelection({ initialSlot, memberId, reservationId });
-  const { roomId, start, end, minutes, availabilityQuery } = selection;
+  const selection = useSlotSelection({ initialSlot, memberId, reservationId: reservation?.id });
+  const { roomId, start, end, availabilityQuery } = selection;
+  const [weekCount, setWeekCount] = useState(null);
   const form = useForm({
     defaultValues: { title: reservation?.title ?? t('reservations.form.defaultTitle') },
   });
 
-  // A change of title alone keeps the reservation's cost, so it needs no quote.
-  const isSlotUnchanged =
-    roomId === reservation?.roomId && start === reservation.start && end === reservation.end;
-  const quoteQuery = useQuoteReservationQuery(
-    { roomId, start, end, memberId, reservationId },
-    { skip: isSlotUnchanged },
-  );
-  const cost = isSlotUnchanged ? reservation : quoteQuery.currentData;
-
-  const createMutation = useCreateReservationMutation();
-  const updateMutation = useUpdateReservationMutation();
-  const save = useWrite(reservation ? updateMutation : createMutation, {
-    form,
-    successMessage: reservation ? t('reservations.form.changed') : t('reservations.form.created'),
-    onSuccess: onSaved,
-  });
-  const submitForm = form.handleSubmit(({ title }) => {
-    const input = { roomId, start, end, title, memberId };
-    return save.submit(
-      { id: reservationId, body: { ...input, expectedPriceCents: cost.priceCents } },
-      input,
-    );
-  });
+  const options = { slot: { roomId, start, end, memberId }, form, onSaved };
+  const single = useSingleSubmission({ ...options, reservation, isEnabled: weekCount === null });
+  const series = useSeriesSubmission({ ...options, weekCount });
+  const submission = weekCount === null ? single : series;
 
   return (
     <Screen
@@ -67,16 +45,16 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
       subtitle={subtitle}
       footer={
         <ActionBar
-          write={save}
+          write={submission.write}
           offlineMessage={t('reservations.offline')}
-          title={cost ? formatCost(cost, minutes) : formatDuration(minutes)}
-          subtitle={formatSchedule(selection, today)}
+          title={submission.costText || formatDuration(selection.minutes)}
+          subtitle={submission.scheduleText}
         >
           <WriteButton
-            write={save}
-            label={reservation ? t('common.saveChanges') : t('reservations.form.confirm')}
-            disabled={!cost}
-            onPress={submitForm}
+            write={submission.write}
+            label={submission.submitLabel}
+            disabled={!submission.canSubmit}
+            onPress={form.handleSubmit(submission.submitValues)}
           />
         </ActionBar>
       }
@@ -98,12 +76,24 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
                 selectTextOnFocus
                 enterKeyHint="done"
               />
-              {!isSlotUnchanged && <QuoteBanners query={quoteQuery} />}
+              {!single.query.isUninitialized && (
+                <CostQueryContent query={single.query}>
+                  {(quote) => <QuoteDetails quote={quote} />}
+                </CostQueryContent>
+              )}
+              {!reservation && (
+                <RepeatFields
+                  firstDay={selection.day}
+                  weekCount={weekCount}
+                  onChange={setWeekCount}
+                />
+              )}
+              {weekCount !== null && <SeriesPreview query={series.query} />}
             </>
           )}
         </QueryContent>
       </ScrollBody>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !save.isSuccess} />
+      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !submission.write.isSuccess} />
     </Screen>
   );
 }

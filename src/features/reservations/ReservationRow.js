@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatTimeRange, getTimeOfDay, joinDetails } from '../../shared/format';
 import { createStyleHook, radius } from '../../shared/theme';
@@ -7,18 +8,24 @@ import { buildReservationBadge } from './reservationLabels';
 
 /** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function ReservationRow({ reservation, onPress }) {
+  const { t } = useTranslation();
   return (
     <ListRow
       leading={<DateTile day={reservation.start} />}
       title={reservation.title}
-      subtitle={joinDetails(formatTimeRange(reservation), reservation.roomName)}
+      subtitle={joinDetails(
+        formatTimeRange(reservation),
+        reservation.roomName,
+        reservation.seriesId && t('series.weekly'),
+      )}
       badge={buildReservationBadge(reservation)}
       onPress={onPress}
     />
   );
 }
 
-export function TodayReservationRow({ reservation, onPress }) {
+export function TodayReservationRow({ reservation, isInProgress, onPress }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const times = (
     <Row align="stretch">
@@ -38,6 +45,7 @@ export function TodayReservationRow({ reservation, onPress }) {
       leading={times}
       title={reservation.title}
       subtitle={formatRoomTitle({ name: reservation.roomName, type: reservation.roomType })}
+      badge={isInProgress && { label: t('reservations.inProgress'), tone: 'green' }}
       onPress={onPress}
     />
   );

@@ -14,6 +14,7 @@ import {
   formatSchedule,
   getDurationMinutes,
 } from './reservationLabels';
+import { SeriesCancellationStep } from './series/SeriesCancellationStep';
 
 function CostRow({ reservation, now }) {
   const { t } = useTranslation();
@@ -41,15 +42,13 @@ export function ReservationSheet({ reservation, onClose }) {
   const now = useOfficeNow();
   const [isCancelling, setIsCancelling] = useState(false);
 
-  function openForm() {
+  function openScreen(name, params) {
     onClose();
-    navigation.navigate('ReservationForm', {
-      ...targetMember.params,
-      reservationId: reservation.id,
-    });
+    navigation.navigate(name, { ...targetMember.params, ...params });
   }
 
   if (isCancelling) {
+    const Step = reservation.seriesId ? SeriesCancellationStep : CancellationStep;
     const summary = joinDetails(
       reservation.title,
       formatSchedule(reservation, now),
@@ -57,11 +56,15 @@ export function ReservationSheet({ reservation, onClose }) {
     );
     return (
       <BottomSheet title={t('reservations.cancel.title')} subtitle={summary} onClose={onClose}>
-        <CancellationStep reservation={reservation} onClose={onClose} />
+        <Step reservation={reservation} onClose={onClose} />
       </BottomSheet>
     );
   }
-  const schedule = joinDetails(formatLongDay(reservation.start, now), formatTimeRange(reservation));
+  const schedule = joinDetails(
+    formatLongDay(reservation.start, now),
+    formatTimeRange(reservation),
+    reservation.seriesId && t('series.weekly'),
+  );
   return (
     <BottomSheet title={reservation.title} subtitle={schedule} onClose={onClose}>
       <RowGroup>
@@ -79,7 +82,13 @@ export function ReservationSheet({ reservation, onClose }) {
           <WriteButton
             icon="pencil-outline"
             label={t('reservations.form.changeTitle')}
-            onPress={openForm}
+            onPress={() => openScreen('ReservationForm', { reservationId: reservation.id })}
+          />
+          <WriteButton
+            variant="tonal"
+            icon="account-plus-outline"
+            label={t('visitors.add')}
+            onPress={() => openScreen('VisitorForm', { expectedAt: reservation.start })}
           />
           <WriteButton
             variant="plainDanger"

@@ -9,7 +9,7 @@ import { Timeline } from '../rooms/Timeline';
 function markSelectedSlots({ slots, start, end }) {
   return slots.map((slot) => {
     if (slot.start < start || slot.start >= end) return slot;
-    return { ...slot, state: slot.state === 'taken' ? 'clash' : 'own' };
+    return { ...slot, state: ['taken', 'own'].includes(slot.state) ? 'clash' : 'own' };
   });
 }
 

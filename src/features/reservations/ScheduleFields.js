@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { addMinutes, formatDuration, getTimeOfDay } from '../../shared/format';
+import { addMinutes, getTimeOfDay } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, Column, DateField, Row, SelectField, Text } from '../../shared/ui';
 import { useIsClosedOn } from '../office/openingHours';
-import { SLOT_MINUTES } from '../rooms/slots';
-
-const SUGGESTED_DURATIONS = [30, 60, 120, 240];
+import { buildDurationOptions, SLOT_MINUTES } from '../rooms/slots';
 
 export function ScheduleFields({ selection }) {
   const { t } = useTranslation();
@@ -61,10 +59,7 @@ export function ScheduleFields({ selection }) {
             isWrapping
             label={t('reservations.form.duration')}
             value={minutes}
-            options={SUGGESTED_DURATIONS.filter((value) => value <= freeMinutes).map((value) => ({
-              value,
-              label: formatDuration(value),
-            }))}
+            options={buildDurationOptions(freeMinutes)}
             onChange={selectDuration}
           />
           <Text variant="secondary">

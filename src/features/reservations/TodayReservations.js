@@ -1,25 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { isAfter } from 'date-fns/isAfter';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDispatch } from 'react-redux';
+import { api } from '../../shared/api';
 import { formatDayHeading } from '../../shared/format';
-import { useOfficeToday } from '../../shared/state/clock';
+import { useOfficeNow } from '../../shared/state/clock';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { useOpenRooms } from '../rooms/useOpenRooms';
+import { ExtensionBanner, ExtensionSheet } from './ExtensionOffer';
 import { TodayReservationRow } from './ReservationRow';
 import { ReservationSheet } from './ReservationSheet';
+
+function isInProgress({ start, end }, now) {
+  return !isAfter(start, now) && isAfter(end, now);
+}
+
+/** The start of a booking changes no data, so no live event would fetch its extension offer. */
+function useRefetchOnReservationStart(home, now) {
+  const dispatch = useDispatch();
+  const hasStartedSinceFetch = home.todayReservations.some(
+    (reservation) => isInProgress(reservation, now) && !isInProgress(reservation, home.now),
+  );
+  useEffect(() => {
+    if (hasStartedSinceFetch) dispatch(api.util.invalidateTags(['reservations']));
+  }, [dispatch, hasStartedSinceFetch]);
+}
 
 /** Home's section of the day's bookings. */
 export function TodayReservations({ home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useOfficeToday();
+  const now = useOfficeNow();
   const openRooms = useOpenRooms();
   const [selectedReservation, setSelectedReservation] = useState(null);
+  const [selectedOffer, setSelectedOffer] = useState(null);
+  const offer = home.extensionOffer;
+  useRefetchOnReservationStart(home, now);
   return (
     <>
       <SectionHeader
         // A cached Home can be from an earlier day.
-        title={formatDayHeading(home.now, today)}
+        title={formatDayHeading(home.now, now)}
         action={{
           label: t('reservations.title'),
           onPress: () => navigation.navigate('Reservations'),
@@ -30,6 +52,7 @@ export function TodayReservations({ home }) {
           <TodayReservationRow
             key={reservation.id}
             reservation={reservation}
+            isInProgress={isInProgress(reservation, now)}
             onPress={() => setSelectedReservation(reservation)}
           />
         ))}
@@ -43,6 +66,12 @@ export function TodayReservations({ home }) {
           />
         )}
       </RowGroup>
+      {offer && isAfter(offer.start, now) && (
+        <ExtensionBanner offer={offer} onPress={() => setSelectedOffer(offer)} />
+      )}
+      {selectedOffer && (
+        <ExtensionSheet offer={selectedOffer} onClose={() => setSelectedOffer(null)} />
+      )}
       {selectedReservation && (
         <ReservationSheet
           reservation={selectedReservation}

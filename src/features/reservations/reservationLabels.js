@@ -17,8 +17,15 @@ export function formatSchedule(interval, today) {
   return `${formatDay(interval.start, today)}, ${formatTimeRange(interval)}`;
 }
 
-/** "1 h from package" or "R$ 90,00". */
+/** "2 h from package", "R$ 90,00" or "2 h from package + R$ 90,00". */
+export function formatCostTotal({ packageMinutes, priceCents }) {
+  const price = formatCents(priceCents);
+  if (packageMinutes === 0) return price;
+  const hours = i18n.t('reservations.fromPackage', { duration: formatDuration(packageMinutes) });
+  return priceCents === 0 ? hours : `${hours} + ${price}`;
+}
+
+/** Formats the cost of one reservation or quote that lasts `minutes`. */
 export function formatCost({ packageId, priceCents }, minutes) {
-  if (!packageId) return formatCents(priceCents);
-  return i18n.t('reservations.fromPackage', { duration: formatDuration(minutes) });
+  return formatCostTotal({ packageMinutes: packageId ? minutes : 0, priceCents });
 }

@@ -3,22 +3,23 @@ import { ScrollView } from 'react-native';
 import { formatCompactCents, getTimeOfDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../shared/theme';
-import { Card, CARD_PADDING, Column, Text, Touchable } from '../../shared/ui';
+import { Card, CARD_PADDING, Column, Icon, Text, Touchable } from '../../shared/ui';
 import { RoomSummary } from './RoomSummary';
-import { buildSlots } from './slots';
+import { buildSlots, findWaitlistEntry } from './slots';
 import { Timeline } from './Timeline';
 
-function SlotButton({ room, slot, onPress }) {
+function SlotButton({ room, slot, isWaitlisted, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const time = getTimeOfDay(slot.start);
+  const stateLabel = isWaitlisted ? t('waitlist.waiting') : t(`rooms.slotStates.${slot.state}`);
   return (
     <Touchable
-      aria-label={`${room.name}, ${time}, ${t(`rooms.slotStates.${slot.state}`)}`}
-      disabled={slot.state === 'taken'}
+      aria-label={`${room.name}, ${time}, ${stateLabel}`}
       onPress={onPress}
       style={[styles.slot, styles[slot.state]]}
     >
+      {isWaitlisted && <Icon name="bell" size={16} />}
       <Text variant="bodyStrong" isTabular style={styles[`${slot.state}Text`]}>
         {time}
       </Text>
@@ -26,7 +27,7 @@ function SlotButton({ room, slot, onPress }) {
   );
 }
 
-export function RoomCard({ availability, room, onSelectSlot }) {
+export function RoomCard({ availability, room, waitlistEntries, onSelectSlot }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const slots = buildSlots({ availability, room, now: useOfficeNow() });
@@ -59,6 +60,7 @@ export function RoomCard({ availability, room, onSelectSlot }) {
               key={slot.start}
               room={room}
               slot={slot}
+              isWaitlisted={Boolean(findWaitlistEntry(waitlistEntries, { room, slot }))}
               onPress={() => onSelectSlot({ room, slot, slots })}
             />
           ))}
@@ -74,7 +76,9 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   slots: { gap: 6, paddingHorizontal: CARD_PADDING },
   slot: {
     minHeight: MIN_TOUCH_SIZE,
-    justifyContent: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },

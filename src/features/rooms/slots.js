@@ -1,12 +1,13 @@
 import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isAfter } from 'date-fns/isAfter';
-import { addDays, addMinutes, getDay, getTimeOfDay } from '../../shared/format';
+import { addDays, addMinutes, formatDuration, getDay, getTimeOfDay } from '../../shared/format';
 import { findOpeningHours } from '../office/openingHours';
 
 export const SLOT_MINUTES = 30;
-const DEFAULT_DURATION_MINUTES = 60;
+export const DEFAULT_DURATION_MINUTES = 60;
 const MAX_DURATION_MINUTES = 480;
+const SUGGESTED_DURATIONS = [30, 60, 120, 240];
 const SEARCHED_DAY_COUNT = 31;
 
 /** @typedef {{ start: string, state: 'free' | 'taken' | 'own' | 'past', reservationId?: string }} Slot */
@@ -30,17 +31,34 @@ export function buildSlots({ availability, room, now, ignoredReservationId }) {
   });
 }
 
+/** Returns the duration of the leading `slots` whose state is one of `states`. */
+export function countMinutesInStates(slots, states) {
+  let slotCount = 0;
+  while (states.includes(slots[slotCount]?.state)) slotCount += 1;
+  return Math.min(slotCount * SLOT_MINUTES, MAX_DURATION_MINUTES);
+}
+
 /** Returns how long a booking that starts at `startTime` (HH:mm) can last. */
 export function countFreeMinutes(slots, startTime) {
   const firstIndex = slots.findIndex((slot) => getTimeOfDay(slot.start) === startTime);
-  let slotCount = 0;
-  while (slots[firstIndex + slotCount]?.state === 'free') slotCount += 1;
-  return Math.min(slotCount * SLOT_MINUTES, MAX_DURATION_MINUTES);
+  return firstIndex === -1 ? 0 : countMinutesInStates(slots.slice(firstIndex), ['free']);
+}
+
+export function buildDurationOptions(maxMinutes) {
+  const durations = SUGGESTED_DURATIONS.filter((minutes) => minutes <= maxMinutes);
+  return durations.map((value) => ({ value, label: formatDuration(value) }));
 }
 
 export function chooseDefaultEnd(slots, start) {
   const freeMinutes = countFreeMinutes(slots, getTimeOfDay(start));
   return addMinutes(start, Math.min(freeMinutes, DEFAULT_DURATION_MINUTES));
+}
+
+export function findWaitlistEntry(entries, { room, slot }) {
+  if (slot.state !== 'taken') return undefined;
+  return entries.find(
+    ({ roomId, start, end }) => roomId === room.id && start <= slot.start && slot.start < end,
+  );
 }
 
 /** Returns today while it has a future slot, and else the next open day. */

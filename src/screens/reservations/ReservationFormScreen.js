@@ -17,8 +17,11 @@ export function ReservationFormScreen({ navigation, route }) {
 
   if (query.currentData)
     return <ReservationForm reservation={query.currentData} onSaved={openReservations} />;
-  if (getDurationMinutes(initialSlot) > 0)
-    return <ReservationForm initialSlot={initialSlot} onSaved={openReservations} />;
+  if (getDurationMinutes(initialSlot) > 0) {
+    // A waitlist push can replace the parameters of a form that is already open.
+    const key = JSON.stringify(initialSlot);
+    return <ReservationForm key={key} initialSlot={initialSlot} onSaved={openReservations} />;
+  }
   if (!reservationId) {
     return (
       <Screen title={t('reservations.form.createTitle')}>

@@ -1,21 +1,35 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useReservationPages } from '../../features/reservations/api';
 import { ReservationRow } from '../../features/reservations/ReservationRow';
 import { ReservationSheet } from '../../features/reservations/ReservationSheet';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
+import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
+import { WaitlistEntryRow } from '../../features/waitlist/WaitlistEntryRow';
 import { ActionBar, QueryList, Screen, SegmentedControl, WriteButton } from '../../shared/ui';
 
 const PERIODS = ['upcoming', 'past'];
 
-export function ReservationsScreen() {
+/** An entry that is free now needs a quick answer, so it comes before the bookings. */
+function addWaitlistEntries(reservations, entries) {
+  return [
+    ...entries.filter((entry) => entry.isFree),
+    ...reservations,
+    ...entries.filter((entry) => !entry.isFree),
+  ];
+}
+
+/** `period` and the open `reservationId` are route parameters, so that a reminder can set them. */
+export function ReservationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { memberId, subtitle } = useTargetMember();
   const openRooms = useOpenRooms();
-  const [period, setPeriod] = useState('upcoming');
-  const [selectedReservation, setSelectedReservation] = useState(null);
+  const period = route.params?.period === 'past' ? 'past' : 'upcoming';
   const query = useReservationPages({ period, memberId });
+  const waitlist = useListWaitlistEntriesQuery({ memberId }).currentData;
+  const entries = period === 'upcoming' && waitlist ? waitlist.items : [];
+  const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
+  const selectReservation = (reservationId) => navigation.setParams({ reservationId });
 
   return (
     <Screen
@@ -26,7 +40,7 @@ export function ReservationsScreen() {
         <SegmentedControl
           options={PERIODS.map((value) => ({ value, label: t(`reservations.periods.${value}`) }))}
           value={period}
-          onChange={setPeriod}
+          onChange={(value) => navigation.setParams({ period: value, reservationId: undefined })}
         />
       }
       footer={
@@ -38,12 +52,15 @@ export function ReservationsScreen() {
       <QueryList
         key={period}
         query={query}
-        renderItem={(reservation) => (
-          <ReservationRow
-            reservation={reservation}
-            onPress={() => setSelectedReservation(reservation)}
-          />
-        )}
+        items={query.items && addWaitlistEntries(query.items, entries)}
+        getSectionTitle={(item) => entries.includes(item) && t('waitlist.title')}
+        renderItem={(item) =>
+          entries.includes(item) ? (
+            <WaitlistEntryRow key={item.id} entry={item} />
+          ) : (
+            <ReservationRow reservation={item} onPress={() => selectReservation(item.id)} />
+          )
+        }
         empty={{
           icon: 'calendar-blank-outline',
           title: t(`reservations.empty.${period}`),
@@ -54,8 +71,9 @@ export function ReservationsScreen() {
       />
       {selectedReservation && (
         <ReservationSheet
+          key={selectedReservation.id}
           reservation={selectedReservation}
-          onClose={() => setSelectedReservation(null)}
+          onClose={() => selectReservation(undefined)}
         />
       )}
     </Screen>

@@ -4,8 +4,15 @@ import { useTargetMember } from '../../features/members/useTargetMember';
 import { useIsClosedOn, useOffice } from '../../features/office/openingHours';
 import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { RoomCard } from '../../features/rooms/RoomCard';
-import { chooseDefaultEnd, findFirstBookableDay } from '../../features/rooms/slots';
+import {
+  chooseDefaultEnd,
+  findFirstBookableDay,
+  findWaitlistEntry,
+} from '../../features/rooms/slots';
 import { TimelineLegend } from '../../features/rooms/Timeline';
+import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
+import { JoinWaitlistSheet } from '../../features/waitlist/JoinWaitlistSheet';
+import { WaitlistEntrySheet } from '../../features/waitlist/WaitlistEntrySheet';
 import { formatLongDay, getDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import {
@@ -37,12 +44,20 @@ export function RoomsScreen({ navigation }) {
   const [selectedDay, setSelectedDay] = useState('');
   const [filter, setFilter] = useState('all');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [takenSelection, setTakenSelection] = useState(null);
   const day = selectedDay >= today ? selectedDay : firstBookableDay;
   const query = useGetAvailabilityQuery({ date: day, memberId });
   const availability = query.currentData;
   const isClosed = availability?.opensAt === null;
+  const waitlistEntries = useListWaitlistEntriesQuery({ memberId }).currentData?.items ?? [];
+  const WaitlistSheet = takenSelection?.entry ? WaitlistEntrySheet : JoinWaitlistSheet;
 
-  function openForm({ room, slot, slots }) {
+  function selectSlot({ room, slot, slots }) {
+    if (slot.state === 'taken') {
+      const entry = findWaitlistEntry(waitlistEntries, { room, slot });
+      setTakenSelection({ entry, room, slots: slots.slice(slots.indexOf(slot)) });
+      return;
+    }
     const slotParams =
       slot.state === 'own'
         ? { reservationId: slot.reservationId }
@@ -98,7 +113,12 @@ export function RoomsScreen({ navigation }) {
         items={isClosed ? [] : availability?.rooms.filter(ROOM_FILTERS[filter])}
         isCard={() => true}
         renderItem={(room) => (
-          <RoomCard availability={availability} room={room} onSelectSlot={openForm} />
+          <RoomCard
+            availability={availability}
+            room={room}
+            waitlistEntries={waitlistEntries}
+            onSelectSlot={selectSlot}
+          />
         )}
         header={
           <>
@@ -122,6 +142,9 @@ export function RoomsScreen({ navigation }) {
         empty={buildEmptyState()}
         errorTitle={t('rooms.error')}
       />
+      {takenSelection && (
+        <WaitlistSheet {...takenSelection} onClose={() => setTakenSelection(null)} />
+      )}
       {isCalendarOpen && (
         <CalendarSheet
           value={day}

@@ -1,6 +1,7 @@
 export { default as accounts } from './accounts.json';
 export { default as alerts } from './alerts.json';
 export { default as auth } from './auth.json';
+export { default as calendarFeed } from './calendarFeed.json';
 export { default as checkins } from './checkins.json';
 export { default as common } from './common.json';
 export { default as home } from './home.json';
@@ -18,6 +19,9 @@ export { default as queues } from './queues.json';
 export { default as reception } from './reception.json';
 export { default as reservations } from './reservations.json';
 export { default as roomAdmin } from './roomAdmin.json';
+export { default as roomBlocks } from './roomBlocks.json';
 export { default as rooms } from './rooms.json';
+export { default as series } from './series.json';
 export { default as staff } from './staff.json';
 export { default as visitors } from './visitors.json';
+export { default as waitlist } from './waitlist.json';

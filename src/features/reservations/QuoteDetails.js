@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../shared/api/apiError';
 import { formatCents, formatDuration } from '../../shared/format';
-import { useIsOnline } from '../../shared/state/network';
 import { InlineBanner } from '../../shared/ui';
 
 /** @param {{ quote: import('../../shared/api').Schemas['QuoteRead'] }} props */
@@ -32,32 +30,8 @@ function CostBanner({ quote }) {
   );
 }
 
-export function QuoteBanners({ query }) {
+export function QuoteDetails({ quote }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const quote = query.currentData;
-  if (!isOnline) return null;
-  if (query.isError) {
-    const retryAction = { label: t('common.retry'), onPress: query.refetch };
-    return (
-      <InlineBanner
-        tone="red"
-        title={t('reservations.quote.error')}
-        message={getErrorMessage(query.error)}
-        action={query.error.isRetryable && retryAction}
-      />
-    );
-  }
-  if (!quote) {
-    return (
-      <InlineBanner
-        tone="neutral"
-        icon="timer-sand"
-        title={t('reservations.quote.loading')}
-        message={t('common.loading')}
-      />
-    );
-  }
   return (
     <>
       <CostBanner quote={quote} />

@@ -1,0 +1,43 @@
+import { addMinutes, formatDay, getTimeOfDay } from '../../shared/format';
+import { useOfficeToday } from '../../shared/state/clock';
+import { Column, DateField, Row, SelectField } from '../../shared/ui';
+import { findOpeningHours, useOffice } from '../office/openingHours';
+import { SLOT_MINUTES } from '../rooms/slots';
+
+const TIMES_OF_DAY = Array.from({ length: (24 * 60) / SLOT_MINUTES }, (_, index) =>
+  getTimeOfDay(addMinutes('1970-01-01T00:00:00Z', index * SLOT_MINUTES)),
+);
+
+/** `value` is { day, time }. The times offered are within the day's opening hours, if it has any. */
+export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMessage, onChange }) {
+  const today = useOfficeToday();
+  const office = useOffice();
+  const hours = office && findOpeningHours(office, value.day);
+  const times = TIMES_OF_DAY.filter(
+    (time) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
+  );
+  return (
+    <Row align="flex-start">
+      <Column isFlexible>
+        <DateField
+          label={dayLabel}
+          text={formatDay(value.day, today)}
+          value={value.day}
+          minDay={minDay ?? today}
+          onChange={(day) => onChange({ ...value, day })}
+        />
+      </Column>
+      <Column isFlexible>
+        <SelectField
+          isCompact
+          label={timeLabel}
+          text={value.time}
+          value={value.time}
+          options={times.map((time) => ({ value: time, label: time }))}
+          errorMessage={errorMessage}
+          onChange={(time) => onChange({ ...value, time })}
+        />
+      </Column>
+    </Row>
+  );
+}
