@@ -16,14 +16,14 @@ import {
 import { useGetOfficeQuery } from '../office/api';
 import { useCreatePrintJobMutation } from './api';
 import { PrintOptions } from './PrintOptions';
-import { usePrintFile } from './usePrintFile';
+import { useFilePicker } from './useFilePicker';
 
 const DEFAULT_OPTIONS = { copies: 1, color: false, duplex: false };
 
 export function PrintForm({ memberId }) {
   const { t } = useTranslation();
   const { data: office, isError: isOfficeError, refetch: refetchOffice } = useGetOfficeQuery();
-  const { file, errorMessage, pickFile, clearFile } = usePrintFile();
+  const { file, errorMessage, pickFile, clearFile } = useFilePicker();
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const form = useForm({ defaultValues: { note: '' } });

@@ -28,9 +28,10 @@ export function formatFileSize(sizeBytes) {
   return `${String(megabytes).replace('.', ',')} MB`;
 }
 
-/** Returns why a PickedFile cannot be printed, or null if it can. */
-export function findFileError({ name, sizeBytes }) {
-  if (!findFileType(name)) return i18n.t('printing.file.wrongType', { name });
+/** Returns why a PickedFile cannot be uploaded as one of `fileTypes`, or null if it can. */
+export function findFileError({ name, sizeBytes }, fileTypes) {
+  if (!fileTypes.includes(findFileType(name)))
+    return i18n.t('printing.file.wrongType', { name, types: fileTypes.join(', ').toUpperCase() });
   if (!sizeBytes) return i18n.t('printing.file.unreadable');
   if (sizeBytes <= MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE) return null;
   const size = formatFileSize(sizeBytes);

@@ -3,10 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/config/services';
 import { FILE_TYPES, findFileError } from './printFiles';
 
-const MIME_TYPES = Object.values(FILE_TYPES).map(({ mimeType }) => mimeType);
-
-/** Holds either the picked `file` or the `errorMessage` that refuses it. */
-export function usePrintFile() {
+/** Holds either a picked `file` of one of `fileTypes`, or the `errorMessage` that refuses it. */
+export function useFilePicker(fileTypes = Object.keys(FILE_TYPES)) {
   const { t } = useTranslation();
   const { files } = useServices();
   const [selection, setSelection] = useState({});
@@ -17,9 +15,10 @@ export function usePrintFile() {
     if (isPicking.current) return;
     isPicking.current = true;
     try {
-      const file = await files.pickDocument({ mimeTypes: MIME_TYPES });
+      const mimeTypes = fileTypes.map((fileType) => FILE_TYPES[fileType].mimeType);
+      const file = await files.pickDocument({ mimeTypes });
       if (!file) return;
-      const errorMessage = findFileError(file);
+      const errorMessage = findFileError(file, fileTypes);
       setSelection(errorMessage ? { errorMessage } : { file });
     } catch {
       setSelection({ errorMessage: t('printing.file.unreadable') });
