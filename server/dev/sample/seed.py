@@ -7,6 +7,7 @@ from dev.sample.checkins import seed_checkins
 from dev.sample.front_desk import seed_front_desk
 from dev.sample.heartbeats import seed_heartbeats
 from dev.sample.invitations import seed_invitations
+from dev.sample.invoices import seed_invoices
 from dev.sample.members import seed_members
 from dev.sample.notices import seed_notices
 from dev.sample.office import SampleOffice
@@ -40,6 +41,7 @@ SEED_STEPS = (
     seed_room_blocks,
     seed_visitors,
     seed_waitlist,
+    seed_invoices,
 )
 
 

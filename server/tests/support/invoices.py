@@ -2,7 +2,7 @@ import csv
 from datetime import date
 from io import StringIO
 
-from dev.sample_slips import build_slip_line
+from dev.sample.slips import build_slip_line
 from mezanino.charges.models import Charge, ChargeKind
 from tests.support.database import insert_row
 from tests.support.responses import list_items

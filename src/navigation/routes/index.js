@@ -2,6 +2,7 @@
 // link. `tab` ({ index, labelKey, icon, activeIcon, useBadgeCount }) puts a route in the tab bar.
 export { accountRoutes } from './accounts';
 export { authRoutes } from './auth';
+export { billingRoutes } from './billing';
 export { checkInRoutes } from './checkins';
 export { frontDeskRoutes } from './frontDesk';
 export { homeRoutes } from './home';

@@ -61,7 +61,7 @@ class StatementQuery(RequestModel):
 
 
 class ChargeRead(ResponseModel):
-    """`label` and `kindLabel` are in the language of the request."""
+    """`label` and `kindLabel` are in the request's language. `quantity` is minutes or pages."""
 
     id: UUID
     kind: ChargeKind
@@ -69,6 +69,7 @@ class ChargeRead(ResponseModel):
     ref_id: UUID | None
     label: str
     kind_label: str
+    quantity: int
     is_covered_by_package: bool
     amount_cents: int
     occurred_at: OfficeTimestamp

@@ -4,6 +4,7 @@ from fastapi import Depends
 from sqlalchemy import select
 
 from mezanino.auth.dependencies import BearerDep, get_actor, require_admin
+from mezanino.checkins.jobs import auto_close_check_in_sessions
 from mezanino.core.runtime import RuntimeDep
 from mezanino.office.context import open_context
 from mezanino.reservations.jobs import complete_reservations
@@ -18,6 +19,7 @@ async def record_due_charges(bearer: BearerDep, runtime: RuntimeDep) -> None:
     """
     async with open_context(runtime) as context:
         await require_admin(await get_actor(bearer, context))
+    await auto_close_check_in_sessions(runtime)
     await complete_reservations(runtime)
     # complete_reservations skips the rows that a concurrent run has locked. Wait for its commit.
     async with open_context(runtime) as context:

@@ -1,0 +1,71 @@
+const fs = require('node:fs/promises');
+const { expect, test } = require('./support/fixtures');
+const { SLIP_FILE, fillSlipForm, issueInvoice } = require('./support/invoices');
+const {
+  getButton,
+  getSheet,
+  getVisibleText,
+  pressButton,
+  selectTab,
+} = require('./support/locators');
+
+async function issueInvoiceToNewMember(createClient, dueDate) {
+  const { member } = await createClient('newMember');
+  return issueInvoice(await createClient('admin'), member.id, { dueDate });
+}
+
+/** In the browser preview, a download stands in for the share sheet. */
+async function shareSecondCopy(page) {
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Second copy of slip');
+  return download;
+}
+
+test('acceptance check 5: overdue invoice', async ({ openApp, createClient }) => {
+  await issueInvoiceToNewMember(createClient, '2027-01-11');
+  const page = await openApp('newMember');
+
+  await selectTab(page, 'Billing');
+
+  await expect(getButton(page, /December 2026 1 day late/)).toContainText('Overdue');
+  await expect(page.getByLabel('Overdue · 1 invoice:')).toContainText('R$ 588,30');
+});
+
+test('acceptance check 6: second copy of slip', async ({ openApp, createClient }) => {
+  const invoice = await issueInvoiceToNewMember(createClient, '2027-02-10');
+  const adminPage = await openApp('admin', `/invoices/${invoice.id}`);
+  await pressButton(adminPage, 'Attach slip');
+  await fillSlipForm(adminPage, { fileLabel: 'Choose a file', numberLabel: 'Slip number' });
+  await pressButton(adminPage, 'Save');
+  await expect(getButton(adminPage, 'Replace slip')).toBeVisible();
+  const page = await openApp('newMember', `/invoices/${invoice.id}`);
+
+  const download = await shareSecondCopy(page);
+
+  expect(download.suggestedFilename()).toBe(`boleto-${invoice.number}.pdf`);
+  expect(await fs.readFile(await download.path())).toEqual(SLIP_FILE.buffer);
+});
+
+test('a member shares an overdue slip in 3 taps from Home', async ({ openApp }) => {
+  const page = await openApp('member');
+
+  await pressButton(page, /overdue · 1 invoice/);
+  await pressButton(page, /November 2026/);
+  const download = await shareSecondCopy(page);
+
+  expect(download.suggestedFilename()).toMatch(/^boleto-2026-\d+\.pdf$/);
+});
+
+test('an admin closes a month and marks one of its invoices as paid', async ({ openApp }) => {
+  const page = await openApp('admin', '/admin/invoices');
+  await pressButton(page, 'Close month');
+  await expect(getVisibleText(page, 'Due date')).toBeVisible();
+
+  await pressButton(page, 'Close month');
+  await pressButton(page, 'Issue invoices');
+  await pressButton(page, /Paula Araújo .* December 2026 Due 22 Jan/);
+  await pressButton(page, 'Mark as paid');
+  await pressButton(getSheet(page), 'Mark as paid');
+
+  await expect(getVisibleText(page, 'Paid 12 Jan')).toBeVisible();
+});

@@ -1,0 +1,20 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { MemberPicker } from '../members/MemberPicker';
+
+/** A required MemberPicker for the form value `member`. */
+export function MemberField({ control }) {
+  const { t } = useTranslation();
+  const {
+    field: { value, onChange },
+    fieldState: { error },
+  } = useController({ control, name: 'member', rules: { required: t('charges.memberRequired') } });
+  return (
+    <MemberPicker
+      label={t('charges.member')}
+      value={value}
+      errorMessage={error?.message}
+      onChange={onChange}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { formatDate } from '../../shared/format';
+import { ListRow, RowGroup, SectionHeader, Text } from '../../shared/ui';
+import { formatTaxId } from '../accounts/taxId';
+
+export function PayerDetails({ invoice }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SectionHeader title={t('invoices.details.billedTo')} />
+      <RowGroup>
+        <ListRow title={invoice.payerName} subtitle={formatTaxId(invoice.payerTaxId)} />
+      </RowGroup>
+      <Text variant="secondary">
+        {t('invoices.details.issued', { date: formatDate(invoice.issuedAt, 'longWithYear') })}
+      </Text>
+    </>
+  );
+}

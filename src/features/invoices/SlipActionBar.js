@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { useShareDownloadMutation } from '../../shared/api/download';
+import { buildPhoneUrl, useOpenUrl } from '../../shared/hooks/useOpenUrl';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { ActionBar, InlineBanner, WriteButton } from '../../shared/ui';
+import { useGetOfficeQuery } from '../office/api';
+
+export function NoSlipBanner() {
+  const { t } = useTranslation();
+  const openUrl = useOpenUrl();
+  const phone = useGetOfficeQuery().data?.receptionPhone;
+  const callAction = {
+    label: t('invoices.slip.callReception'),
+    onPress: () => openUrl(buildPhoneUrl(phone)),
+  };
+  return (
+    <InlineBanner
+      tone="neutral"
+      icon="barcode-off"
+      message={t('invoices.slip.unavailable')}
+      action={phone ? callAction : undefined}
+    />
+  );
+}
+
+/** Downloads the slip of `invoice` and opens the share sheet. */
+export function SlipActionBar({ invoice }) {
+  const { t } = useTranslation();
+  const share = useWrite(useShareDownloadMutation());
+  const error =
+    share.error?.status === 404
+      ? { ...share.error, message: t('invoices.slip.unavailable') }
+      : share.error;
+  return (
+    <ActionBar write={{ error }}>
+      <WriteButton
+        write={share}
+        icon="tray-arrow-down"
+        label={t('invoices.slip.secondCopy')}
+        onPress={() =>
+          share.submit({ url: `/invoices/${invoice.id}/slip`, fileName: invoice.slip.fileName })
+        }
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,110 @@
+import { useForm, useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { inputLimits } from '../../shared/api';
+import { formatCents, formatDate, joinDetails } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import {
+  FieldFrame,
+  FormField,
+  FormScreen,
+  InlineBanner,
+  ListRow,
+  RowGroup,
+} from '../../shared/ui';
+import { formatTaxId } from '../accounts/taxId';
+import { FileRow } from '../printing/FileRow';
+import { findFileType, formatFileSize } from '../printing/printFiles';
+import { usePrintFile } from '../printing/usePrintFile';
+import { useAttachSlipMutation } from './api';
+
+const SLIP_FILE_TYPES = ['pdf', 'jpg', 'png'];
+
+function SlipFileField({ file, errorMessage, onPress }) {
+  const { t } = useTranslation();
+  return (
+    <FieldFrame label={t('invoices.slipForm.file')} errorMessage={errorMessage}>
+      <RowGroup>
+        {file ? (
+          <FileRow
+            fileType={findFileType(file.name)}
+            title={file.name}
+            subtitle={formatFileSize(file.sizeBytes)}
+            onPress={onPress}
+          />
+        ) : (
+          <ListRow
+            icon="paperclip"
+            title={t('invoices.slipForm.chooseFile')}
+            subtitle={t('invoices.slipForm.fileTypes')}
+            onPress={onPress}
+          />
+        )}
+      </RowGroup>
+    </FieldFrame>
+  );
+}
+
+export function SlipForm({ invoice, onSaved }) {
+  const { t } = useTranslation();
+  const { file, errorMessage, pickFile } = usePrintFile(SLIP_FILE_TYPES);
+  const form = useForm({ defaultValues: { slipBarcode: '' } });
+  const { errors, isSubmitted } = useFormState({ control: form.control });
+  const [attachSlip, result] = useAttachSlipMutation();
+  const save = useWrite([attachSlip, result], {
+    form,
+    successMessage: t('invoices.slipForm.done'),
+    onSuccess: onSaved,
+  });
+  // Editing the number clears its error, so only the refused amount can be confirmed.
+  const needsConfirmation = errors.slipBarcode && result.error?.code === 'slip_amount_unconfirmed';
+
+  function submitSlip(body) {
+    if (file) save.submit({ id: invoice.id, file, body }, { body, uri: file.uri });
+  }
+
+  return (
+    <FormScreen
+      title={invoice.slip ? t('invoices.slipForm.replace') : t('invoices.slipForm.attach')}
+      subtitle={t('invoices.numbered', { number: invoice.number })}
+      form={form}
+      write={save}
+      onSubmit={submitSlip}
+    >
+      <RowGroup>
+        <ListRow
+          title={invoice.payerName}
+          subtitle={joinDetails(
+            formatTaxId(invoice.payerTaxId),
+            `${t('invoices.dueDate')}: ${formatDate(invoice.dueDate, 'shortWithYear')}`,
+          )}
+          value={formatCents(invoice.totalCents)}
+        />
+      </RowGroup>
+      <SlipFileField
+        file={file}
+        errorMessage={errorMessage ?? (isSubmitted && !file && t('common.validation.required'))}
+        onPress={pickFile}
+      />
+      <FormField
+        control={form.control}
+        name="slipBarcode"
+        label={t('invoices.slip.number')}
+        hint={t('invoices.slipForm.numberHint')}
+        limits={inputLimits.SlipUpload.slipBarcode}
+        inputMode="numeric"
+        autoCorrect={false}
+        multiline
+      />
+      {needsConfirmation && (
+        <InlineBanner
+          tone="orange"
+          message={t('invoices.slipForm.interestQuestion')}
+          action={{
+            label: t('invoices.slipForm.confirmAmount'),
+            onPress: () => submitSlip({ ...form.getValues(), confirmHigherAmount: true }),
+          }}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,5 @@
+import { api } from '../../shared/api';
+
+export const { useGetStatementQuery } = api.enhanceEndpoints({
+  endpoints: { getStatement: { providesTags: ['charges'] } },
+});

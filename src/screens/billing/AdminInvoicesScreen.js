@@ -1,0 +1,107 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useMonthParam } from '../../features/charges/useMonthParam';
+import { useInvoicePages } from '../../features/invoices/api';
+import { ExportSheet } from '../../features/invoices/ExportSheet';
+import { InvoiceRow } from '../../features/invoices/InvoiceRow';
+import { MonthFilter } from '../../features/invoices/MonthFilter';
+import { OverdueCard } from '../../features/invoices/OverdueCard';
+import { useInvoiceFilter } from '../../features/invoices/useInvoiceFilter';
+import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useOfficeToday } from '../../shared/state/clock';
+import {
+  Button,
+  ChipGroup,
+  IconButton,
+  QueryList,
+  Row,
+  Screen,
+  SearchField,
+} from '../../shared/ui';
+
+const FILTERS = ['all', 'overdue', 'awaitingSlip', 'open', 'paid', 'void'];
+const SHORTCUTS = [
+  { routeName: 'MonthClose', icon: 'calendar-check-outline', labelKey: 'invoices.close.action' },
+  { routeName: 'ChargeForm', icon: 'plus-minus-variant', labelKey: 'invoices.admin.addCharge' },
+];
+
+/** Every member's invoices. Takes `filter` and `month`. */
+export function AdminInvoicesScreen({ navigation }) {
+  const { t } = useTranslation();
+  const today = useOfficeToday();
+  const [searchText, setSearchText] = useState('');
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  const [month, setMonth] = useMonthParam();
+  const { filter, queryArgs, chipGroupProps } = useInvoiceFilter(FILTERS);
+  const searchQuery = useDebouncedValue(searchText.trim());
+  const query = useInvoicePages({ ...queryArgs, month, q: searchQuery });
+  const emptyTexts =
+    searchQuery || month
+      ? { title: t('invoices.admin.noMatch'), message: t('invoices.admin.noMatchHint') }
+      : {
+          title: t(`invoices.empty.titles.${filter}`),
+          message: filter === 'all' && t('invoices.admin.emptyHint'),
+        };
+
+  return (
+    <Screen
+      title={t('invoices.sections.invoices')}
+      query={query}
+      actions={
+        <>
+          <IconButton
+            isFilled
+            icon="export-variant"
+            label={t('invoices.export.title')}
+            onPress={() => setIsExportOpen(true)}
+          />
+          <IconButton
+            isFilled
+            icon="plus"
+            label={t('invoices.form.createTitle')}
+            onPress={() => navigation.navigate('InvoiceForm')}
+          />
+        </>
+      }
+      toolbar={
+        <>
+          <SearchField
+            label={t('invoices.admin.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <ChipGroup {...chipGroupProps} />
+        </>
+      }
+    >
+      <QueryList
+        query={query}
+        header={
+          <>
+            {filter === 'all' && !searchQuery && (
+              <Row isWrapping gap="sm">
+                {SHORTCUTS.map(({ routeName, icon, labelKey }) => (
+                  <Button
+                    key={routeName}
+                    isCompact
+                    isFlexible
+                    variant="tonal"
+                    icon={icon}
+                    label={t(labelKey)}
+                    onPress={() => navigation.navigate(routeName)}
+                  />
+                ))}
+              </Row>
+            )}
+            {filter === 'overdue' && <OverdueCard page={query.firstPage} />}
+            <MonthFilter value={month} today={today} onChange={setMonth} />
+          </>
+        }
+        renderItem={(invoice) => <InvoiceRow showsMember invoice={invoice} today={today} />}
+        empty={{ icon: 'receipt-text-outline', ...emptyTexts }}
+        errorTitle={t('invoices.error')}
+      />
+      {isExportOpen && <ExportSheet initialMonth={month} onClose={() => setIsExportOpen(false)} />}
+    </Screen>
+  );
+}

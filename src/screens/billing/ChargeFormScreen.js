@@ -1,0 +1,61 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useCreateChargeMutation } from '../../features/charges/api';
+import { ManualLineFields } from '../../features/charges/ManualLineFields';
+import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
+import { MemberField } from '../../features/charges/MemberField';
+import { useTargetMember } from '../../features/members/useTargetMember';
+import { formatCents } from '../../shared/format';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { useCurrentMember } from '../../shared/state/session';
+import { ChipGroup, FormScreen, InlineBanner } from '../../shared/ui';
+
+const SERVICE_NAMES = ['scanning', 'copying', 'sending'];
+
+/** Charges the target member or, without one, a picked member. */
+export function ChargeFormScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isAdmin = useCurrentMember().role === 'admin';
+  const { memberId, subtitle } = useTargetMember();
+  const form = useForm({ defaultValues: { member: null, line: EMPTY_LINE_VALUES } });
+  const { type, label } = useWatch({ control: form.control, name: 'line' });
+  const save = useWrite(useCreateChargeMutation(), {
+    successMessage: ({ amountCents }) =>
+      t(`charges.added.${type}`, { amount: formatCents(Math.abs(amountCents)) }),
+    onSuccess: () => navigation.goBack(),
+  });
+  const serviceLabels = SERVICE_NAMES.map((name) => t(`charges.services.${name}`));
+
+  return (
+    <FormScreen
+      title={isAdmin ? t('charges.adminTitle') : t('charges.title')}
+      subtitle={subtitle}
+      form={form}
+      write={save}
+      submitLabel={t(`charges.submit.${type}`)}
+      onSubmit={({ member, line }) =>
+        save.submit({ body: { ...convertValuesToLine(line), memberId: memberId ?? member.id } })
+      }
+    >
+      {!memberId && <MemberField control={form.control} />}
+      <ManualLineFields
+        control={form.control}
+        name="line"
+        labelSuggestions={
+          type === 'charge' && (
+            <ChipGroup
+              isWrapping
+              label={t('charges.suggestions')}
+              options={serviceLabels.map((value) => ({ value, label: value }))}
+              value={label}
+              onChange={(value) =>
+                form.setValue('line.label', value, { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          )
+        }
+      />
+      <InlineBanner message={t('charges.hint')} />
+    </FormScreen>
+  );
+}

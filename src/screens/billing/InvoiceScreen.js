@@ -1,0 +1,42 @@
+import { useTranslation } from 'react-i18next';
+import { useGetInvoiceQuery } from '../../features/invoices/api';
+import { InvoiceAdminActions } from '../../features/invoices/InvoiceAdminActions';
+import { InvoiceHeader } from '../../features/invoices/InvoiceHeader';
+import { isPayable } from '../../features/invoices/invoiceLabels';
+import { InvoiceLines } from '../../features/invoices/InvoiceLines';
+import { PayerDetails } from '../../features/invoices/PayerDetails';
+import { PaymentOptions } from '../../features/invoices/PaymentOptions';
+import { NoSlipBanner, SlipActionBar } from '../../features/invoices/SlipActionBar';
+import { useCurrentMember } from '../../shared/state/session';
+import { QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
+
+export function InvoiceScreen({ route }) {
+  const { t } = useTranslation();
+  const isAdmin = useCurrentMember().role === 'admin';
+  const query = useGetInvoiceQuery({ id: route.params.invoiceId });
+  const invoice = query.currentData;
+  const noSlipBanner = !isAdmin && !invoice?.slip && <NoSlipBanner />;
+  return (
+    <Screen
+      header={<InvoiceHeader invoice={invoice} />}
+      query={query}
+      footer={invoice?.slip && <SlipActionBar invoice={invoice} />}
+    >
+      <ScrollBody query={query}>
+        <QueryContent query={query} errorTitle={t('invoices.details.error')}>
+          {() => (
+            <>
+              {isAdmin && <InvoiceAdminActions invoice={invoice} />}
+              <PaymentOptions invoice={invoice} />
+              {isPayable(invoice) && noSlipBanner}
+              <SectionHeader title={t('invoices.details.lines')} />
+              <InvoiceLines lines={invoice.lines} />
+              <PayerDetails invoice={invoice} />
+              {!isPayable(invoice) && noSlipBanner}
+            </>
+          )}
+        </QueryContent>
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,245 @@
+import { screen } from '@testing-library/react-native';
+import { AdminInvoicesScreen } from '../../src/screens/billing/AdminInvoicesScreen';
+import { ChargeFormScreen } from '../../src/screens/billing/ChargeFormScreen';
+import { InvoiceFormScreen } from '../../src/screens/billing/InvoiceFormScreen';
+import { InvoiceScreen } from '../../src/screens/billing/InvoiceScreen';
+import { MonthCloseScreen } from '../../src/screens/billing/MonthCloseScreen';
+import { SlipFormScreen } from '../../src/screens/billing/SlipFormScreen';
+import { buildMember } from '../factories/account';
+import {
+  buildBillingPreview,
+  buildCharge,
+  buildInvoice,
+  buildInvoicePage,
+  SLIP_LINE,
+} from '../factories/billing';
+import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { refuseWith } from '../support/services';
+
+const INVOICE_PARAMS = { invoiceId: 'invoice-1' };
+const MEMBER_PARAMS = { memberId: 'member-1', memberName: 'Ana Souza' };
+
+function renderAsAdmin(Screen, params, responses) {
+  return renderScreen(Screen, {
+    member: buildMember({ id: 'admin-1', role: 'admin' }),
+    params,
+    responses: { 'GET /invoices/invoice-1': buildInvoice(), ...responses },
+  });
+}
+
+async function enterCredit(label, amount) {
+  await pressControl('Credit', 'tab');
+  await fillField('Description', label);
+  await fillField('Amount', amount);
+}
+
+describe('ChargeFormScreen', () => {
+  it('lets staff charge for a service, without the option of a credit', async () => {
+    const { server } = await renderScreen(ChargeFormScreen, {
+      member: buildMember({ role: 'staff' }),
+      params: MEMBER_PARAMS,
+      responses: { 'POST /charges': buildCharge() },
+    });
+    await pressControl('Scanning', 'radio');
+    await fillField('Amount', '5,50');
+
+    await pressControl('Add charge');
+
+    expect(server.getRequests('POST /charges').map(({ body }) => body)).toEqual([
+      { memberId: 'member-1', label: 'Scanning', amountCents: 550 },
+    ]);
+    expect(screen.queryByText('Credit')).toBeNull();
+  });
+
+  it('asks for the member when it was opened without one', async () => {
+    await renderAsAdmin(ChargeFormScreen);
+    await enterCredit('Discount', '30');
+
+    await pressControl('Add credit');
+
+    expect(screen.getByText('Choose a member.')).toBeVisible();
+  });
+});
+
+describe('AdminInvoicesScreen', () => {
+  const renderList = () =>
+    renderAsAdmin(AdminInvoicesScreen, undefined, {
+      'GET /invoices': buildInvoicePage([buildInvoice()]),
+      'GET /invoices/export': () => [200, new ArrayBuffer(1), { 'content-type': 'text/csv' }],
+    });
+
+  it('combines the search, the month and "No slip yet"', async () => {
+    const { server } = await renderList();
+
+    await fillField('Name, company or number', 'souza');
+    await pressControl('No slip yet', 'radio');
+    await pressControl('Choose month');
+    await pressControl('November 2026', 'radio');
+
+    expect(server.getRequests('GET /invoices').at(-1).params).toMatchObject({
+      q: 'souza',
+      awaitingSlip: true,
+      month: '2026-11',
+    });
+  });
+
+  it('exports the previous month by default', async () => {
+    const { services } = await renderList();
+    await pressControl('Export for the accountant');
+
+    await pressControl('Share CSV');
+
+    expect(services.files.shareFile.mock.lastCall[0].fileName).toBe('invoices-2026-12.csv');
+  });
+});
+
+describe('InvoiceScreen', () => {
+  it('marks the invoice as paid on the picked date', async () => {
+    const route = 'POST /invoices/invoice-1/payment';
+    const { server } = await renderAsAdmin(InvoiceScreen, INVOICE_PARAMS, { [route]: {} });
+    await pressControl('Mark as paid');
+    await pressControl(/^Payment date/);
+    await pressControl('8 January 2027', 'radio');
+
+    await pressControl('Mark as paid');
+
+    expect(server.getRequests(route)[0].body).toEqual({ paidOn: '2027-01-08' });
+  });
+
+  it.each([
+    ['Void invoice', {}, 'DELETE /invoices/invoice-1'],
+    [
+      'Reverse payment',
+      { state: 'paid', paidOn: '2027-01-08' },
+      'DELETE /invoices/invoice-1/payment',
+    ],
+  ])('sends "%s" only after its confirmation', async (actionName, values, route) => {
+    const { server } = await renderAsAdmin(InvoiceScreen, INVOICE_PARAMS, {
+      'GET /invoices/invoice-1': buildInvoice(values),
+      [route]: {},
+    });
+    await pressControl(actionName);
+    expect(server.getRequests(route)).toHaveLength(0);
+
+    await pressControl(actionName);
+
+    expect(server.getRequests(route)).toHaveLength(1);
+  });
+});
+
+describe('InvoiceFormScreen', () => {
+  it('issues an invoice for the total on screen', async () => {
+    const { server } = await renderAsAdmin(InvoiceFormScreen, MEMBER_PARAMS, {
+      'GET /invoices/preview': { lines: [buildCharge()], totalCents: 58830 },
+      'POST /invoices': buildInvoice(),
+    });
+    await pressControl('Add a charge or credit');
+    await enterCredit('Discount', '88,30');
+
+    await pressControl('Issue invoice');
+
+    expect(server.getRequests('POST /invoices')[0].body).toEqual({
+      memberId: 'member-1',
+      month: '2027-01',
+      dueDate: '2027-01-22',
+      lines: [{ label: 'Discount', amountCents: -8830 }],
+      expectedTotalCents: 50000,
+    });
+  });
+
+  it('saves the editable lines that remain', async () => {
+    const lines = [
+      buildCharge({ isEditable: false }),
+      buildCharge({ id: 'charge-2', label: 'Locker', amountCents: 4500, isEditable: true }),
+      buildCharge({ id: 'charge-3', label: 'Discount', amountCents: -1000, isEditable: true }),
+    ];
+    const { server } = await renderAsAdmin(InvoiceFormScreen, INVOICE_PARAMS, {
+      'GET /invoices/invoice-1': buildInvoice({ lines }),
+      'PATCH /invoices/invoice-1': buildInvoice(),
+    });
+    await pressControl('Remove');
+
+    await pressControl('Save changes');
+
+    expect(server.getRequests('PATCH /invoices/invoice-1')[0].body).toEqual({
+      dueDate: '2027-01-15',
+      lines: [{ label: 'Locker', amountCents: 4500 }],
+    });
+  });
+});
+
+describe('SlipFormScreen', () => {
+  const route = 'PUT /invoices/invoice-1/slip';
+
+  async function submitRefusedSlip(code) {
+    const message = 'This slip is for R$ 600,00, but the invoice is for R$ 588,30.';
+    const rendered = await renderAsAdmin(SlipFormScreen, INVOICE_PARAMS, {
+      [route]: refuseWith(422, { code, message, fields: { slipBarcode: message } }),
+    });
+    const file = { name: 'boleto.pdf', uri: 'file:///boleto.pdf', sizeBytes: 900, formPart: 'pdf' };
+    rendered.services.files.pickDocument.mockResolvedValue(file);
+    await pressControl(/Choose a file/);
+    await fillField('Slip number', SLIP_LINE);
+    await pressControl('Save');
+    return rendered;
+  }
+
+  it('sends nothing without a file', async () => {
+    const { server } = await renderAsAdmin(SlipFormScreen, INVOICE_PARAMS);
+    await fillField('Slip number', SLIP_LINE);
+
+    await pressControl('Save');
+
+    expect(screen.getByText('This is required.')).toBeVisible();
+    expect(server.getRequests(route)).toEqual([]);
+  });
+
+  it('shows a wrong amount beside the number, with no way to confirm it', async () => {
+    await submitRefusedSlip('slip_amount_mismatch');
+
+    expect(screen.getByText(/This slip is for/)).toBeVisible();
+    expect(screen.queryByText('Confirm')).toBeNull();
+  });
+
+  it('sends a higher amount again once it is confirmed', async () => {
+    const { server } = await submitRefusedSlip('slip_amount_unconfirmed');
+
+    await pressControl('Confirm');
+
+    const sentValues = server.getRequests(route).map(({ body }) => body.get('confirmHigherAmount'));
+    expect(sentValues).toEqual([null, 'true']);
+  });
+});
+
+describe('MonthCloseScreen', () => {
+  const renderMonthClose = (values) =>
+    renderAsAdmin(MonthCloseScreen, undefined, {
+      'GET /billing-runs/preview': buildBillingPreview(values),
+      'POST /billing-runs': { invoiceCount: 1 },
+    });
+
+  it('closes the previous month for the previewed total', async () => {
+    const { server } = await renderMonthClose();
+    await pressControl('Close month');
+
+    await pressControl('Issue invoices');
+
+    expect(server.getRequests('POST /billing-runs').map(({ body }) => body)).toEqual([
+      { month: '2026-12', dueDate: '2027-01-22', expectedTotalCents: 58830 },
+    ]);
+  });
+
+  it('warns of flagged check-ins and uncollected prints', async () => {
+    await renderMonthClose({ flaggedSessionCount: 2, uncollectedPrintCount: 1 });
+
+    expect(screen.getByText('2 flagged check-ins')).toBeVisible();
+    expect(screen.getByText('1 uncollected print')).toBeVisible();
+  });
+
+  it('cannot close a month that has nothing to invoice', async () => {
+    await renderMonthClose({ items: [], invoiceCount: 0, totalCents: 0 });
+
+    expect(screen.getByText('Nothing to invoice')).toBeVisible();
+    expect(screen.queryByText('Close month')).toBeNull();
+  });
+});
