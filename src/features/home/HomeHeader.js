@@ -1,24 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatDate, formatDuration, getFirstName } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { useCurrentMember } from '../../shared/state/session';
 import { createStyleHook, radius, spacing } from '../../shared/theme';
-import { Column, GradientHeader, Row, Text } from '../../shared/ui';
+import { Column, GradientHeader, Row, Text, Touchable } from '../../shared/ui';
+import { HomeCheckInPanel } from '../checkins/HomeCheckInPanel';
 
 function HoursFigure({ hours }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const navigation = useNavigation();
   const caption = hours?.isLow ? t('home.lowHours') : t('home.hoursLeft');
   return (
-    <View style={styles.hours}>
+    <Touchable
+      style={styles.hours}
+      onPress={() => navigation.navigate('Billing', { section: 'hours' })}
+    >
       <Text variant={hours ? 'section' : 'label'} color="onHeader" isTabular>
         {hours ? formatDuration(hours.remainingMinutes) : t('home.noPackage')}
       </Text>
       <Text variant="secondary" color="onHeader">
         {hours ? caption : t('home.payPerUse')}
       </Text>
-    </View>
+    </Touchable>
   );
 }
 
@@ -39,6 +44,7 @@ export function HomeHeader({ home }) {
         </Column>
         {home && <HoursFigure hours={home.hours} />}
       </Row>
+      {home && <HomeCheckInPanel session={home.session} />}
     </GradientHeader>
   );
 }

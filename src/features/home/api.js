@@ -1,5 +1,17 @@
 import { api } from '../../shared/api';
 
 export const { useGetHomeQuery } = api.enhanceEndpoints({
-  endpoints: { getHome: { providesTags: ['packages', 'reservations'] } },
+  endpoints: {
+    getHome: {
+      providesTags: [
+        'alerts',
+        'invoices',
+        'orders',
+        'packages',
+        'printJobs',
+        'reservations',
+        'sessions',
+      ],
+    },
+  },
 });

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { LatestAlerts } from '../../features/alerts/LatestAlerts';
 import { useGetHomeQuery } from '../../features/home/api';
 import { HomeActions } from '../../features/home/HomeActions';
 import { HomeHeader } from '../../features/home/HomeHeader';
@@ -16,6 +17,7 @@ export function HomeScreen() {
             <>
               <HomeActions home={home} />
               <TodayReservations home={home} />
+              <LatestAlerts alerts={home.latestAlerts} />
             </>
           )}
         </QueryContent>

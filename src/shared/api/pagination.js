@@ -6,7 +6,7 @@ import { getEndpointDefinition } from './endpointDefinition';
  * Adds a cursor-paged variant of the generated list endpoint `endpointName`, and returns its hook.
  * The hook's result also has `items` (of all loaded pages) and `firstPage`.
  */
-export function createPagedQueryHook(endpointName, { providesTags }) {
+export function createPagedQueryHook(endpointName, endpointOptions) {
   const pagedEndpointName = `${endpointName}Pages`;
   const definition = getEndpointDefinition(endpointName);
   api.injectEndpoints({
@@ -18,7 +18,7 @@ export function createPagedQueryHook(endpointName, { providesTags }) {
           initialPageParam: null,
           getNextPageParam: (lastPage) => lastPage.nextCursor,
         },
-        providesTags,
+        ...endpointOptions,
       }),
     }),
   });

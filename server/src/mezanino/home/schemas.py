@@ -1,5 +1,9 @@
+from mezanino.checkins.schemas import SessionRead
 from mezanino.core.schemas import OfficeTimestamp, ResponseModel
-from mezanino.reservations.schemas import ReservationRead
+from mezanino.front_desk.schemas import AlertRead
+from mezanino.invoices.schemas import InvoiceTotalsRead
+from mezanino.printing.schemas import QueueCountsRead
+from mezanino.reservations.schemas import ExtensionOfferRead, ReservationRead
 
 
 class HoursSummaryRead(ResponseModel):
@@ -14,3 +18,8 @@ class HomeRead(ResponseModel):
     hours: HoursSummaryRead | None
     today_reservations: list[ReservationRead]
     free_room_count: int
+    extension_offer: ExtensionOfferRead | None
+    session: SessionRead | None
+    overdue: InvoiceTotalsRead
+    queue_counts: QueueCountsRead
+    latest_alerts: list[AlertRead]

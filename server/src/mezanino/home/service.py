@@ -3,13 +3,18 @@ from uuid import UUID
 
 from sqlalchemy import func, select
 
+from mezanino.checkins.presence import find_current_session
 from mezanino.core.pagination import MAX_PAGE_SIZE
+from mezanino.front_desk.queries import list_latest_alerts
 from mezanino.home.schemas import HomeRead, HoursSummaryRead
+from mezanino.invoices.queries import summarize_overdue
 from mezanino.office.calendar import Interval, get_opening_interval
 from mezanino.office.context import ServiceContext
 from mezanino.packages.service import is_low_on_hours
 from mezanino.packages.usage import list_valid_packages
+from mezanino.printing.queue_counts import get_queue_counts
 from mezanino.reservations.availability import OVERLAPS_INTERVAL, build_overlap_parameters
+from mezanino.reservations.extension import find_extension_offer
 from mezanino.reservations.models import Reservation
 from mezanino.reservations.queries import list_member_reservations
 from mezanino.reservations.rules import STEP_MINUTES
@@ -55,4 +60,9 @@ async def get_home(context: ServiceContext, *, member_id: UUID) -> HomeRead:
         hours=await summarize_hours(context, member_id=member_id),
         today_reservations=reservations.items,
         free_room_count=await count_free_rooms(context),
+        extension_offer=await find_extension_offer(context, today_reservations=reservations.items),
+        session=await find_current_session(context, member_id=member_id),
+        overdue=await summarize_overdue(context, member_id=member_id),
+        queue_counts=await get_queue_counts(context, member_id=member_id),
+        latest_alerts=await list_latest_alerts(context, member_id=member_id),
     )

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: spacing.md },
-  flexible: { flexGrow: 1, flexShrink: 1 },
+  flexible: { flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm },
   label: { flexShrink: 1 },
 });
