@@ -1,11 +1,12 @@
 const { expect, test } = require('./support/fixtures');
-const { getVisibleText, pressButton } = require('./support/locators');
+const { fillField, getVisibleText, pressButton } = require('./support/locators');
 const { getQueueCard } = require('./support/orders');
 
 test('acceptance check 8: order flow', async ({ openApp }) => {
   const memberPage = await openApp('newMember', '/order');
   await pressButton(memberPage, 'More: Espresso');
   await pressButton(memberPage, 'More: Espresso');
+  await fillField(memberPage, 'Note for reception', 'No sugar');
   await pressButton(memberPage, 'Send order');
   await expect(getVisibleText(memberPage, 'Sent')).toBeVisible();
   const staffPage = await openApp('staff', '/order-queue');

@@ -21,7 +21,7 @@ test('acceptance check 7: oversized print file', async ({ openApp }) => {
 
   await choosePrintFile(page, buildPdfFile('Processo.pdf', 25));
 
-  await expect(page.getByRole('alert')).toContainText('Processo.pdf is 25 MB. The limit is 20 MB.');
+  await expect(page.getByRole('alert')).toContainText('too large (25 MB). The limit is 20 MB.');
   await expect(getButton(page, /^Send to print/)).toBeDisabled();
   expect(uploadUrls).toEqual([]);
 });

@@ -58,7 +58,7 @@ describe('PrintScreen', () => {
   );
 
   it.each([
-    [{ sizeBytes: 20_971_521 }, 'Contrato.pdf is 20,1 MB. The limit is 20 MB.'],
+    [{ sizeBytes: 20_971_521 }, 'Contrato.pdf is too large (20,1 MB). The limit is 20 MB.'],
     [{ sizeBytes: 0 }, /empty or could not be read/],
     [{ name: 'Contrato.pdf.zip' }, /Accepted types: PDF, DOCX, JPG, PNG/],
   ])('refuses %j before the upload', async (file, expectedMessage) => {

@@ -1,11 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { inputLimits } from '../../shared/api';
 import { formatCents } from '../../shared/format';
 import { InlineBanner, ListRow, QuantityStepper, RowGroup } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
 
+// On a narrower screen, an icon and an open stepper leave no room for the item's name.
+const MIN_WIDTH_FOR_ICON_AND_STEPPER = 360;
+
 export function CatalogueList({ items, cart }) {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON_AND_STEPPER;
   return (
     <>
       {cart.hasUnavailableItems && (
@@ -15,7 +21,7 @@ export function CatalogueList({ items, cart }) {
         {items.map((item) => (
           <ListRow
             key={item.id}
-            {...ITEM_ICONS[item.icon]}
+            {...(isNarrow && cart.getQuantity(item) > 0 ? {} : ITEM_ICONS[item.icon])}
             title={item.name}
             subtitle={formatCents(item.priceCents)}
             trailing={

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, getTimeOfDay, joinDetails } from '../../shared/format';
-import { Button, Card, IconCircle, WriteButton } from '../../shared/ui';
+import { Button, Card, IconCircle } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
 import { CardHeader, QuotedNote } from '../queues/cardParts';
 import { buildOrderBadge, formatOrderLines } from './orderLabels';
@@ -12,13 +12,13 @@ export function OrderCard({ order, onCancel, onRepeat }) {
     <Card>
       <CardHeader
         leading={<IconCircle {...ITEM_ICONS[order.lines[0].icon]} />}
-        title={formatOrderLines(order)}
+        title={formatOrderLines(order, '\n')}
         subtitle={joinDetails(getTimeOfDay(order.createdAt), formatCents(order.totalCents))}
         badge={buildOrderBadge(order)}
       />
       <QuotedNote note={order.note} />
       {order.state === 'sent' ? (
-        <WriteButton
+        <Button
           isCompact
           variant="plainDanger"
           label={t('orders.cancel.action')}

@@ -7,6 +7,6 @@ export function buildOrderBadge({ state }) {
 }
 
 /** "2 × Espresso, 1 × Guaraná". A line never breaks between a quantity and its item. */
-export function formatOrderLines({ lines }) {
-  return lines.map(({ qty, name }) => `${qty}\u00a0×\u00a0${name}`).join(', ');
+export function formatOrderLines({ lines }, separator = ', ') {
+  return lines.map(({ qty, name }) => `${qty}\u00a0×\u00a0${name}`).join(separator);
 }
