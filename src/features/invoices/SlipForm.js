@@ -14,7 +14,7 @@ import {
 import { formatTaxId } from '../accounts/taxId';
 import { FileRow } from '../printing/FileRow';
 import { findFileType, formatFileSize } from '../printing/printFiles';
-import { usePrintFile } from '../printing/usePrintFile';
+import { useFilePicker } from '../printing/useFilePicker';
 import { useAttachSlipMutation } from './api';
 
 const SLIP_FILE_TYPES = ['pdf', 'jpg', 'png'];
@@ -46,7 +46,7 @@ function SlipFileField({ file, errorMessage, onPress }) {
 
 export function SlipForm({ invoice, onSaved }) {
   const { t } = useTranslation();
-  const { file, errorMessage, pickFile } = usePrintFile(SLIP_FILE_TYPES);
+  const { file, errorMessage, pickFile } = useFilePicker(SLIP_FILE_TYPES);
   const form = useForm({ defaultValues: { slipBarcode: '' } });
   const { errors, isSubmitted } = useFormState({ control: form.control });
   const [attachSlip, result] = useAttachSlipMutation();
