@@ -3,6 +3,7 @@ import { LatestAlerts } from '../../features/alerts/LatestAlerts';
 import { useGetHomeQuery } from '../../features/home/api';
 import { HomeActions } from '../../features/home/HomeActions';
 import { HomeHeader } from '../../features/home/HomeHeader';
+import { OverdueBanner } from '../../features/invoices/OverdueBanner';
 import { TodayReservations } from '../../features/reservations/TodayReservations';
 import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
 
@@ -15,6 +16,7 @@ export function HomeScreen() {
         <QueryContent query={query} errorTitle={t('home.error')}>
           {(home) => (
             <>
+              <OverdueBanner overdue={home.overdue} />
               <HomeActions home={home} />
               <TodayReservations home={home} />
               <LatestAlerts alerts={home.latestAlerts} />
