@@ -6,6 +6,7 @@ import { RowGroupCell } from '../layout/Card';
 import { KeyboardScrollView } from '../layout/ScrollBody';
 import { Column } from '../layout/Stack';
 import { useScrollProps } from '../layout/useScrollProps';
+import { ListCell } from './ListCell';
 import { QueryContent, RefreshErrorBanner } from './QueryContent';
 import { Skeleton } from './Skeleton';
 import { StateMessage } from './StateMessage';
@@ -67,6 +68,7 @@ export function QueryList({
       data={items}
       keyExtractor={(item) => item.id}
       renderItem={renderCell}
+      CellRendererComponent={ListCell}
       renderScrollComponent={KeyboardScrollView}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       onEndReached={() => query.hasNextPage && query.fetchNextPage()}
