@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+import { AdminCompaniesScreen } from '../../src/screens/accounts/AdminCompaniesScreen';
+import { AdminMembersScreen } from '../../src/screens/accounts/AdminMembersScreen';
+import { CompanyFormScreen } from '../../src/screens/accounts/CompanyFormScreen';
+import { MemberFormScreen } from '../../src/screens/accounts/MemberFormScreen';
+import { MemberImportScreen } from '../../src/screens/accounts/MemberImportScreen';
+import { buildMember, buildPage } from '../factories/account';
+import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { refuseWith } from '../support/services';
+
+const COMPANY = { id: 'company-1', name: 'Nuvem', taxId: '12ABC34501DE35', memberCount: 2 };
+
+describe('AdminMembersScreen', () => {
+  it.each([
+    [{ isInvitationPending: true }, 'Pending'],
+    [{ active: false }, 'Inactive'],
+    [{ role: 'staff' }, 'Reception'],
+  ])('labels a member with %j as %s', async (values, expectedLabel) => {
+    const responses = { 'GET /members': buildPage([buildMember(values)]) };
+
+    await renderScreen(AdminMembersScreen, { responses });
+
+    const row = screen.getByRole('button', { name: /Ana Souza/ });
+    expect(row).toHaveTextContent(expectedLabel, { exact: false });
+  });
+});
+
+describe('MemberFormScreen', () => {
+  const UPDATE_ROUTE = 'PATCH /members/member-1';
+
+  function renderMember(values, responses) {
+    const member = buildMember(values);
+    return renderScreen(MemberFormScreen, {
+      params: { memberId: member.id },
+      responses: { 'GET /members/member-1': member, [UPDATE_ROUTE]: member, ...responses },
+    });
+  }
+
+  it('invites a member of a company that is created in the form', async () => {
+    const { server } = await renderScreen(MemberFormScreen, {
+      responses: {
+        'GET /companies': buildPage([]),
+        'POST /companies': COMPANY,
+        'POST /members': buildMember(),
+      },
+    });
+    await fillField('Name', 'Lia Martins');
+    await fillField('E-mail', 'lia@example.com');
+    await pressControl('Company: No company');
+    await fillField('Search or add a company', 'Nuvem');
+    await pressControl('Add “Nuvem”');
+
+    await pressControl('Send invitation');
+
+    expect(server.getRequests('POST /members')[0].body).toMatchObject({
+      email: 'lia@example.com',
+      role: 'member',
+      companyId: COMPANY.id,
+    });
+  });
+
+  it('warns that a role change signs the member out', async () => {
+    await renderMember();
+    await pressControl('Role: Member');
+
+    await pressControl(/^Reception/, 'radio');
+
+    expect(screen.getByText('Saving signs Ana Souza out on every device.')).toBeVisible();
+  });
+
+  it('sends only the edited field after the member is refetched with other values', async () => {
+    const { server } = await renderMember({ active: false });
+    await fillField('Name', 'Ana Lima');
+    server.setResponse('GET /members/member-1', buildMember({ role: 'staff' }));
+    await pressControl('Reactivate account');
+
+    await pressControl('Save changes');
+
+    const bodies = server.getRequests(UPDATE_ROUTE).map(({ body }) => body);
+    expect(bodies).toEqual([{ active: true }, { name: 'Ana Lima' }]);
+  });
+
+  it('resends a pending invitation', async () => {
+    const responses = { 'POST /members/member-1/invitation': buildMember() };
+    await renderMember({ isInvitationPending: true }, responses);
+
+    await pressControl('Resend invitation');
+
+    expect(screen.getByText('Invitation sent to ana@example.com')).toBeVisible();
+  });
+
+  it('shows why a deactivation was refused', async () => {
+    await renderMember({}, { [UPDATE_ROUTE]: refuseWith(409) });
+    await pressControl('Deactivate account');
+
+    await pressControl('Deactivate account');
+
+    expect(screen.getByText('Refused by the server.')).toBeVisible();
+  });
+});
+
+describe('AdminCompaniesScreen', () => {
+  it('shows the punctuated CNPJ and the member count', async () => {
+    const responses = { 'GET /companies': buildPage([COMPANY]) };
+
+    await renderScreen(AdminCompaniesScreen, { responses });
+
+    expect(screen.getByText('12.ABC.345/01DE-35 · 2 members')).toBeVisible();
+  });
+});
+
+describe('CompanyFormScreen', () => {
+  it('shows an invalid CNPJ beside its field', async () => {
+    const refusal = refuseWith(422, { fields: { taxId: 'This is not a valid CNPJ.' } });
+    await renderScreen(CompanyFormScreen, { responses: { 'POST /companies': refusal } });
+    await fillField('Name', 'Nuvem');
+    await fillField('CNPJ', '123');
+
+    await pressControl('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('This is not a valid CNPJ.');
+  });
+});
+
+describe('MemberImportScreen', () => {
+  const IMPORT_ROUTE = 'POST /members/import';
+  const PREVIEW = {
+    newMemberCount: 1,
+    existingMemberCount: 0,
+    newCompanyCount: 0,
+    ignoredColumns: [],
+    previewRows: [{ line: 2, name: 'Inês', email: 'ines@example.com', isNew: true }],
+  };
+
+  async function pickFile(response, sizeBytes = 80) {
+    const view = await renderScreen(MemberImportScreen, { responses: { [IMPORT_ROUTE]: response } });
+    view.services.files.pickDocument.mockResolvedValue({ name: 'a.csv', sizeBytes, formPart: '' });
+    await pressControl('Choose a CSV file');
+    return view;
+  }
+
+  it('sends the file as a preview first, and as an import after confirmation', async () => {
+    const { server } = await pickFile(PREVIEW);
+
+    await pressControl('Import 1 member');
+
+    const previewValues = server.getRequests(IMPORT_ROUTE).map(({ body }) => body.getAll('preview'));
+    expect(previewValues).toEqual([['true'], []]);
+  });
+
+  it('names the line and cause of an invalid row', async () => {
+    const rowErrors = [{ line: 7, message: 'Name: This is required.' }];
+
+    await pickFile(refuseWith(422, { rowErrors, rowErrorCount: 1 }));
+
+    expect(screen.getByText('Line 7')).toBeVisible();
+    expect(screen.getByText('Name: This is required.')).toBeVisible();
+  });
+
+  it('does not upload a file that cannot be read', async () => {
+    const { server } = await pickFile(PREVIEW, 0);
+
+    expect(screen.getByText('This file is empty or cannot be read.')).toBeVisible();
+    expect(server.getRequests(IMPORT_ROUTE)).toEqual([]);
+  });
+});
