@@ -34,6 +34,15 @@ module.exports = [
       await page.getByRole('alert').waitFor();
     },
   },
+  {
+    name: 'office-room-bookings',
+    async path({ createClient }) {
+      const { items } = await (await createClient('admin')).get('/rooms');
+      return `/admin/rooms/${items[0].id}/bookings`;
+    },
+    queryPath: /^\/rooms\/.+\/reservations$/,
+    emptyResponse: { items: [], nextCursor: null },
+  },
   { name: 'office-settings', path: '/admin/office', queryPath: '/office' },
   ...['details', 'prices', 'pix', 'contact'].map((section) => ({
     name: `office-${section}`,

@@ -133,7 +133,9 @@ describe('MemberImportScreen', () => {
   };
 
   async function pickFile(response, sizeBytes = 80) {
-    const view = await renderScreen(MemberImportScreen, { responses: { [IMPORT_ROUTE]: response } });
+    const view = await renderScreen(MemberImportScreen, {
+      responses: { [IMPORT_ROUTE]: response },
+    });
     view.services.files.pickDocument.mockResolvedValue({ name: 'a.csv', sizeBytes, formPart: '' });
     await pressControl('Choose a CSV file');
     return view;
@@ -144,7 +146,9 @@ describe('MemberImportScreen', () => {
 
     await pressControl('Import 1 member');
 
-    const previewValues = server.getRequests(IMPORT_ROUTE).map(({ body }) => body.getAll('preview'));
+    const previewValues = server
+      .getRequests(IMPORT_ROUTE)
+      .map(({ body }) => body.getAll('preview'));
     expect(previewValues).toEqual([['true'], []]);
   });
 

@@ -4,6 +4,7 @@ import { AffectedReservationsScreen } from '../../src/screens/office/AffectedRes
 import { OfficeFormScreen } from '../../src/screens/office/OfficeFormScreen';
 import { OfficeSettingsScreen } from '../../src/screens/office/OfficeSettingsScreen';
 import { RoomFormScreen } from '../../src/screens/office/RoomFormScreen';
+import { RoomReservationsScreen } from '../../src/screens/office/RoomReservationsScreen';
 import { buildOffice, buildPage } from '../factories/account';
 import { buildReservation, buildRoom } from '../factories/reservations';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
@@ -51,6 +52,16 @@ describe('RoomFormScreen', () => {
     await pressControl('Delete room');
 
     expect(screen.getByText('Room archived, with its history')).toBeVisible();
+  });
+});
+
+describe('RoomReservationsScreen', () => {
+  it('names the member of each upcoming reservation', async () => {
+    const responses = { 'GET /rooms/room-1/reservations': buildPage([AFFECTED_RESERVATION]) };
+
+    await renderScreen(RoomReservationsScreen, { params: { roomId: 'room-1' }, responses });
+
+    expect(screen.getByText('Ana Souza')).toBeVisible();
   });
 });
 

@@ -60,8 +60,13 @@ describe('ProfileScreen', () => {
     [/Call reception/, 'button', 'tel:1130000100'],
     [/Help centre/, 'link', 'https://example.com/help'],
   ])('opens the URL of %s', async (name, role, expectedUrl) => {
-    const office = buildOffice({ receptionPhone: '(11) 3000-0100', helpUrl: 'https://example.com/help' });
-    const { services } = await renderScreen(ProfileScreen, { responses: { 'GET /office': office } });
+    const office = buildOffice({
+      receptionPhone: '(11) 3000-0100',
+      helpUrl: 'https://example.com/help',
+    });
+    const { services } = await renderScreen(ProfileScreen, {
+      responses: { 'GET /office': office },
+    });
 
     await pressControl(name, role);
 

@@ -47,6 +47,16 @@ async def test_room_with_a_future_reservation_cannot_be_deleted(admin, member, r
     assert get_refusal(response) == (409, "room_has_future_reservations")
 
 
+async def test_room_lists_the_reservations_that_prevent_its_deletion(admin, member, room, clock):
+    await create_reservation(member, room, "10:00", "11:00")
+    upcoming = await create_reservation(member, room, "14:00", "15:00")
+    clock.fixed_now = build_timestamp("11:00")
+
+    reservations = await list_items(admin, f"/rooms/{room.id}/reservations")
+
+    assert [reservation["id"] for reservation in reservations] == [upcoming["id"]]
+
+
 async def test_only_one_of_a_simultaneous_deletion_and_reservation_succeeds(admin, member, room):
     responses = await asyncio.gather(
         post_reservation(member, room), admin.delete(f"/rooms/{room.id}")

@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../shared/ui';
 import { ConfirmedAction } from '../management/ConfirmedAction';
-import { buildSaveArgs, useRecordForm } from '../management/recordForm';
+import { buildSaveArgs, discardEdits, useRecordForm } from '../management/recordForm';
 import { useMemberPages } from '../members/api';
 import { AccountRow } from './AccountRow';
 import {
@@ -71,8 +71,8 @@ export function CompanyForm({ company, onDone }) {
     onSuccess: onDone,
   });
 
-  function discardForm() {
-    form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+  function closeAfterDeletion() {
+    discardEdits(form);
     onDone();
   }
 
@@ -101,7 +101,7 @@ export function CompanyForm({ company, onDone }) {
             title={t('accounts.companies.deleteTitle', { name: company.name })}
             consequence={t('accounts.companies.deleteConsequence')}
             successMessage={t('accounts.companies.deleted')}
-            onSuccess={discardForm}
+            onSuccess={closeAfterDeletion}
           />
         </>
       )}

@@ -7,6 +7,11 @@ export function useRecordForm(values) {
   return useForm({ values, resetOptions: RESET_OPTIONS });
 }
 
+/** Lets the screen close without asking about unsaved input. */
+export function discardEdits(form) {
+  form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+}
+
 /** Returns the fields of `body` that differ from `record`, as the body of a PATCH. */
 export function selectChanges(record, body) {
   const isChanged = ([name, value]) => JSON.stringify(value) !== JSON.stringify(record[name]);

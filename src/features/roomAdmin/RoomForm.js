@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
@@ -10,13 +11,14 @@ import {
   FormField,
   FormScreen,
   IntegerField,
+  ListRow,
   MoneyField,
   Row,
   RowGroup,
   SwitchRow,
 } from '../../shared/ui';
 import { ConfirmedAction } from '../management/ConfirmedAction';
-import { buildSaveArgs, useRecordForm } from '../management/recordForm';
+import { buildSaveArgs, discardEdits, useRecordForm } from '../management/recordForm';
 import { useCreateRoomMutation, useDeleteRoomMutation, useUpdateRoomMutation } from './api';
 import { EquipmentField } from './EquipmentField';
 
@@ -78,6 +80,7 @@ function RoomSwitch({ control, name }) {
 /** Edits `room`, or creates one. */
 export function RoomForm({ room, onDone }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const form = useRecordForm(buildFormValues(room));
   const { control } = form;
   const createMutation = useCreateRoomMutation();
@@ -95,8 +98,8 @@ export function RoomForm({ room, onDone }) {
     return save.submit(buildSaveArgs(room, { ...values, capacity, hourlyPrice }));
   }
 
-  function discardForm() {
-    form.reset(undefined, { keepDirty: false, keepDirtyValues: false });
+  function closeAfterDeletion() {
+    discardEdits(form);
     onDone();
   }
 
@@ -138,6 +141,12 @@ export function RoomForm({ room, onDone }) {
       <RowGroup>
         <RoomSwitch control={control} name="packageEligible" />
         {room && <RoomSwitch control={control} name="active" />}
+        {room && (
+          <ListRow
+            title={t('roomAdmin.reservations.title')}
+            onPress={() => navigation.navigate('RoomReservations', { roomId: room.id })}
+          />
+        )}
       </RowGroup>
       {room && (
         <ConfirmedAction
@@ -149,7 +158,7 @@ export function RoomForm({ room, onDone }) {
           successMessage={({ isArchived }) =>
             isArchived ? t('roomAdmin.deletion.archived') : t('roomAdmin.deletion.deleted')
           }
-          onSuccess={discardForm}
+          onSuccess={closeAfterDeletion}
         />
       )}
     </FormScreen>

@@ -18,3 +18,6 @@ export const {
 });
 
 export const useRoomPages = createPagedQueryHook('listRooms', { providesTags: TAGS });
+export const useRoomReservationPages = createPagedQueryHook('listRoomReservations', {
+  providesTags: ['reservations'],
+});

@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
+import { AffectedReservationRow } from '../../features/office/AffectedReservationRow';
 import { useListAffectedReservationsQuery } from '../../features/office/api';
-import { formatTimeRange, joinDetails } from '../../shared/format';
-import { DateTile, InlineBanner, ListRow, QueryList, Screen } from '../../shared/ui';
+import { InlineBanner, QueryList, Screen } from '../../shared/ui';
 
-export function AffectedReservationsScreen({ navigation }) {
+export function AffectedReservationsScreen() {
   const { t } = useTranslation();
   const query = useListAffectedReservationsQuery();
   const reservations = query.currentData?.items;
-
-  function openMemberReservations({ memberId, memberName }) {
-    navigation.navigate('Reservations', { memberId, memberName });
-  }
 
   return (
     <Screen title={t('office.affected.title')} query={query}>
@@ -27,14 +23,7 @@ export function AffectedReservationsScreen({ navigation }) {
             />
           )
         }
-        renderItem={(reservation) => (
-          <ListRow
-            leading={<DateTile day={reservation.start} />}
-            title={reservation.memberName}
-            subtitle={joinDetails(formatTimeRange(reservation), reservation.roomName)}
-            onPress={() => openMemberReservations(reservation)}
-          />
-        )}
+        renderItem={(reservation) => <AffectedReservationRow reservation={reservation} />}
         empty={{ icon: 'calendar-check-outline', tone: 'green', title: t('office.affected.none') }}
         errorTitle={t('office.affected.error')}
       />

@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../shared/ui';
 
-const MEMBER_LINKS = [
+const SCHEDULE_LINKS = [
   { name: 'visitors', routeName: 'Visitors', icon: 'account-clock-outline', tone: 'green' },
   { name: 'calendar', routeName: 'CalendarFeed', icon: 'calendar-sync-outline', tone: 'purple' },
 ];
@@ -54,7 +54,7 @@ export function ProfileScreen({ navigation }) {
           />
         )}
         <ProfileDetails member={member} />
-        {member.role === 'member' && <RowGroup>{MEMBER_LINKS.map(renderLink)}</RowGroup>}
+        <RowGroup>{SCHEDULE_LINKS.map(renderLink)}</RowGroup>
         <NotificationSettings />
         <DevicePreferences />
         <SectionHeader title={t('profile.sections.security')} />

@@ -154,7 +154,7 @@ class OfficeRead(ResponseModel):
 
 
 class AffectedReservationRead(ResponseModel):
-    """An upcoming reservation that is outside opening hours or on a closed date."""
+    """An upcoming reservation that conflicts with the opening hours or a room deletion."""
 
     id: UUID
     member_id: UUID

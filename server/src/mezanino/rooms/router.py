@@ -4,9 +4,10 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
-from mezanino.core.pagination import Page
+from mezanino.core.pagination import Page, PageQuery
 from mezanino.office.context import ContextDep
-from mezanino.reservations.office_impact import get_room_usage
+from mezanino.office.schemas import AffectedReservationRead
+from mezanino.reservations.office_impact import get_room_usage, list_upcoming_room_reservations
 from mezanino.rooms import service
 from mezanino.rooms.schemas import DeletedRoomRead, RoomCreate, RoomQuery, RoomRead, RoomUpdate
 
@@ -31,6 +32,15 @@ async def create_room(
 @router.get("/{id}")
 async def get_room(id: UUID, context: ContextDep, _actor: ActorDep) -> RoomRead:
     return RoomRead.model_validate(await service.get_room(context, room_id=id))
+
+
+@router.get("/{id}/reservations")
+async def list_room_reservations(
+    id: UUID, query: Annotated[PageQuery, Query()], context: ContextDep, _actor: AdminDep
+) -> Page[AffectedReservationRead]:
+    """List the room's upcoming reservations, which prevent its deletion."""
+    room = await service.get_room(context, room_id=id)
+    return await list_upcoming_room_reservations(context, room_id=room.id, query=query)
 
 
 @router.patch("/{id}")
