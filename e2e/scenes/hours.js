@@ -11,16 +11,25 @@ function buildPackagePath(buildPath) {
 const packagePath = buildPackagePath(
   ({ id, memberId, memberName }) => `/hours/${id}?${new URLSearchParams({ memberId, memberName })}`,
 );
+const openDeletion = ({ page, t }) => pressButton(page, t('packages.deletion.action'));
 
 module.exports = [
   { name: 'hours', account: 'member', path: '/hours', queryPath: '/packages' },
   { name: 'hours-no-package', account: 'newMember', path: '/hours' },
   { name: 'package', account: 'admin', path: packagePath },
+  { name: 'package-delete-used', account: 'admin', path: packagePath, prepare: openDeletion },
   {
     name: 'package-delete',
     account: 'admin',
-    path: packagePath,
-    prepare: ({ page, t }) => pressButton(page, t('packages.deletion.action')),
+    async path(fixtures) {
+      const { member } = await fixtures.createClient('newMember');
+      const terms = { totalMinutes: 600, priceCents: 32000, validUntil: '2027-01-13' };
+      await (
+        await fixtures.createClient('admin')
+      ).post('/packages', { memberId: member.id, ...terms });
+      return packagePath(fixtures);
+    },
+    prepare: openDeletion,
   },
   {
     name: 'packages-admin',

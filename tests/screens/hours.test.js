@@ -65,7 +65,6 @@ describe('PackageScreen', () => {
       responses: {
         'GET /packages/package-1': buildPackage(),
         'GET /packages/usages': buildPage([]),
-        'DELETE /packages/package-1': refuseWith(409),
       },
     });
 
@@ -81,13 +80,13 @@ describe('PackageScreen', () => {
     expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
   });
 
-  it("shows the server's reason for refusing a deletion", async () => {
+  it('refuses to delete a used package, with the reason', async () => {
     await renderPackage(ADMIN);
 
     await pressControl('Delete');
-    await pressControl('Delete package');
 
-    expect(screen.getByText('Refused by the server.')).toBeOnTheScreen();
+    expect(screen.getByText(/18 h 15 of it has been used/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Delete package' })).toBeNull();
   });
 });
 

@@ -1,16 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCents, joinDetails } from '../../shared/format';
+import { formatCents, formatDuration, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { ActionBar, ConfirmSheet, InlineBanner, Row, WriteButton } from '../../shared/ui';
+import {
+  ActionBar,
+  BottomSheet,
+  Button,
+  ConfirmSheet,
+  InlineBanner,
+  Row,
+  WriteButton,
+} from '../../shared/ui';
 import { useDeletePackageMutation } from './api';
 import { formatPackageName } from './packageLabels';
 
 function DeletionSheet({ hourPackage, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id, memberName, priceCents } = hourPackage;
+  const { id, memberName, priceCents, usedMinutes } = hourPackage;
   const deletion = useWrite(useDeletePackageMutation(), {
     successMessage: t('packages.deletion.success'),
     onSuccess: () => {
@@ -18,12 +26,24 @@ function DeletionSheet({ hourPackage, onClose }) {
       navigation.goBack();
     },
   });
+  if (usedMinutes > 0) {
+    return (
+      <BottomSheet
+        title={t('packages.deletion.usedTitle')}
+        subtitle={t('packages.deletion.usedMessage', { duration: formatDuration(usedMinutes) })}
+        onClose={onClose}
+      >
+        <Button variant="tonal" label={t('packages.deletion.keep')} onPress={onClose} />
+      </BottomSheet>
+    );
+  }
   return (
     <ConfirmSheet
       title={t('packages.deletion.title')}
       subtitle={joinDetails(memberName, formatPackageName(hourPackage))}
       write={deletion}
       confirmLabel={t('packages.deletion.confirm')}
+      dismissLabel={t('packages.deletion.keep')}
       onConfirm={() => deletion.submit({ id })}
       onClose={onClose}
     >

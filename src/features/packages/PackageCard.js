@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
@@ -30,17 +31,19 @@ export function PackageCard({ hourPackage, trailing }) {
   return (
     <Card>
       <Row gap="xs">
-        <Column isFlexible>
-          <Text variant={isUsable ? 'secondary' : 'bodyStrong'}>
-            {formatPackageName(hourPackage)}
-          </Text>
-          {isUsable && (
-            <Text variant="title">
-              {t('packages.left', { duration: formatDuration(remainingMinutes) })}
+        <Row gap="xs" justify="space-between" isWrapping style={styles.summary}>
+          <Column>
+            <Text variant={isUsable ? 'secondary' : 'bodyStrong'}>
+              {formatPackageName(hourPackage)}
             </Text>
-          )}
-        </Column>
-        {badge && <StatusBadge {...badge} />}
+            {isUsable && (
+              <Text variant="title">
+                {t('packages.left', { duration: formatDuration(remainingMinutes) })}
+              </Text>
+            )}
+          </Column>
+          {badge && <StatusBadge {...badge} />}
+        </Row>
         {trailing}
       </Row>
       <Column gap="sm">
@@ -76,3 +79,7 @@ export function PackageLinks({ packages }) {
     </Touchable>
   ));
 }
+
+const styles = StyleSheet.create({
+  summary: { flex: 1 },
+});

@@ -9,7 +9,7 @@ import { MemberPicker } from '../members/MemberPicker';
 import { useCreatePackageMutation, useUpdatePackageMutation } from './api';
 import { formatHours, parseHoursToMinutes } from './hoursInput';
 
-const VALIDITY_DAY_COUNTS = [30, 60, 90, 180];
+const VALIDITY_DAY_COUNTS = [30, 60, 90];
 const LIMITS = inputLimits.PackageCreate;
 
 /** The form holds the typed hours: read them with `parseHoursToMinutes`. */
@@ -61,7 +61,11 @@ function ValidityField({ value, minDay, onChange }) {
   );
 }
 
-function buildFormValues({ totalMinutes, validUntil, priceCents }) {
+function buildFormValues(hourPackage, today) {
+  if (!hourPackage) {
+    return { totalMinutes: '', validUntil: addDays(today, VALIDITY_DAY_COUNTS[0]), priceCents: '' };
+  }
+  const { totalMinutes, validUntil, priceCents } = hourPackage;
   return {
     totalMinutes: formatHours(totalMinutes),
     validUntil,
@@ -73,14 +77,9 @@ function buildFormValues({ totalMinutes, validUntil, priceCents }) {
 export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
+  // Untouched fields follow a refetch: saving a stale cached price would append an adjustment.
   const form = useForm({
-    defaultValues: {
-      totalMinutes: '',
-      validUntil: addDays(today, VALIDITY_DAY_COUNTS[0]),
-      priceCents: '',
-    },
-    // A cached package is refetched on mount. Saving its stale price would append an adjustment.
-    values: hourPackage && buildFormValues(hourPackage),
+    values: buildFormValues(hourPackage, today),
     resetOptions: { keepDirtyValues: true },
   });
   const mutations = { create: useCreatePackageMutation(), edit: useUpdatePackageMutation() };
