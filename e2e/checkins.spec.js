@@ -14,7 +14,9 @@ const { sumUsedMinutes } = require('./support/reservations');
 test('acceptance check 3: session rounding', async ({ openApp, createClient, server }) => {
   await setTimeOfDay(server, '09:00');
   const usedMinutesBefore = await sumUsedMinutes(await createClient('member'));
-  const page = await openApp('member', '/check-in');
+  const page = await openApp('member');
+  await pressButton(page, 'Check in');
+  await expect(page).toHaveURL(/\/check-in$/);
   await pressButton(page, 'Check in');
   await expect(getVisibleText(page, 'Checked in at 09:00')).toBeVisible();
   await setTimeOfDay(server, '10:07');

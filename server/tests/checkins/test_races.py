@@ -1,4 +1,5 @@
 import asyncio
+from collections import Counter
 from contextlib import AsyncExitStack
 
 import pytest
@@ -14,7 +15,7 @@ from tests.support.checkins import (
 )
 from tests.support.packages import create_package, get_used_minutes
 from tests.support.reservations import post_reservation
-from tests.support.responses import count_statuses, list_items
+from tests.support.responses import get_refusal, list_items
 
 REQUEST_COUNT = 4
 
@@ -28,22 +29,24 @@ async def fill_connection_pool(runtime):
 
 
 async def post_concurrently(user, path):
-    return await asyncio.gather(*(user.post(path) for _ in range(REQUEST_COUNT)))
+    """Return the number of responses with each status and error code."""
+    responses = await asyncio.gather(*(user.post(path) for _ in range(REQUEST_COUNT)))
+    return Counter(map(get_refusal, responses))
 
 
 async def test_simultaneous_check_ins_open_one_session(member):
-    responses = await post_concurrently(member, "/sessions/checkin")
+    outcomes = await post_concurrently(member, "/sessions/checkin")
 
-    assert count_statuses(responses) == {201: 1, 409: REQUEST_COUNT - 1}
+    assert outcomes == {(201, None): 1, (409, "already_checked_in"): REQUEST_COUNT - 1}
 
 
 async def test_simultaneous_checkouts_charge_once(member, runtime):
     await check_in_at(member, "09:00")
     set_clock(runtime, "10:00")
 
-    responses = await post_concurrently(member, "/sessions/checkout")
+    outcomes = await post_concurrently(member, "/sessions/checkout")
 
-    assert count_statuses(responses) == {200: 1, 409: REQUEST_COUNT - 1}
+    assert outcomes == {(200, None): 1, (409, "not_checked_in"): REQUEST_COUNT - 1}
     assert await list_charge_amounts(runtime) == [2000]
 
 
