@@ -1,0 +1,22 @@
+const { setPushPermission } = require('../support/push');
+
+module.exports = [
+  {
+    name: 'push-prompt',
+    account: 'member',
+    path: '/',
+    beforeLoad: setPushPermission('undetermined'),
+  },
+  {
+    name: 'push-prompt-staff',
+    account: 'staff',
+    path: '/',
+    beforeLoad: setPushPermission('undetermined'),
+  },
+  {
+    name: 'push-denied',
+    account: 'member',
+    path: '/alerts',
+    beforeLoad: setPushPermission('denied'),
+  },
+];
