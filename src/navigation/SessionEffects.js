@@ -1,8 +1,10 @@
+import { useUnreadCount } from '../features/alerts/useUnreadCount';
 import { useLiveUpdates } from '../features/live/useLiveUpdates';
 import { useGetOfficeQuery } from '../features/office/api';
 import { useGetProfileQuery } from '../features/profile/api';
 import { useLanguageSync } from '../features/profile/useLanguageSync';
 import {
+  useAppIconBadge,
   usePushRegistration,
   usePushUnregistration,
   useRefetchOnPush,
@@ -21,6 +23,7 @@ export function SessionEffects() {
   usePushRegistration();
   usePushNavigation();
   useRefetchOnPush();
+  useAppIconBadge(useUnreadCount());
   // Keeps My bookings readable offline, even if it was never opened.
   useReservationPages({ period: 'upcoming' }, { skip: useCurrentMember().role !== 'member' });
   return <PushPermissionSheet />;
