@@ -1,5 +1,5 @@
 import { useLocales } from 'expo-localization';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { usePreferences } from '../state/preferences';
 import { i18n, LANGUAGES } from '.';
@@ -10,6 +10,8 @@ export function LanguageProvider({ children }) {
   const language =
     preferences.language === 'system' ? (deviceLocale?.languageCode ?? 'en') : preferences.language;
 
+  // Applied before the first render, so that text captured in a child's initial state is right.
+  useState(() => i18n.changeLanguage(language));
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
