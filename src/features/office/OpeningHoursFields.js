@@ -15,13 +15,9 @@ import {
   Text,
 } from '../../shared/ui';
 import { formatHours, formatWeekday, WEEKDAYS } from './officeLabels';
+import { TIME_OPTIONS } from './openingHours';
 
 const DEFAULT_HOURS = { opensAt: '08:00', closesAt: '20:00' };
-/** "00:00" to "24:00", in 30-minute steps. */
-const TIME_OPTIONS = Array.from({ length: 49 }, (_, index) => {
-  const value = `${String(Math.floor(index / 2)).padStart(2, '0')}:${index % 2 ? '30' : '00'}`;
-  return { value, label: value };
-});
 
 function WeekdayEditor({ hours, onChange, onCopy }) {
   const { t } = useTranslation();
