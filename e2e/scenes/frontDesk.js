@@ -14,7 +14,7 @@ function selectEntryType(page, t, entryType) {
 async function fillMailWithPhoto({ page, t }) {
   await selectEntryType(page, t, 'mail');
   await pickMember(page, 'Ana Souza');
-  await fillField(page, t('reception.form.from.mail'), 'Correios');
+  await fillField(page, t('reception.form.from.mail'), 'Editora Forense');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, t('reception.photo.sources.library'));
   await (await fileChooser).setFiles(PHOTO_PATH);
@@ -29,7 +29,7 @@ module.exports = [
     prepare: ({ page, t }) => pressButton(page, t('alerts.replies.fiveMinutes')),
   },
   { ...alerts, name: 'alerts-message', prepare: ({ page }) => pressButton(page, /Dr\. Nunes/) },
-  { ...alerts, name: 'alerts-mail', prepare: ({ page }) => pressButton(page, /Livraria/) },
+  { ...alerts, name: 'alerts-mail', prepare: ({ page }) => pressButton(page, /Correios/) },
   { name: 'messages', account: 'member', path: '/messages', queryPath: '/messages', emptyResponse },
   {
     name: 'messages-no-match',
@@ -64,7 +64,7 @@ module.exports = [
     async prepare({ page, t }) {
       await fillMailWithPhoto({ page, t });
       await pressButton(page, t('reception.form.submitFor', { name: 'Ana' }));
-      await pressButton(page, /Correios/);
+      await pressButton(page, /Editora Forense/);
       await page.getByLabel(t('alerts.mail.photo')).waitFor();
     },
   },

@@ -15,9 +15,9 @@ PAST_ALERTS = (
     (-67, "09:50", "Ana", VISITOR, "Renata Figueiredo", "Veio para a audiência das 10h"),
     (-41, "15:05", "Ana", CALL, "Fórum de Pinheiros", "Volta a ligar amanhã"),
     (-25, "09:55", "Ana", VISITOR, "Otávio Brandão", ""),
-    (-6, "13:30", "Ana", MAIL, "Tribunal de Justiça", "Carta registrada"),
+    (-6, "13:30", "Ana", MAIL, "TJSP", "Carta registrada"),
     (-3, "11:15", "Marcos", MAIL, "Receita Federal", "Carta registrada"),
-    (-1, "16:40", "Ana", MAIL, "Livraria Jurídica", "Caixa média"),
+    (-1, "16:40", "Ana", MAIL, "Correios", "Caixa média"),
 )
 # Age in minutes, member, kind, sender, detail.
 RECENT_ALERTS = (

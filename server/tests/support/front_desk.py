@@ -2,7 +2,7 @@ from contextlib import asynccontextmanager
 from datetime import timedelta
 from unittest.mock import patch
 
-from mezanino.notifications.delivery import deliver_outbox_entries
+from mezanino.notifications.delivery import deliver_pushes
 
 PHOTO_CONTENT = b"\xff\xd8\xff\xe0 parcel"
 
@@ -45,4 +45,4 @@ async def simulate_push_outage(runtime, fakes, duration=timedelta(minutes=5)):
     with patch.object(fakes.push_sender, "send", side_effect=ConnectionError):
         yield
     fakes.clock.fixed_now += duration
-    await deliver_outbox_entries(runtime)
+    await deliver_pushes(runtime)

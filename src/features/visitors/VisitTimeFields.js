@@ -7,7 +7,7 @@ import { buildTimeOptions } from './timeOptions';
 
 const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
 
-/** The `day` and `timeOfDay` of a visitor's form. */
+/** The `day` and `timeOfDay` of a visitor's form. A null `day` is today. */
 export function VisitTimeFields({ control }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
@@ -19,14 +19,15 @@ export function VisitTimeFields({ control }) {
     name: 'timeOfDay',
     rules: { required: t('common.validation.required') },
   });
-  const openingHours = office && findOpeningHours(office, day.value);
+  const selectedDay = day.value ?? today;
+  const openingHours = office && findOpeningHours(office, selectedDay);
   return (
     <>
       <DateField
         label={t('common.date')}
-        hint={isClosedOn(day.value) && t('visitors.form.closed')}
+        hint={isClosedOn(selectedDay) && t('visitors.form.closed')}
         minDay={today}
-        value={day.value}
+        value={selectedDay}
         onChange={day.onChange}
       />
       <SelectField

@@ -15,14 +15,12 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
   const now = useOfficeNow();
   const { memberId, subtitle } = useTargetMember();
   const form = useForm({
-    // Unlike `defaultValues`, `values` follows today's date when the office clock synchronizes.
-    values: {
+    defaultValues: {
       name: visitor?.name ?? '',
       note: visitor?.note ?? '',
-      day: getDay(expectedAt ?? now),
+      day: expectedAt ? getDay(expectedAt) : null,
       timeOfDay: expectedAt ? getTimeOfDay(expectedAt) : '',
     },
-    resetOptions: { keepDirtyValues: true },
   });
   const createMutation = useCreateVisitorMutation();
   const updateMutation = useUpdateVisitorMutation();
@@ -33,7 +31,7 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
   });
 
   function submitVisitor({ day, timeOfDay, ...values }) {
-    const timestamp = buildTimestamp(day, timeOfDay, getUtcOffset(now));
+    const timestamp = buildTimestamp(day ?? getDay(now), timeOfDay, getUtcOffset(now));
     return save.submit({ id: visitor?.id, body: { ...values, memberId, expectedAt: timestamp } });
   }
 
