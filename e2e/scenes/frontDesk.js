@@ -22,7 +22,8 @@ async function fillMailWithPhoto({ page, t }) {
 }
 
 module.exports = [
-  { ...alerts, name: 'alerts', queryPath: '/alerts', emptyResponse },
+  { ...alerts, name: 'alerts', queryPath: '/alerts' },
+  { ...alerts, name: 'alerts-empty', account: 'newMember' },
   {
     ...alerts,
     name: 'alerts-replied',

@@ -24,7 +24,10 @@ export function AlertRow({ alert, now, onPress }) {
     <ListRow
       {...ENTRY_ICONS[getEntryType(alert)]}
       title={formatAlertTitle(alert, now)}
-      subtitle={joinDetails(isUnread && formatPreview(alert.detail), formatTimeAgo(alert.createdAt, now))}
+      subtitle={joinDetails(
+        isUnread && formatPreview(alert.detail),
+        formatTimeAgo(alert.createdAt, now),
+      )}
       badge={alert.kind === 'mail' && !isUnread && buildMailBadge(alert)}
       trailing={isUnread && <UnreadDot />}
       onPress={() => onPress(alert)}

@@ -25,7 +25,8 @@ export function VisitorReply({ alert }) {
       <InlineBanner
         tone="green"
         icon="check-circle-outline"
-        title={t('alerts.replied', { reply: buildReplyBadge(alert.reply).label })}
+        title={buildReplyBadge(alert.reply).label}
+        message={t('alerts.replied')}
         action={{ label: t('common.change'), onPress: () => setIsChanging(true) }}
       />
     );

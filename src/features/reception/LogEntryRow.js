@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime, getDay, getTimeOfDay, joinDetails } from '../../shared/format';
+import { getTimeOfDay, joinDetails } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
 import { buildMailBadge, buildReplyBadge, ENTRY_ICONS, getEntryType } from '../alerts/alertLabels';
 
 /** @param {{ entry: import('../../shared/api').Schemas['LogEntryRead'] }} props */
-export function LogEntryRow({ entry, today, onPress }) {
+export function LogEntryRow({ entry, onPress }) {
   const { t } = useTranslation();
-  const { createdAt } = entry;
 
   function buildBadge() {
     if (entry.reply) return buildReplyBadge(entry.reply);
@@ -21,7 +20,7 @@ export function LogEntryRow({ entry, today, onPress }) {
       title={entry.from}
       subtitle={joinDetails(
         t('common.forMember', { name: entry.memberName }),
-        getDay(createdAt) === today ? getTimeOfDay(createdAt) : formatDayAndTime(createdAt, today),
+        getTimeOfDay(entry.createdAt),
       )}
       badge={buildBadge()}
       accessibilityHint={t(`reception.types.${getEntryType(entry)}`)}

@@ -1,17 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { QueryList, Text } from '../../shared/ui';
+import { formatDayAndTime, joinDetails } from '../../shared/format';
+import { ListRow, QueryList, Text } from '../../shared/ui';
 import { ENTRY_ICONS } from '../alerts/alertLabels';
 import { RowCard } from '../alerts/RowCard';
 import { CollectMailButton } from './CollectMailButton';
 
-export function WaitingMailList({ query, renderRow }) {
+export function WaitingMailList({ query, today, onOpen }) {
   const { t } = useTranslation();
   return (
     <QueryList
       query={query}
       isCard={() => true}
       renderItem={(entry) => (
-        <RowCard key={entry.id} row={renderRow(entry)}>
+        <RowCard
+          key={entry.id}
+          row={
+            <ListRow
+              {...ENTRY_ICONS.mail}
+              title={entry.memberName}
+              subtitle={joinDetails(entry.from, formatDayAndTime(entry.createdAt, today))}
+              onPress={() => onOpen(entry)}
+            />
+          }
+        >
           {entry.detail !== '' && <Text>{entry.detail}</Text>}
           <CollectMailButton alertId={entry.id} variant="tonal" isCompact />
         </RowCard>

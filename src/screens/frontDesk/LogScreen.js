@@ -30,9 +30,7 @@ export function LogScreen() {
   };
   const query = queries[section];
   const openedEntry = query.items?.find((entry) => entry.id === openedEntryId);
-  const renderRow = (entry) => (
-    <LogEntryRow entry={entry} today={today} onPress={() => setOpenedEntryId(entry.id)} />
-  );
+  const openEntry = (entry) => setOpenedEntryId(entry.id);
 
   function reopenInForm(entry) {
     copyEntry(entry);
@@ -64,13 +62,13 @@ export function LogScreen() {
               <SectionHeader title={t('reception.today.title')} />
             </>
           }
-          renderItem={renderRow}
+          renderItem={(entry) => <LogEntryRow entry={entry} onPress={() => openEntry(entry)} />}
           empty={{ icon: 'clipboard-text-outline', title: t('reception.today.empty') }}
           errorTitle={t('reception.today.error')}
         />
       )}
       {section === 'visitors' && <TodayVisitorList query={query} />}
-      {section === 'mail' && <WaitingMailList query={query} renderRow={renderRow} />}
+      {section === 'mail' && <WaitingMailList query={query} today={today} onOpen={openEntry} />}
       {openedEntry && (
         <LogEntrySheet
           entry={openedEntry}

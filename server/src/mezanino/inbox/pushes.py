@@ -26,7 +26,7 @@ ALERT_TEMPLATES = {
         time_to_live=timedelta(minutes=15),
     ),
     AlertKind.MAIL: NotificationTemplate(
-        title=LocalizedText(en="Mail from {sender}", pt="Entrega de {sender}"),
+        title=LocalizedText(en="Mail from {sender}", pt="Entrega: {sender}"),
         body=VERBATIM_BODY,
         time_to_live=timedelta(days=2),
     ),
