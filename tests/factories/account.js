@@ -29,6 +29,7 @@ export function buildMember(values) {
       bookingStart: true,
       packageBalance: true,
     },
+    isInvitationPending: false,
     deletionRequested: false,
     createdAt: NOW,
     ...values,

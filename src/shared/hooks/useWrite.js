@@ -34,7 +34,9 @@ export function useWrite([trigger, result], { form, successMessage, onSuccess, o
     if (!error?.isRetryable) unconfirmedRequest.current = null;
 
     if (error) {
-      for (const [name, message] of findFormErrors(form, error)) form.setError(name, { message });
+      for (const [name, message] of findFormErrors(form, error)) {
+        form.setError(name, { message }, { shouldFocus: true });
+      }
       onError?.(error);
       return;
     }

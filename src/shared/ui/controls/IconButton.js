@@ -12,7 +12,7 @@ export function IconButton({ icon, label, color, fill, isFilled, disabled, onPre
       containerColor={isFilled ? (colors[fill] ?? tones.neutral.fill) : undefined}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.button, style]}
+      style={[styles.button, disabled && styles.disabled, style]}
     />
   );
 }
@@ -24,4 +24,5 @@ const styles = StyleSheet.create({
     margin: 0,
     borderRadius: MIN_TOUCH_SIZE / 2,
   },
+  disabled: { opacity: 0.35 },
 });
