@@ -29,7 +29,7 @@ test('a member books a weekly series and cancels its later dates', async ({
   const client = await createClient('member');
   await bookRoom(client, 'Ipê', '18:00', '19:00', '2027-01-19');
   const page = await openApp('newMember', await buildBookingPath(client, 'Ipê', '18:00', '19:00'));
-  const rows = getButton(page, /18:00–19:00 · Ipê · Weekly/);
+  const rows = getButton(page, /18:00–19:00 · Ipê Weekly/);
 
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();
   await expect(getVisibleText(page, 'Skipped')).toHaveCount(1);

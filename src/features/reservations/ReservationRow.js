@@ -8,16 +8,11 @@ import { buildReservationBadge } from './reservationLabels';
 
 /** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function ReservationRow({ reservation, onPress }) {
-  const { t } = useTranslation();
   return (
     <ListRow
       leading={<DateTile day={reservation.start} />}
       title={reservation.title}
-      subtitle={joinDetails(
-        formatTimeRange(reservation),
-        reservation.roomName,
-        reservation.seriesId && t('series.weekly'),
-      )}
+      subtitle={joinDetails(formatTimeRange(reservation), reservation.roomName)}
       badge={buildReservationBadge(reservation)}
       onPress={onPress}
     />

@@ -60,11 +60,7 @@ export function ReservationSheet({ reservation, onClose }) {
       </BottomSheet>
     );
   }
-  const schedule = joinDetails(
-    formatLongDay(reservation.start, now),
-    formatTimeRange(reservation),
-    reservation.seriesId && t('series.weekly'),
-  );
+  const schedule = joinDetails(formatLongDay(reservation.start, now), formatTimeRange(reservation));
   return (
     <BottomSheet title={reservation.title} subtitle={schedule} onClose={onClose}>
       <RowGroup>

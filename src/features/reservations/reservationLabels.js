@@ -4,7 +4,8 @@ import { i18n } from '../../shared/i18n';
 
 const STATE_TONES = { booked: 'green', changed: 'blue', cancelled: 'red', completed: 'neutral' };
 
-export function buildReservationBadge({ state }) {
+export function buildReservationBadge({ state, seriesId }) {
+  if (seriesId && state === 'booked') return { label: i18n.t('series.weekly'), tone: 'purple' };
   return { label: i18n.t(`reservations.states.${state}`), tone: STATE_TONES[state] };
 }
 

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
@@ -44,7 +45,11 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
     submitValues,
     canSubmit: Boolean(cost),
     costText: cost && formatCost(cost, getDurationMinutes(slot)),
-    scheduleText: formatSchedule(slot, today),
+    // On a small phone, the quote's own warning is below the visible part of the form.
+    scheduleText: joinDetails(
+      formatSchedule(slot, today),
+      cost?.isLateChange && t('reservations.quote.staysDue'),
+    ),
     submitLabel: reservation ? t('common.saveChanges') : t('reservations.form.confirm'),
   };
 }

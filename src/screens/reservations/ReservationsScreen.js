@@ -6,7 +6,14 @@ import { ReservationSheet } from '../../features/reservations/ReservationSheet';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
 import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
 import { WaitlistEntryRow } from '../../features/waitlist/WaitlistEntryRow';
-import { ActionBar, QueryList, Screen, SegmentedControl, WriteButton } from '../../shared/ui';
+import {
+  ActionBar,
+  QueryList,
+  RefreshErrorBanner,
+  Screen,
+  SegmentedControl,
+  WriteButton,
+} from '../../shared/ui';
 
 const PERIODS = ['upcoming', 'past'];
 
@@ -26,8 +33,9 @@ export function ReservationsScreen({ navigation, route }) {
   const openRooms = useOpenRooms();
   const period = route.params?.period === 'past' ? 'past' : 'upcoming';
   const query = useReservationPages({ period, memberId });
-  const waitlist = useListWaitlistEntriesQuery({ memberId }).currentData;
-  const entries = period === 'upcoming' && waitlist ? waitlist.items : [];
+  const waitlistQuery = useListWaitlistEntriesQuery({ memberId });
+  const entries = (period === 'upcoming' && waitlistQuery.currentData?.items) || [];
+  const refetchLists = () => Promise.all([query.refetch(), waitlistQuery.refetch()]);
   const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
   const selectReservation = (reservationId) => navigation.setParams({ reservationId });
 
@@ -51,7 +59,10 @@ export function ReservationsScreen({ navigation, route }) {
     >
       <QueryList
         key={period}
-        query={query}
+        query={{ ...query, refetch: refetchLists }}
+        header={
+          period === 'upcoming' && !query.isError && <RefreshErrorBanner query={waitlistQuery} />
+        }
         items={query.items && addWaitlistEntries(query.items, entries)}
         getSectionTitle={(item) => entries.includes(item) && t('waitlist.title')}
         renderItem={(item) =>

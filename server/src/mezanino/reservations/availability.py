@@ -7,15 +7,15 @@ from functools import cache
 from uuid import UUID
 
 from sqlalchemy import (
+    ARRAY,
     ColumnElement,
     DateTime,
     SQLColumnExpression,
     and_,
     bindparam,
     case,
-    column,
+    func,
     select,
-    values,
 )
 
 from mezanino.office.calendar import (
@@ -51,6 +51,13 @@ OVERLAPS_INTERVAL = match_overlap(
 CLASH_STATEMENT = select(Reservation.id).where(
     OVERLAPS_INTERVAL, Reservation.room_id == bindparam("room_id")
 )
+CANDIDATES = select(
+    func.unnest(bindparam("starts", type_=ARRAY(TIMESTAMP)), type_=TIMESTAMP).label("start"),
+    func.unnest(bindparam("ends", type_=ARRAY(TIMESTAMP)), type_=TIMESTAMP).label("end"),
+).subquery()
+TAKEN_STARTS_STATEMENT = select(CANDIDATES.c.start).where(
+    Reservation.room_id == bindparam("room_id"), match_overlap(CANDIDATES.c.start, CANDIDATES.c.end)
+)
 OWN_RESERVATION_ID = case((Reservation.member_id == bindparam("member_id"), Reservation.id))
 DAY_SLOTS_STATEMENT = (
     select(Reservation.room_id, Reservation.start, Reservation.end, OWN_RESERVATION_ID)
@@ -81,10 +88,9 @@ async def find_taken_starts(
     context: ServiceContext, *, room_id: UUID, intervals: Sequence[Interval]
 ) -> set[datetime]:
     """Return the start of each of `intervals` in which the room is not entirely free."""
-    candidates = values(column("start", TIMESTAMP), column("end", TIMESTAMP), name="candidates")
-    start, end = candidates.data(intervals).columns
-    statement = select(start).where(Reservation.room_id == room_id, match_overlap(start, end))
-    return set(await context.db_session.scalars(statement))
+    starts, ends = zip(*intervals, strict=True)
+    parameters = {"room_id": room_id, "starts": starts, "ends": ends}
+    return set(await context.db_session.scalars(TAKEN_STARTS_STATEMENT, parameters))
 
 
 async def get_availability(

@@ -3,6 +3,8 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
+from sqlalchemy import bindparam, select
+
 from mezanino.audit.service import AuditAction
 from mezanino.charges.models import ChargeKind
 from mezanino.charges.service import record_charge
@@ -30,17 +32,24 @@ from mezanino.reservations.waitlist.service import announce_released_slot
 from mezanino.rooms.models import Room
 from mezanino.rooms.service import get_room
 
+RESERVATION_STATEMENT = (
+    select(Reservation)
+    .where(Reservation.id == bindparam("reservation_id"), Reservation.block_id.is_(None))
+    .execution_options(populate_existing=True)
+)
+
 
 async def get_reservation(
     context: ServiceContext, *, actor: Actor, reservation_id: UUID, lock: bool = False
 ) -> Reservation:
     """Return a reservation. With `lock`, lock its member and read the row again under the lock."""
-    reservation = await context.db_session.get(Reservation, reservation_id)
-    if reservation is None or reservation.block_id or not actor.can_access(reservation.member_id):
+    parameters = {"reservation_id": reservation_id}
+    reservation = await context.db_session.scalar(RESERVATION_STATEMENT, parameters)
+    if reservation is None or not actor.can_access(reservation.member_id):
         raise NotFoundError(reservation_id=reservation_id)
     if lock:
         await lock_member(context, member_id=reservation.member_id)
-        await context.db_session.refresh(reservation)
+        return await get_reservation(context, actor=actor, reservation_id=reservation_id)
     return reservation
 
 
