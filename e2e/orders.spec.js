@@ -3,7 +3,8 @@ const { fillField, getVisibleText, pressButton } = require('./support/locators')
 const { getQueueCard } = require('./support/orders');
 
 test('acceptance check 8: order flow', async ({ openApp }) => {
-  const memberPage = await openApp('newMember', '/order');
+  const memberPage = await openApp('newMember');
+  await pressButton(memberPage, 'Order');
   await pressButton(memberPage, 'More: Espresso');
   await pressButton(memberPage, 'More: Espresso');
   await fillField(memberPage, 'Note for reception', 'No sugar');
