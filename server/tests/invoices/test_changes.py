@@ -89,6 +89,15 @@ async def test_payment_in_the_future_is_refused(admin, member):
     assert get_refusal(response) == (422, "payment_in_future")
 
 
+async def test_payment_of_an_outdated_total_is_refused(admin, member):
+    invoice = await create_invoice(admin, member, 100)
+    await patch_invoice(admin, invoice, lines=build_lines(120))
+
+    response = await pay_invoice(admin, invoice, expectedTotalCents=100)
+
+    assert get_refusal(response) == (409, "total_changed")
+
+
 async def test_reversed_payment_restores_the_invoice_with_its_slip(admin, member):
     invoice = await create_invoice(admin, member, 100, dueDate=PAST_DUE_DATE)
     invoice = (await put_slip(admin, invoice)).json()

@@ -37,7 +37,7 @@ export function PaymentSheet(props) {
       changeName="payment"
       variant="primary"
       mutation={mutation}
-      body={{ paidOn }}
+      body={{ paidOn, expectedTotalCents: props.invoice.totalCents }}
     >
       <DateField
         label={t('invoices.changes.payment.date')}

@@ -17,7 +17,7 @@ export function MonthCloseScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
   const [month, setMonth] = useMonthParam(getPreviousMonth(getMonth(today)));
-  const [dueDate, setDueDate] = useState(getDefaultDueDate(today));
+  const [dueDate = getDefaultDueDate(today), setDueDate] = useState();
   const [isConfirming, setIsConfirming] = useState(false);
   const query = useBillingPreviewPages({ month });
   const preview = query.firstPage;

@@ -59,6 +59,11 @@ ISSUE_STATEMENT = text("""
 """)
 
 
+def require_expected_total(total_cents: int, expected_total_cents: int | None) -> None:
+    if expected_total_cents not in (None, total_cents):
+        raise TotalChangedError(total_cents=total_cents, expected_total_cents=expected_total_cents)
+
+
 async def issue_invoices(
     context: ServiceContext, *, member_ids: Sequence[UUID], create: BillingRunCreate
 ) -> list[InvoiceHeader]:
@@ -79,9 +84,6 @@ async def issue_invoices(
     rows = await context.db_session.execute(ISSUE_STATEMENT, parameters)
     invoices = [InvoiceHeader._make(row) for row in rows]
     total_cents = sum(invoice.total_cents for invoice in invoices)
-    if create.expected_total_cents not in (None, total_cents):
-        raise TotalChangedError(
-            total_cents=total_cents, expected_total_cents=create.expected_total_cents
-        )
+    require_expected_total(total_cents, create.expected_total_cents)
     await enqueue_invoice_pushes(context, INVOICE_ISSUED, invoices)
     return invoices

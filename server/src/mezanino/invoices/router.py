@@ -108,9 +108,8 @@ async def record_payment(
     idempotency: IdempotencyDep,
     body: PaymentCreate | None = None,
 ) -> InvoiceRead:
-    """Mark an invoice as paid on `paidOn`, by default today."""
-    paid_on = body.paid_on if body and body.paid_on else context.today
-    invoice = await service.record_payment(context, actor=actor, invoice_id=id, paid_on=paid_on)
+    create = body or PaymentCreate()
+    invoice = await service.record_payment(context, actor=actor, invoice_id=id, create=create)
     return await idempotency.save_result(build_invoice_read(context, invoice, language))
 
 

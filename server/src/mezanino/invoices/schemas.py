@@ -63,7 +63,10 @@ class InvoiceUpdate(RequestModel):
 
 
 class PaymentCreate(RequestModel):
+    """`paidOn` defaults to today. A total other than `expectedTotalCents` answers 409."""
+
     paid_on: CalendarDate | None = None
+    expected_total_cents: TotalCents | None = None
 
 
 class SlipUpload(RequestModel):

@@ -1,13 +1,12 @@
 """Creates and changes invoices. Locks: the member, then the invoice or the numbering."""
 
-from datetime import date
 from uuid import UUID
 
 from mezanino.charges.service import release_charges
 from mezanino.core.errors import NotFoundError
 from mezanino.core.file_storage import delete_file_after_commit
 from mezanino.invoices import audit, errors
-from mezanino.invoices.issuing import issue_invoices
+from mezanino.invoices.issuing import issue_invoices, require_expected_total
 from mezanino.invoices.lines import (
     load_lines,
     record_manual_line,
@@ -15,7 +14,7 @@ from mezanino.invoices.lines import (
     store_lines,
 )
 from mezanino.invoices.models import Invoice, InvoiceState
-from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate
+from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate, PaymentCreate
 from mezanino.members.access import Actor
 from mezanino.members.service import lock_member
 from mezanino.office.context import ServiceContext
@@ -113,10 +112,12 @@ async def void_invoice(context: ServiceContext, *, actor: Actor, invoice_id: UUI
 
 
 async def record_payment(
-    context: ServiceContext, *, actor: Actor, invoice_id: UUID, paid_on: date
+    context: ServiceContext, *, actor: Actor, invoice_id: UUID, create: PaymentCreate
 ) -> Invoice:
     invoice = await lock_invoice(context, actor=actor, invoice_id=invoice_id)
     require_open(invoice)
+    require_expected_total(invoice.total_cents, create.expected_total_cents)
+    paid_on = create.paid_on or context.today
     if paid_on > context.today:
         raise errors.PaymentInFutureError(paid_on=paid_on, today=context.today)
     invoice.state, invoice.paid_on = InvoiceState.PAID, paid_on
