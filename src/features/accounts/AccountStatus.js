@@ -4,26 +4,12 @@ import { useWrite } from '../../shared/hooks/useWrite';
 import { Card, InlineBanner, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useResendInvitationMutation, useUpdateMemberMutation } from './api';
 
-function PendingInvitationCard({ member }) {
-  const { t } = useTranslation();
-  const resend = useWrite(useResendInvitationMutation(), {
-    successMessage: t('accounts.invitation.sent', { email: member.email }),
-  });
+function StatusCard({ write, args, label, ...bannerProps }) {
   return (
     <Card>
-      <InlineBanner
-        tone="orange"
-        icon="email-outline"
-        title={t('accounts.invitation.pendingTitle')}
-        message={t('accounts.invitation.pendingMessage')}
-      />
-      <WriteButton
-        write={resend}
-        variant="tonal"
-        label={t('accounts.invitation.resend')}
-        onPress={() => resend.submit({ id: member.id })}
-      />
-      <WriteFeedback write={resend} />
+      <InlineBanner {...bannerProps} />
+      <WriteButton write={write} variant="tonal" label={label} onPress={() => write.submit(args)} />
+      <WriteFeedback write={write} />
     </Card>
   );
 }
@@ -32,6 +18,9 @@ function PendingInvitationCard({ member }) {
 export function AccountStatus({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const resend = useWrite(useResendInvitationMutation(), {
+    successMessage: t('accounts.invitation.sent', { email: member.email }),
+  });
   const reactivate = useWrite(useUpdateMemberMutation(), {
     successMessage: t('accounts.reactivation.done'),
   });
@@ -44,23 +33,27 @@ export function AccountStatus({ member }) {
           onPress={() => navigation.navigate('MemberDeletion', { memberId: member.id })}
         />
       )}
-      {member.active && member.isInvitationPending && <PendingInvitationCard member={member} />}
+      {member.active && member.isInvitationPending && (
+        <StatusCard
+          tone="orange"
+          icon="email-outline"
+          title={t('accounts.invitation.pendingTitle')}
+          message={t('accounts.invitation.pendingMessage')}
+          label={t('accounts.invitation.resend')}
+          write={resend}
+          args={{ id: member.id }}
+        />
+      )}
       {!member.active && (
-        <Card>
-          <InlineBanner
-            tone="neutral"
-            icon="account-off-outline"
-            title={t('accounts.reactivation.title')}
-            message={t('accounts.reactivation.message')}
-          />
-          <WriteButton
-            write={reactivate}
-            variant="tonal"
-            label={t('accounts.reactivation.action')}
-            onPress={() => reactivate.submit({ id: member.id, body: { active: true } })}
-          />
-          <WriteFeedback write={reactivate} />
-        </Card>
+        <StatusCard
+          tone="neutral"
+          icon="account-off-outline"
+          title={t('accounts.reactivation.title')}
+          message={t('accounts.reactivation.message')}
+          label={t('accounts.reactivation.action')}
+          write={reactivate}
+          args={{ id: member.id, body: { active: true } }}
+        />
       )}
     </>
   );
