@@ -5,6 +5,7 @@ from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from typing import Annotated
 
+import structlog
 from fastapi import BackgroundTasks, Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
@@ -12,6 +13,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 from mezanino.core.events import notify_published_events
 from mezanino.core.services import Services
 from mezanino.core.settings import Settings
+
+logger = structlog.get_logger()
 
 
 @dataclass(frozen=True)
@@ -36,6 +39,14 @@ def run_after_rollback(db_session: AsyncSession, callback: TransactionCallback) 
     db_session.info.setdefault("after_rollback", []).append(callback)
 
 
+async def run_background_callback(runtime: Runtime, callback: TransactionCallback) -> None:
+    try:
+        await callback(runtime)
+    except Exception:
+        # Raising would skip the request's other callbacks and close the client's connection.
+        logger.exception("after_commit_callback_failed")
+
+
 @asynccontextmanager
 async def open_transaction(
     runtime: Runtime, background_tasks: BackgroundTasks | None = None
@@ -55,7 +66,7 @@ async def open_transaction(
         if background_tasks is None:
             await callback(runtime)
         else:
-            background_tasks.add_task(callback, runtime)
+            background_tasks.add_task(run_background_callback, runtime, callback)
 
 
 async def get_runtime(connection: HTTPConnection) -> Runtime:
