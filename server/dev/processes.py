@@ -5,7 +5,8 @@ import os
 import secrets
 import socket
 import sys
-from collections.abc import AsyncIterator, Mapping
+from asyncio.subprocess import Process
+from collections.abc import AsyncIterator, Awaitable, Callable, Mapping
 from contextlib import asynccontextmanager, suppress
 from pathlib import Path
 
@@ -15,6 +16,7 @@ from mezanino.core.settings import Settings
 
 START_TIMEOUT_SECONDS = 60
 POLL_INTERVAL_SECONDS = 0.1
+NULL_PATH = Path(os.devnull)
 
 
 def find_free_port() -> int:
@@ -43,33 +45,66 @@ def build_environment(settings: Settings) -> dict[str, str]:
         "SMTP_PORT": str(find_free_port()),
         "SMTP_SECURITY": "none",
         "SMTP_FROM": "office@example.com",
+        "PUSH_GATEWAY_URL": "",
+        "UVICORN_LOG_LEVEL": "warning",
     }
 
 
-async def wait_until_healthy(settings: Settings) -> None:
-    async with asyncio.timeout(START_TIMEOUT_SECONDS), httpx.AsyncClient() as client:
+async def wait_until(
+    condition: Callable[[], Awaitable[object]], *, timeout_seconds: float = START_TIMEOUT_SECONDS
+) -> None:
+    async with asyncio.timeout(timeout_seconds):
         while True:
-            with suppress(httpx.TransportError):
-                await client.get(settings.build_public_url("/health"))
+            if await condition():
                 return
             await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
 
+async def wait_until_healthy(settings: Settings) -> None:
+    async def is_healthy() -> bool:
+        try:
+            return (await client.get(settings.build_public_url("/health"))).is_success
+        except httpx.TransportError:
+            return False
+
+    async with httpx.AsyncClient() as client:
+        await wait_until(is_healthy)
+
+
+async def stop_process(process: Process) -> None:
+    with suppress(ProcessLookupError):
+        process.terminate()
+    await process.wait()
+
+
 @asynccontextmanager
-async def run_api_process(
-    settings: Settings, *, worker_count: int = 1, environment: Mapping[str, str] | None = None
-) -> AsyncIterator[asyncio.subprocess.Process]:
-    """Serve `mezanino.main:app` at `settings.public_url`. `environment` overrides variables."""
-    process = await asyncio.create_subprocess_exec(
-        *(sys.executable, "-m", "uvicorn", "mezanino.main:app", "--log-level", "warning"),
-        *("--port", str(settings.public_url.port), "--workers", str(worker_count)),
-        env={**build_environment(settings), **(environment or {})},
-        stdout=asyncio.subprocess.DEVNULL,
-    )
+async def run_process(
+    *command: str | Path, environment: Mapping[str, str], log_path: Path = NULL_PATH
+) -> AsyncIterator[Process]:
+    """Run `command` until the context exits, appending its standard output to `log_path`."""
+    with log_path.open("ab") as log_file:
+        process = await asyncio.create_subprocess_exec(*command, env=environment, stdout=log_file)
     try:
-        await wait_until_healthy(settings)
         yield process
     finally:
-        with suppress(ProcessLookupError):
-            process.terminate()
-        await process.wait()
+        await stop_process(process)
+
+
+@asynccontextmanager
+async def run_api_process(
+    settings: Settings,
+    *,
+    worker_count: int = 1,
+    environment: Mapping[str, str] | None = None,
+    python_path: str | Path = sys.executable,
+    log_path: Path = NULL_PATH,
+) -> AsyncIterator[Process]:
+    """Serve `mezanino.main:app` at `settings.public_url`. `environment` overrides variables."""
+    async with run_process(
+        *(python_path, "-m", "uvicorn", "mezanino.main:app"),
+        *("--port", str(settings.public_url.port), "--workers", str(worker_count)),
+        environment={**build_environment(settings), **(environment or {})},
+        log_path=log_path,
+    ) as process:
+        await wait_until_healthy(settings)
+        yield process

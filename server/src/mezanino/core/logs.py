@@ -1,6 +1,7 @@
 """JSON logs on standard output, one object a line, without any value that a user sent."""
 
 import logging.config
+import os
 import re
 import traceback
 
@@ -33,6 +34,11 @@ def describe_exception_chain(exc_info: ExcInfo) -> list[dict[str, object]]:
     ]
 
 
+def add_process_id(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> EventDict:
+    entry["process_id"] = os.getpid()
+    return entry
+
+
 def remove_query_strings(_logger: WrappedLogger, _method_name: str, entry: EventDict) -> EventDict:
     """Uvicorn logs the whole URL of a WebSocket handshake."""
     entry["event"] = QUERY_STRING_PATTERN.sub("", entry["event"]).strip()
@@ -43,6 +49,7 @@ def configure_logging() -> None:
     """Configure structlog, and the standard loggers that Uvicorn and Celery write to."""
     shared_processors: list[Processor] = [
         structlog.contextvars.merge_contextvars,
+        add_process_id,
         structlog.processors.add_log_level,
         structlog.processors.TimeStamper(fmt="iso"),
         structlog.processors.ExceptionRenderer(describe_exception_chain),
