@@ -14,6 +14,7 @@ from dev.sample.office import SampleOffice
 from dev.sample.orders import seed_orders
 from dev.sample.packages import seed_packages
 from dev.sample.printing import seed_printing
+from dev.sample.privacy import seed_privacy
 from dev.sample.reservation_series import seed_reservation_series
 from dev.sample.reservations import seed_reservations
 from dev.sample.room_blocks import seed_room_blocks
@@ -37,6 +38,7 @@ SEED_STEPS = (
     seed_heartbeats,
     seed_invitations,
     seed_notices,
+    seed_privacy,
     seed_reservation_series,
     seed_room_blocks,
     seed_visitors,

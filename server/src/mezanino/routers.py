@@ -24,6 +24,8 @@ from mezanino.orders.item_router import router as orders_item_router
 from mezanino.orders.router import router as orders_router
 from mezanino.packages.router import router as packages_router
 from mezanino.printing.router import router as printing_router
+from mezanino.privacy.router import router as privacy_router
+from mezanino.reports.router import router as reports_router
 from mezanino.reservations.blocks.router import router as reservations_blocks_router
 from mezanino.reservations.router import router as reservations_router
 from mezanino.reservations.series.router import router as reservations_series_router
@@ -56,6 +58,8 @@ ROUTERS = (
     orders_router,
     packages_router,
     printing_router,
+    privacy_router,
+    reports_router,
     reservations_router,
     reservations_blocks_router,
     reservations_series_router,

@@ -1,6 +1,7 @@
 // Each export lists one area's routes: { name, component, path, roles, tab }. `path` is the deep
 // link. `tab` ({ index, labelKey, icon, activeIcon, useBadgeCount }) puts a route in the tab bar.
 export { accountRoutes } from './accounts';
+export { adminRoutes } from './admin';
 export { authRoutes } from './auth';
 export { billingRoutes } from './billing';
 export { checkInRoutes } from './checkins';
@@ -11,6 +12,7 @@ export { noticeRoutes } from './notices';
 export { officeRoutes } from './office';
 export { orderRoutes } from './orders';
 export { printingRoutes } from './printing';
+export { privacyRoutes } from './privacy';
 export { profileRoutes } from './profile';
 export { reservationRoutes } from './reservations';
 export { staffRoutes } from './staff';

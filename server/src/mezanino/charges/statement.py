@@ -1,11 +1,12 @@
 """A member's charges of one month."""
 
+from collections.abc import Iterable
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
 from mezanino.charges.labels import build_charge_read
-from mezanino.charges.models import Charge, ChargeCategory
+from mezanino.charges.models import CATEGORIES_BY_KIND, Charge, ChargeCategory, ChargeKind
 from mezanino.charges.schemas import CategoryTotalRead, StatementRead
 from mezanino.core.i18n import Language, LocalizedText
 from mezanino.core.spreadsheets import Cell, convert_cents_to_reais
@@ -29,6 +30,16 @@ COLUMN_TITLES = (
 )
 
 
+def sum_by_category(amounts: Iterable[tuple[ChargeKind, int]]) -> list[CategoryTotalRead]:
+    totals = dict.fromkeys(ChargeCategory, 0)
+    for kind, amount_cents in amounts:
+        totals[CATEGORIES_BY_KIND[kind]] += amount_cents
+    return [
+        CategoryTotalRead(category=category, total_cents=total_cents)
+        for category, total_cents in totals.items()
+    ]
+
+
 async def get_statement(
     context: ServiceContext, *, member_id: UUID, month: str, language: Language
 ) -> StatementRead:
@@ -37,17 +48,11 @@ async def get_statement(
         MONTH_CHARGES_STATEMENT, {"member_id": member_id, "start": start, "end": end}
     )
     lines = [build_charge_read(charge, language) for charge in charges]
-    category_totals = dict.fromkeys(ChargeCategory, 0)
-    for line in lines:
-        category_totals[line.category] += line.amount_cents
     return StatementRead(
         month=month,
         lines=lines,
-        categories=[
-            CategoryTotalRead(category=category, total_cents=total_cents)
-            for category, total_cents in category_totals.items()
-        ],
-        total_cents=sum(category_totals.values()),
+        categories=sum_by_category((line.kind, line.amount_cents) for line in lines),
+        total_cents=sum(line.amount_cents for line in lines),
     )
 
 

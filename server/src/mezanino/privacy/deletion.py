@@ -1,0 +1,76 @@
+"""Erases a member. Foreign keys cascade to their records, and detach their invoices."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select, union_all
+
+from mezanino.audit.service import AuditAction, record_audit_entry
+from mezanino.auth.service import revoke_member_auth_sessions
+from mezanino.core.errors import ConflictError
+from mezanino.core.events import Topic, publish_event
+from mezanino.core.file_storage import delete_file_after_commit
+from mezanino.core.i18n import Language, LocalizedText
+from mezanino.core.idempotency import IdempotencyRecord
+from mezanino.front_desk.models import Alert
+from mezanino.members.access import Actor
+from mezanino.members.administration import require_not_last_admin
+from mezanino.members.models import Member
+from mezanino.members.service import get_member, lock_member
+from mezanino.office.context import ServiceContext
+from mezanino.printing.models import PrintJob
+from mezanino.privacy.blockers import list_deletion_blockers
+from mezanino.privacy.schemas import DeletionBlockerRead
+
+MEMBER_DELETED = AuditAction(
+    code="member.deleted",
+    en="Deleted an account and its personal data",
+    pt="Excluiu uma conta e seus dados pessoais",
+)
+
+
+class DeletionBlockedError(ConflictError):
+    code = "deletion_blocked"
+    message = LocalizedText(
+        en="Settle these before deleting the account: {summary}.",
+        pt="Resolva estas pendências antes de excluir a conta: {summary}.",
+    )
+
+    def __init__(self, blockers: list[DeletionBlockerRead]) -> None:
+        super().__init__(summary="; ".join(blocker.message for blocker in blockers))
+        self.blockers = blockers
+
+    def build_extra_body(self) -> dict[str, object]:
+        return {"blockers": [blocker.model_dump(mode="json") for blocker in self.blockers]}
+
+
+async def delete_member_files(context: ServiceContext, *, member_id: UUID) -> None:
+    statement = union_all(
+        select(PrintJob.file_path).where(PrintJob.member_id == member_id),
+        select(Alert.photo_path).where(Alert.member_id == member_id),
+    )
+    for file_path in await context.db_session.scalars(statement):
+        if file_path:
+            delete_file_after_commit(context.db_session, file_path=file_path)
+
+
+async def delete_member(
+    context: ServiceContext, *, actor: Actor, member_id: UUID, language: Language
+) -> Member:
+    await lock_member(context, member_id=member_id)
+    member = await get_member(context, member_id=member_id)
+    await require_not_last_admin(context, member=member)
+    if blockers := await list_deletion_blockers(context, member_id=member_id, language=language):
+        raise DeletionBlockedError(blockers)
+    # FOR UPDATE also blocks inserts that refer to the member, so no file is added after this.
+    await context.db_session.execute(select(Member.id).filter_by(id=member_id).with_for_update())
+    await delete_member_files(context, member_id=member_id)
+    await revoke_member_auth_sessions(context, member_id=member_id)
+    record_audit_entry(context, MEMBER_DELETED, actor_id=actor.id)
+    # The stored responses to staff requests repeat the member's name and records.
+    await context.db_session.execute(
+        delete(IdempotencyRecord).where(IdempotencyRecord.response_body.contains(str(member_id)))
+    )
+    await context.db_session.execute(delete(Member).filter_by(id=member_id))
+    for topic in Topic:
+        publish_event(context.db_session, topic, member_id=member_id)
+    return member

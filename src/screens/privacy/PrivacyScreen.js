@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { DataExportCard, DeletionRequestCard } from '../../features/privacy/PrivacyCards';
+import { useGetProfileQuery } from '../../features/profile/api';
+import { Screen, ScrollBody } from '../../shared/ui';
+
+export function PrivacyScreen() {
+  const { t } = useTranslation();
+  const query = useGetProfileQuery();
+  return (
+    <Screen title={t('privacy.title')} query={query}>
+      <ScrollBody query={query}>
+        <DataExportCard />
+        <DeletionRequestCard />
+      </ScrollBody>
+    </Screen>
+  );
+}
