@@ -1,20 +1,18 @@
-import { addMinutes, formatDay, getTimeOfDay } from '../../shared/format';
+import { formatDay } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { Column, DateField, Row, SelectField } from '../../shared/ui';
-import { findOpeningHours, useOffice } from '../office/openingHours';
-import { SLOT_MINUTES } from '../rooms/slots';
+import { findOpeningHours, TIME_OPTIONS, useOffice } from '../office/openingHours';
 
-const TIMES_OF_DAY = Array.from({ length: (24 * 60) / SLOT_MINUTES }, (_, index) =>
-  getTimeOfDay(addMinutes('1970-01-01T00:00:00Z', index * SLOT_MINUTES)),
-);
+// A timestamp cannot have the last option, 24:00.
+const TIMESTAMP_TIME_OPTIONS = TIME_OPTIONS.slice(0, -1);
 
 /** `value` is { day, time }. The times offered are within the day's opening hours, if it has any. */
 export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMessage, onChange }) {
   const today = useOfficeToday();
   const office = useOffice();
   const hours = office && findOpeningHours(office, value.day);
-  const times = TIMES_OF_DAY.filter(
-    (time) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
+  const timeOptions = TIMESTAMP_TIME_OPTIONS.filter(
+    ({ value: time }) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
   );
   return (
     <Row align="flex-start">
@@ -33,7 +31,7 @@ export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMess
           label={timeLabel}
           text={value.time}
           value={value.time}
-          options={times.map((time) => ({ value: time, label: time }))}
+          options={timeOptions}
           errorMessage={errorMessage}
           onChange={(time) => onChange({ ...value, time })}
         />
