@@ -9,7 +9,7 @@ import structlog
 from sqlalchemy import delete, select
 
 from mezanino.core.runtime import Runtime, open_transaction
-from mezanino.core.services import UnregisteredPushTokenError
+from mezanino.core.services import PushPlatform, UnregisteredPushTokenError
 from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 
 # The entries of a batch are sent concurrently. Each e-mail opens its own SMTP connection.
@@ -52,8 +52,9 @@ async def send_entry(runtime: Runtime, entry: OutboxEntry) -> SendResult:
         if entry.push_token is None:
             await runtime.services.email_sender.send(**entry.payload)
         else:
+            payload = entry.payload | {"platform": PushPlatform(entry.payload["platform"])}
             await runtime.services.push_sender.send(
-                entry.push_token, **entry.payload, expires_at=entry.expires_at
+                entry.push_token, **payload, expires_at=entry.expires_at
             )
     except UnregisteredPushTokenError:
         return SendResult.TOKEN_UNREGISTERED

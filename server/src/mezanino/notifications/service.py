@@ -6,7 +6,8 @@ from dataclasses import dataclass, field
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, insert, select
+from pydantic_core import to_json
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, text
 from sqlalchemy.orm import InstrumentedAttribute
 
 from mezanino.core.i18n import Language, LocalizedText
@@ -28,6 +29,14 @@ DEVICES_STATEMENT = (
     # A concurrent sign-out must not delete a token before the outbox entry refers to it.
     .with_for_update(read=True, key_share=True, of=PushToken, skip_locked=True)
 )
+# One statement with one JSON parameter: a notice inserts a row for every device of the office.
+INSERT_PUSHES_STATEMENT = text("""
+    INSERT INTO outbox_entries (
+        kind, attempt_count, next_attempt_at, member_id, push_token, record_id, payload, expires_at
+    )
+    SELECT :kind, 0, :now, member_id, push_token, record_id, payload, expires_at
+    FROM jsonb_populate_recordset(CAST(NULL AS outbox_entries), :rows)
+""")
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,8 +82,8 @@ def enqueue_email(
     run_after_commit(context.db_session, deliver_emails)
 
 
-def truncate_text(text: str, max_length: int) -> str:
-    return text if len(text) <= max_length else text[: max_length - 1].rstrip() + "…"
+def truncate_text(value: str, max_length: int) -> str:
+    return value if len(value) <= max_length else value[: max_length - 1].rstrip() + "…"
 
 
 def build_push_payload(push: Push, platform: PushPlatform, language: Language) -> dict[str, object]:
@@ -103,19 +112,18 @@ async def enqueue_pushes(
     devices = await context.db_session.execute(statement, {"member_ids": list(pushes_by_member_id)})
     rows = [
         {
-            "kind": OutboxKind.PUSH,
             "member_id": member_id,
             "push_token": token,
             "record_id": push.record_id,
             "payload": build_push_payload(push, platform, language),
-            "next_attempt_at": context.now,
             "expires_at": context.now + push.template.time_to_live,
         }
         for member_id, token, platform, language in devices
         for push in pushes_by_member_id[member_id]
     ]
     if rows:
-        await context.db_session.execute(insert(OutboxEntry), rows)
+        parameters = {"kind": OutboxKind.PUSH, "now": context.now, "rows": to_json(rows).decode()}
+        await context.db_session.execute(INSERT_PUSHES_STATEMENT, parameters)
         run_after_commit(context.db_session, deliver_pushes)
 
 
