@@ -3,7 +3,7 @@ from unittest.mock import patch
 
 import pytest
 
-from mezanino.notifications.delivery import deliver_outbox_entries
+from mezanino.notifications.delivery import deliver_emails
 
 
 @pytest.fixture
@@ -19,7 +19,7 @@ async def test_failed_email_is_retried_between_its_backoff_and_its_expiry(
 ):
     fakes.clock.fixed_now += timedelta(seconds=elapsed_seconds)
 
-    await deliver_outbox_entries(runtime)
+    await deliver_emails(runtime)
 
     assert len(fakes.email_sender.sent) == expected_count
 
@@ -28,6 +28,6 @@ async def test_sent_email_is_not_sent_again(anonymous, member, runtime, fakes):
     await anonymous.post("/auth/reset", json={"email": member.email})
     fakes.clock.fixed_now += timedelta(minutes=5)
 
-    await deliver_outbox_entries(runtime)
+    await deliver_emails(runtime)
 
     assert len(fakes.email_sender.sent) == 1

@@ -10,7 +10,7 @@ from mezanino.core.errors import ConflictError
 from mezanino.core.i18n import Language, LocalizedText
 from mezanino.core.services import UnregisteredPushTokenError
 from mezanino.members.models import Member
-from mezanino.notifications.delivery import deliver_outbox_entries
+from mezanino.notifications.delivery import deliver_pushes
 from mezanino.notifications.models import PushToken
 from mezanino.notifications.service import NotificationTemplate, Push, cancel_pushes, enqueue_pushes
 from mezanino.office.context import open_context
@@ -46,7 +46,7 @@ async def register_token(user, token="token", platform="ios"):
 
 async def deliver_after(runtime, *, seconds):
     runtime.services.clock.fixed_now = DEFAULT_NOW + timedelta(seconds=seconds)
-    await deliver_outbox_entries(runtime)
+    await deliver_pushes(runtime)
 
 
 @pytest.fixture(autouse=True)

@@ -100,11 +100,6 @@ async def deliver_pushes(runtime: Runtime) -> None:
     await deliver_entries(runtime, OutboxKind.PUSH)
 
 
-async def deliver_outbox_entries(runtime: Runtime) -> None:
-    """Deliver both kinds concurrently, so that an SMTP timeout delays no push."""
-    await asyncio.gather(deliver_pushes(runtime), deliver_emails(runtime))
-
-
 async def delete_expired_outbox_entries(runtime: Runtime) -> None:
     now = runtime.services.clock.get_now()
     async with open_transaction(runtime) as db_session:

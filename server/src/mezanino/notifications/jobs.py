@@ -1,9 +1,15 @@
 from datetime import timedelta
 
 from mezanino.core.jobs import Job
-from mezanino.notifications.delivery import delete_expired_outbox_entries, deliver_outbox_entries
+from mezanino.notifications.delivery import (
+    delete_expired_outbox_entries,
+    deliver_emails,
+    deliver_pushes,
+)
 
 JOBS = (
-    Job(deliver_outbox_entries, timedelta(seconds=15)),
+    # Separate jobs, so that a backlog of e-mails delays no push.
+    Job(deliver_pushes, timedelta(seconds=15)),
+    Job(deliver_emails, timedelta(seconds=15)),
     Job(delete_expired_outbox_entries, timedelta(hours=1)),
 )
