@@ -2,8 +2,22 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import { createPushService } from '../../src/services/push';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: { HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setBadgeCountAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+}));
 
 const PUSH = { title: 'Paulo is at reception', body: 'For the meeting', link: '/alerts' };
 
