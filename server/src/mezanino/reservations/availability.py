@@ -56,7 +56,10 @@ CANDIDATES = select(
     func.unnest(bindparam("ends", type_=ARRAY(TIMESTAMP)), type_=TIMESTAMP).label("end"),
 ).subquery()
 TAKEN_STARTS_STATEMENT = select(CANDIDATES.c.start).where(
-    Reservation.room_id == bindparam("room_id"), match_overlap(CANDIDATES.c.start, CANDIDATES.c.end)
+    Reservation.room_id == bindparam("room_id"),
+    match_overlap(CANDIDATES.c.start, CANDIDATES.c.end),
+    # Without the span of all candidates, the planner can scan the room's whole history.
+    OVERLAPS_INTERVAL,
 )
 OWN_RESERVATION_ID = case((Reservation.member_id == bindparam("member_id"), Reservation.id))
 DAY_SLOTS_STATEMENT = (
@@ -89,7 +92,8 @@ async def find_taken_starts(
 ) -> set[datetime]:
     """Return the start of each of `intervals` in which the room is not entirely free."""
     starts, ends = zip(*intervals, strict=True)
-    parameters = {"room_id": room_id, "starts": starts, "ends": ends}
+    span_parameters = build_overlap_parameters(Interval(min(starts), max(ends)))
+    parameters = {**span_parameters, "room_id": room_id, "starts": starts, "ends": ends}
     return set(await context.db_session.scalars(TAKEN_STARTS_STATEMENT, parameters))
 
 
