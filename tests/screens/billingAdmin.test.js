@@ -103,7 +103,10 @@ describe('InvoiceScreen', () => {
 
     await pressControl('Mark as paid');
 
-    expect(server.getRequests(route)[0].body).toEqual({ paidOn: '2027-01-08', expectedTotalCents: 58830 });
+    expect(server.getRequests(route)[0].body).toEqual({
+      paidOn: '2027-01-08',
+      expectedTotalCents: 58830,
+    });
   });
 
   it.each([
