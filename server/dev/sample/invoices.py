@@ -13,7 +13,7 @@ from mezanino.charges.service import create_manual_charge
 from mezanino.invoices.billing_runs import create_billing_run
 from mezanino.invoices.jobs import notify_overdue_invoices
 from mezanino.invoices.models import Invoice
-from mezanino.invoices.schemas import BillingRunCreate, InvoiceCreate, SlipUpload
+from mezanino.invoices.schemas import BillingRunCreate, InvoiceCreate, PaymentCreate, SlipUpload
 from mezanino.invoices.service import create_invoice, record_payment
 from mezanino.invoices.slips import attach_slip
 from mezanino.members.access import Actor
@@ -64,13 +64,14 @@ async def close_and_settle_month(sample: SampleOffice, admin: Actor, month_offse
     ) as context:
         await create_billing_run(context, actor=admin, create=create)
     paid_on = closed_on.replace(day=12)
+    payment = PaymentCreate(paid_on=paid_on)
     async with sample.open_context_at(build_timestamp(sample.office, paid_on, "17:00")) as context:
         invoices = await context.db_session.scalars(select(Invoice).where(Invoice.month == month))
         for invoice in invoices:
             if (invoice.member_name.split()[0], month_offset) in OVERDUE_INVOICES:
                 await attach_sample_slip(context, admin, invoice)
             else:
-                await record_payment(context, actor=admin, invoice_id=invoice.id, paid_on=paid_on)
+                await record_payment(context, actor=admin, invoice_id=invoice.id, create=payment)
 
 
 async def issue_open_invoices(sample: SampleOffice, admin: Actor) -> None:
