@@ -1,6 +1,6 @@
 import asyncio
 
-from sqlalchemy import delete, text
+from sqlalchemy import delete
 
 from mezanino.core.runtime import open_transaction
 from mezanino.invoices.issuing import LOCK_NUMBERING_STATEMENT
@@ -19,22 +19,11 @@ from tests.support.invoices import (
     post_invoice,
     void_invoice,
 )
+from tests.support.locks import start_until_blocked
 from tests.support.members import create_user
 from tests.support.reservations import create_reservation
 from tests.support.responses import count_statuses
 from tests.support.time import build_timestamp
-
-BLOCKED_BACKEND_STATEMENT = text(
-    "SELECT 1 FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-)
-
-
-async def start_until_blocked(db_session, request):
-    """Start `request`, and return its task once it waits for a lock that `db_session` holds."""
-    task = asyncio.create_task(request)
-    while not await db_session.scalar(BLOCKED_BACKEND_STATEMENT):
-        assert not task.done(), "request finished without waiting for the lock"
-    return task
 
 
 async def test_simultaneous_month_closes_bill_once(admin, member, other_member):

@@ -4,7 +4,7 @@ from mezanino.core.database import Base
 from mezanino.core.runtime import open_transaction
 from mezanino.members.models import Role
 from tests.support.checkins import check_in_at
-from tests.support.invoices import SLIP_PDF, create_charge, create_invoice
+from tests.support.invoices import create_charge, create_invoice, pay_invoice
 from tests.support.members import create_push_token, create_user
 from tests.support.printing import list_stored_files
 from tests.support.reservations import create_reservation
@@ -102,7 +102,17 @@ async def test_deletion_leaves_personal_data_only_in_invoices(admin, member_with
     assert await find_tables_containing(runtime, *personal_values) == {"invoices"}
 
 
-async def test_deletion_leaves_no_file_but_the_invoice_slip(admin, member_with_history, runtime):
+async def test_deletion_leaves_no_file(admin, member_with_history, runtime):
     await admin.delete(f"/members/{member_with_history.id}")
 
-    assert [path.read_bytes() for path in list_stored_files(runtime)] == [SLIP_PDF]
+    assert list_stored_files(runtime) == []
+
+
+async def test_deletion_erases_the_stored_response_to_a_manual_charge(admin, member, runtime):
+    body = {"memberId": member.id, "label": "Copies for Ana Souza", "amountCents": 300}
+    await admin.post("/charges", json=body, headers={"Idempotency-Key": "1"})
+    await pay_invoice(admin, await create_invoice(admin, member, month="2027-01"))
+
+    await admin.delete(f"/members/{member.id}")
+
+    assert await find_tables_containing(runtime, "Ana Souza") == {"invoices"}

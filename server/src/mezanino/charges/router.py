@@ -5,7 +5,12 @@ from fastapi import APIRouter, Query
 from mezanino.auth.dependencies import ActorDep, IdempotencyDep, StaffDep
 from mezanino.charges import service, statement
 from mezanino.charges.labels import build_charge_read
-from mezanino.charges.schemas import ChargeCreate, ChargeRead, StatementQuery, StatementRead
+from mezanino.charges.schemas import (
+    ChargeCreate,
+    MemberChargeRead,
+    StatementQuery,
+    StatementRead,
+)
 from mezanino.core.i18n import LanguageDep, LocalizedText
 from mezanino.core.spreadsheets import CsvResponse, build_csv_response
 from mezanino.office.context import ContextDep
@@ -52,6 +57,8 @@ async def create_charge(
     actor: StaffDep,
     language: LanguageDep,
     idempotency: IdempotencyDep,
-) -> ChargeRead:
+) -> MemberChargeRead:
     charge = await service.create_manual_charge(context, actor=actor, create=body)
-    return await idempotency.save_result(build_charge_read(charge, language))
+    return await idempotency.save_result(
+        MemberChargeRead.build_from(build_charge_read(charge, language), member_id=charge.member_id)
+    )

@@ -75,6 +75,11 @@ class ChargeRead(ResponseModel):
     occurred_at: OfficeTimestamp
 
 
+class MemberChargeRead(ChargeRead):
+    # Deleting a member erases the stored idempotent responses that hold their id.
+    member_id: UUID
+
+
 class CategoryTotalRead(ResponseModel):
     category: ChargeCategory
     total_cents: int

@@ -29,7 +29,11 @@ class IdempotencyRecord(Entity):
     __tablename__ = "idempotency_records"
     __table_args__ = (UniqueConstraint("caller_id", "route", "key"),)
 
-    caller_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
+    # An immediate check would share-lock the caller's row before `lock_member`, and so deadlock
+    # with that member's deletion or change of e-mail address.
+    caller_id: Mapped[UUID] = mapped_column(
+        ForeignKey("members.id", ondelete="CASCADE", deferrable=True, initially="DEFERRED")
+    )
     route: Mapped[str]
     key: Mapped[str]
     request_hash: Mapped[str]

@@ -12,6 +12,7 @@ from mezanino.core.file_storage import delete_file_after_commit
 from mezanino.core.i18n import Language, LocalizedText
 from mezanino.core.idempotency import IdempotencyRecord
 from mezanino.front_desk.models import Alert
+from mezanino.invoices.slips import delete_member_slips
 from mezanino.members.access import Actor
 from mezanino.members.administration import require_not_last_admin
 from mezanino.members.models import Member
@@ -61,10 +62,12 @@ async def delete_member(
     await require_not_last_admin(context, member=member)
     if blockers := await list_deletion_blockers(context, member_id=member_id, language=language):
         raise DeletionBlockedError(blockers)
+    # `enqueue_pushes` locks push tokens before their member, so the tokens are deleted first.
+    await revoke_member_auth_sessions(context, member_id=member_id)
     # FOR UPDATE also blocks inserts that refer to the member, so no file is added after this.
     await context.db_session.execute(select(Member.id).filter_by(id=member_id).with_for_update())
     await delete_member_files(context, member_id=member_id)
-    await revoke_member_auth_sessions(context, member_id=member_id)
+    await delete_member_slips(context, member_id=member_id)
     record_audit_entry(context, MEMBER_DELETED, actor_id=actor.id)
     # The stored responses to staff requests repeat the member's name and records.
     await context.db_session.execute(

@@ -272,6 +272,8 @@ def upgrade() -> None:
             ["members.id"],
             name=op.f("fk_idempotency_records_caller_id"),
             ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_idempotency_records")),
         sa.UniqueConstraint(
