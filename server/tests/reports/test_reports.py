@@ -3,7 +3,7 @@ from datetime import date
 from mezanino.charges.models import ChargeKind
 from tests.support.accounts import create_company
 from tests.support.database import update_office
-from tests.support.invoices import create_charge
+from tests.support.invoices import create_charge, create_invoice, pay_invoice, void_invoice
 from tests.support.reservations import cancel_reservation, create_reservation, create_room
 from tests.support.responses import list_items
 from tests.support.room_blocks import create_block
@@ -39,6 +39,17 @@ async def test_revenue_is_split_by_category(admin, member):
 
     totals = {item["category"]: item["totalCents"] for item in categories if item["totalCents"]}
     assert totals == {"rooms": 13500, "items": 600}
+
+
+async def test_deleting_a_member_changes_no_past_revenue(admin, member):
+    await create_charge(member, 600, kind=ChargeKind.ORDER, occurred_at=LAST_EVENING_OF_DECEMBER)
+    await void_invoice(admin, await create_invoice(admin, member))
+    await pay_invoice(admin, await create_invoice(admin, member, 950, month="2027-01"))
+    expected_report = await get_report(admin)
+
+    (await admin.delete(f"/members/{member.id}")).raise_for_status()
+
+    assert await get_report(admin) == expected_report
 
 
 async def test_consumption_is_summed_by_company(admin, member, other_member):

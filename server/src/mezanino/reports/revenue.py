@@ -2,32 +2,62 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import (
+    BigInteger,
+    DateTime,
+    Subquery,
+    Text,
+    and_,
+    column,
+    func,
+    select,
+)
 
 from mezanino.charges.models import Charge
 from mezanino.charges.statement import sum_by_category
+from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.members.models import Company, Member
 from mezanino.office.calendar import get_month_interval
 from mezanino.office.context import ServiceContext
 from mezanino.reports.schemas import CompanyConsumptionRead, MonthRevenueRead
 
 REVENUE_MONTH_COUNT = 6
+INVOICE_LINES = (
+    func.jsonb_to_recordset(Invoice.lines)
+    .table_valued(
+        column("kind", Text),
+        column("amount_cents", BigInteger),
+        column("occurred_at", DateTime(timezone=True)),
+    )
+    .render_derived(with_types=True)
+)
 
 
 def get_previous_month(month: str) -> str:
     return f"{date.fromisoformat(f'{month}-01') - timedelta(days=1):%Y-%m}"
 
 
-def match_month(context: ServiceContext, month: str) -> ColumnElement[bool]:
+def select_month_charges(context: ServiceContext, month: str) -> Subquery:
+    """Select the charges of `month`. A deleted member's remain only as invoice lines."""
     start, end = get_month_interval(context.office, month)
-    return and_(Charge.occurred_at >= start, Charge.occurred_at < end)
+    charges = select(Charge.member_id, Charge.kind, Charge.amount_cents).where(
+        Charge.occurred_at >= start, Charge.occurred_at < end
+    )
+    line = INVOICE_LINES.c
+    deleted_member_lines = (
+        select(Invoice.member_id, line.kind, line.amount_cents)
+        .join_from(Invoice, INVOICE_LINES, and_(line.occurred_at >= start, line.occurred_at < end))
+        .where(
+            Invoice.member_id.is_(None), Invoice.state == InvoiceState.PAID, Invoice.month >= month
+        )
+    )
+    return charges.union_all(deleted_member_lines).subquery()
 
 
 async def get_month_revenue(context: ServiceContext, *, month: str) -> MonthRevenueRead:
+    charge = select_month_charges(context, month).c
     rows = await context.db_session.execute(
-        select(Charge.kind, func.sum(Charge.amount_cents))
-        .where(match_month(context, month))
-        .group_by(Charge.kind)
+        select(charge.kind, func.sum(charge.amount_cents)).group_by(charge.kind)
     )
     categories = sum_by_category(rows.all())
     total_cents = sum(category.total_cents for category in categories)
@@ -47,12 +77,12 @@ async def list_company_consumption(
     context: ServiceContext, *, month: str
 ) -> list[CompanyConsumptionRead]:
     """Sum by each member's current company, largest first."""
-    total_cents = func.sum(Charge.amount_cents).label("total_cents")
+    charges = select_month_charges(context, month)
+    total_cents = func.sum(charges.c.amount_cents).label("total_cents")
     rows = await context.db_session.execute(
         select(Company.id, Company.name, total_cents)
-        .join_from(Charge, Member)
-        .outerjoin(Company)
-        .where(match_month(context, month))
+        .outerjoin_from(charges, Member, Member.id == charges.c.member_id)
+        .outerjoin(Member.company)
         .group_by(Company.id)
         .order_by(total_cents.desc(), Company.name)
     )
