@@ -1,3 +1,5 @@
+import pytest
+
 from mezanino.rooms.models import Room
 from tests.support.charges import list_charge_amounts
 from tests.support.database import update_row
@@ -79,6 +81,23 @@ async def test_cost_stays_due_after_a_late_move_to_a_distant_day(member, room, r
     await cancel_reservation(member, reservation)
 
     assert await list_charge_amounts(runtime) == [4500]
+
+
+@pytest.mark.parametrize(
+    ("moved_at", "expected_outcome"),
+    [("08:00", (200, None)), ("08:00:01", (409, "late_change_applies"))],
+)
+async def test_expect_no_late_change_is_refused_once_free_cancellation_ends(
+    member, room, clock, moved_at, expected_outcome
+):
+    reservation = await create_reservation(member, room, "10:00", "11:00")
+    clock.fixed_now = build_timestamp(moved_at)
+
+    response = await move_reservation(
+        member, reservation, "10:00", "11:00", day_offset=7, expectNoLateChange=True
+    )
+
+    assert get_refusal(response) == expected_outcome
 
 
 async def test_started_reservation_cannot_be_changed(member, room, clock):

@@ -1,3 +1,5 @@
+from base64 import urlsafe_b64decode
+
 import pytest
 
 from tests.support.database import update_office
@@ -40,6 +42,15 @@ async def test_room_day_shows_only_the_times_of_another_members_slot(member, oth
     items = await list_items(member, "/reservations", roomId=str(room.id), date=str(TODAY))
 
     assert items == [build_interval("10:00", "11:00")]
+
+
+async def test_room_day_cursor_hides_another_members_reservation_id(member, other_member, room):
+    reservation = await create_reservation(other_member, room, "10:00", "11:00")
+    await create_reservation(other_member, room, "11:00", "12:00")
+
+    response = await member.get("/reservations", params={"roomId": str(room.id), "limit": 1})
+
+    assert reservation["id"] not in urlsafe_b64decode(response.json()["nextCursor"]).decode()
 
 
 @pytest.mark.parametrize(

@@ -35,7 +35,11 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
 
   function submitValues({ title }) {
     const input = { ...slot, title };
-    const body = { ...input, expectedPriceCents: cost.priceCents };
+    const body = {
+      ...input,
+      expectedPriceCents: cost.priceCents,
+      ...(reservation && { expectNoLateChange: !cost.isLateChange }),
+    };
     return write.submit({ id: reservation?.id, body }, input);
   }
 

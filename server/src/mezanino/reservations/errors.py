@@ -92,6 +92,16 @@ class CancellationChargeError(ConflictError):
     )
 
 
+class LateChangeError(ConflictError):
+    code = "late_change_applies"
+    message = LocalizedText(
+        en="Free cancellation has ended, so this booking is still charged if you move it and "
+        "then cancel. Save again to confirm.",
+        pt="O cancelamento grátis terminou. Se você alterar a reserva e depois cancelar, ela "
+        "ainda será cobrada. Salve de novo para confirmar.",
+    )
+
+
 class PriceChangedError(ConflictError):
     code = "price_changed"
     message = LocalizedText(

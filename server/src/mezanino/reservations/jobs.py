@@ -6,6 +6,7 @@ from mezanino.charges.models import ChargeKind
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.jobs import Job
 from mezanino.core.runtime import Runtime
+from mezanino.office.calendar import get_day_interval, get_office_date
 from mezanino.office.context import ServiceContext, open_context
 from mezanino.reservations.models import IS_ACTIVE, Reservation, ReservationState
 from mezanino.reservations.service import charge_reservation
@@ -28,12 +29,15 @@ async def complete_reservation_batch(context: ServiceContext) -> int:
     for reservation, room_name in rows:
         reservation.state = ReservationState.COMPLETED
         reservation.updated_at = reservation.end
+        # An end at 24:00 must not move the charge to the next day, or to the next month.
+        day = get_office_date(context.office, reservation.start)
+        last_second = get_day_interval(context.office, day).end - timedelta(seconds=1)
         charge_reservation(
             context,
             reservation,
             kind=ChargeKind.RESERVATION,
             room_name=room_name,
-            occurred_at=reservation.end,
+            occurred_at=min(reservation.end, last_second),
         )
         publish_event(context.db_session, Topic.RESERVATIONS, member_id=reservation.member_id)
     return len(rows)

@@ -92,6 +92,7 @@ async def list_room_reservations(
             match_overlap(*map(literal, get_day_interval(context.office, day))),
         ),
         query=query,
-        order_by=[Reservation.start, Reservation.id],
+        # The cursor must hold no id of another member's reservation. A room's starts are unique.
+        order_by=[Reservation.start],
         build_item=build_item,
     )

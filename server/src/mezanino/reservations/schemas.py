@@ -47,11 +47,14 @@ class ReservationCreate(SlotRequest):
 
 
 class ReservationUpdate(UpdateModel):
+    """With `expectNoLateChange`, a move whose cost would stay due answers 409."""
+
     room_id: UUID | None = None
     start: Timestamp | None = None
     end: Timestamp | None = None
     title: ShortText | None = None
     expected_price_cents: Cents | None = None
+    expect_no_late_change: bool | None = None
 
 
 class QuoteRead(ResponseModel):

@@ -19,7 +19,7 @@ from mezanino.packages.usage import draw_minutes, release_minutes
 from mezanino.reservations import audit, errors
 from mezanino.reservations.availability import is_slot_taken
 from mezanino.reservations.models import Reservation, ReservationState
-from mezanino.reservations.pricing import PricedSlot, price_slot
+from mezanino.reservations.pricing import PricedSlot, can_cancel_for_free, price_slot
 from mezanino.reservations.queries import build_reservation_read
 from mezanino.reservations.schemas import (
     QuoteQuery,
@@ -236,6 +236,8 @@ async def update_reservation(
     interval = Interval(update.start or reservation.start, update.end or reservation.end)
     title = update.title or reservation.title
     if room.id != reservation.room_id or interval != reservation.interval:
+        if update.expect_no_late_change and not can_cancel_for_free(context, reservation):
+            raise errors.LateChangeError(start=reservation.start, now=context.now)
         await move_reservation(
             context,
             reservation,
