@@ -3,7 +3,9 @@ import asyncio
 import pytest
 
 from mezanino.audit.models import AuditEntry
+from mezanino.checkins.jobs import auto_close_check_in_sessions
 from tests.support.charges import list_charge_amounts
+from tests.support.checkins import check_in_at, set_clock
 from tests.support.database import fetch_rows
 from tests.support.packages import create_package
 from tests.support.reservations import cancel_reservation, create_reservation
@@ -76,3 +78,36 @@ async def test_staff_cannot_change_a_package(staff, member, method):
     package = await create_package(member)
 
     assert (await staff.request(method, f"/packages/{package.id}", json={})).status_code == 403
+
+
+@pytest.fixture
+async def overdue_session(member, runtime):
+    """A session from 18:00 to yesterday's closing time, which the job has not closed yet."""
+    await check_in_at(member, "18:00")
+    set_clock(runtime, "07:00", day_offset=1)
+
+
+@pytest.mark.usefixtures("overdue_session")
+async def test_package_sold_before_a_late_job_does_not_cover_an_ended_session(
+    admin, member, runtime
+):
+    body = {"memberId": member.id, "totalMinutes": 600, "validUntil": "2027-02-28"}
+
+    await admin.post("/packages", json=body)
+
+    await auto_close_check_in_sessions(runtime)
+    assert await list_charge_amounts(runtime) == [0, 4000]
+
+
+@pytest.mark.usefixtures("overdue_session")
+@pytest.mark.parametrize(
+    ("method", "expected_code"), [("PATCH", "total_below_used"), ("DELETE", "package_used")]
+)
+async def test_ended_session_keeps_its_package_before_a_late_job(
+    admin, member, method, expected_code
+):
+    package = await create_package(member)
+
+    response = await admin.request(method, f"/packages/{package.id}", json={"totalMinutes": 60})
+
+    assert get_refusal(response) == (409, expected_code)

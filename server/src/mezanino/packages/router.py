@@ -7,6 +7,7 @@ from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
 from mezanino.checkins import usage_history
 from mezanino.checkins.schemas import PackageUsageRead, UsageQuery
 from mezanino.core.pagination import Page
+from mezanino.invoices.dependencies import RECORD_DUE_CHARGES
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 from mezanino.packages import amendments, directory, service
@@ -29,7 +30,7 @@ async def list_packages(
     return await service.list_packages(context, member_id=member_id, query=query)
 
 
-@router.post("", status_code=201)
+@router.post("", status_code=201, dependencies=[RECORD_DUE_CHARGES])
 async def create_package(
     body: PackageCreate, context: ContextDep, actor: AdminDep, idempotency: IdempotencyDep
 ) -> PackageRead:
@@ -57,7 +58,7 @@ async def get_package(id: UUID, context: ContextDep, actor: ActorDep) -> MemberP
     return await directory.get_package_read(context, actor=actor, package_id=id)
 
 
-@router.patch("/{id}")
+@router.patch("/{id}", dependencies=[RECORD_DUE_CHARGES])
 async def update_package(
     id: UUID, body: PackageUpdate, context: ContextDep, actor: AdminDep
 ) -> PackageRead:
@@ -65,7 +66,7 @@ async def update_package(
     return service.build_package_read(context, package)
 
 
-@router.delete("/{id}")
+@router.delete("/{id}", dependencies=[RECORD_DUE_CHARGES])
 async def delete_package(id: UUID, context: ContextDep, actor: AdminDep) -> PackageRead:
     package = await amendments.delete_package(context, actor=actor, package_id=id)
     return service.build_package_read(context, package)
