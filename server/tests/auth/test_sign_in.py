@@ -1,3 +1,4 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
@@ -108,6 +109,12 @@ async def test_refresh_repeated_after_a_lost_response_returns_the_same_token(ano
     response = await refresh_tokens(anonymous, tokens)
 
     assert response.json()["refreshToken"] == lost_response.json()["refreshToken"]
+
+
+async def test_five_simultaneous_refreshes_keep_the_member_signed_in(anonymous, tokens):
+    responses = await asyncio.gather(*(refresh_tokens(anonymous, tokens) for _ in range(5)))
+
+    assert len({response.json()["refreshToken"] for response in responses}) == 1
 
 
 async def test_refresh_token_ends_once_its_successor_is_used(anonymous, tokens):

@@ -132,3 +132,9 @@ async def test_file_of_another_member_is_not_found(member, other_member):
     job = await create_print_job(member)
 
     assert (await other_member.get(f"/print-jobs/{job['id']}/file")).status_code == 404
+
+
+async def test_docx_without_a_mime_type_is_accepted(member):
+    files = {"file": ("peticao.DOCX", build_docx(), "")}
+
+    assert (await member.post("/print-jobs", files=files)).status_code == 201
