@@ -39,6 +39,24 @@ async def test_repeated_edit_appends_one_reversal_and_rewrites_no_charge(admin, 
     assert await list_charge_amounts(runtime) == [-100, 100, 100, 120]
 
 
+async def test_repeated_edit_is_audited_once(admin, member, runtime):
+    invoice = await create_invoice(admin, member, 100)
+
+    for _ in range(2):
+        await patch_invoice(admin, invoice, lines=build_lines(60, 40))
+
+    assert len(await fetch_rows(runtime, AuditEntry, action="invoice.updated")) == 1
+
+
+async def test_edit_that_repeats_a_consumption_line_is_refused(admin, member):
+    await create_charge(member, 450)
+    invoice = await create_invoice(admin, member, 100)
+
+    response = await patch_invoice(admin, invoice, lines=invoice["lines"])
+
+    assert get_refusal(response) == (422, "invalid_input")
+
+
 async def test_edit_to_a_total_of_zero_is_refused(admin, member, runtime):
     invoice = await create_invoice(admin, member, 100)
 
@@ -136,7 +154,8 @@ async def test_staff_cannot_issue_change_or_mark_paid(admin, staff, member):
 async def test_every_change_is_audited(admin, member, runtime):
     invoice = await create_invoice(admin, member, 100)
 
-    for send_change in (patch_invoice, put_slip, pay_invoice, reverse_payment, void_invoice):
+    await patch_invoice(admin, invoice, lines=build_lines(60, 40))
+    for send_change in (put_slip, pay_invoice, reverse_payment, void_invoice):
         await send_change(admin, invoice)
     await close_month(admin)
 

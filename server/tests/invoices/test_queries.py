@@ -128,3 +128,18 @@ async def test_export_lists_the_months_invoices_with_void_totals_apart(admin, me
         ["2027-0001", *shared_cells, "Paid", "12/01/2027", "1234,56", ""],
         ["2027-0003", *shared_cells, "Void", "", "", "5,00"],
     ]
+
+
+@pytest.mark.parametrize(
+    ("params", "expected_lines"),
+    [
+        ({}, [{"kind": "manual", "refId": None, "label": "Locker", "amountCents": 100}]),
+        ({"includeLines": False}, None),
+    ],
+)
+async def test_list_includes_lines_by_default(admin, member, params, expected_lines):
+    await create_invoice(admin, member, 100)
+
+    (invoice,) = (await member.get("/invoices", params=params)).json()["items"]
+
+    assert invoice["lines"] == expected_lines

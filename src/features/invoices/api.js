@@ -28,7 +28,11 @@ export const {
   },
 });
 
-export const useInvoicePages = createPagedQueryHook('listInvoices', { providesTags: ['invoices'] });
+const useListInvoicesPages = createPagedQueryHook('listInvoices', { providesTags: ['invoices'] });
+
+export function useInvoicePages(args, options) {
+  return useListInvoicesPages({ ...args, includeLines: false }, options);
+}
 
 export const useBillingPreviewPages = createPagedQueryHook('previewBillingRun', {
   providesTags: [...BILLING_TAGS, 'printJobs', 'sessions'],

@@ -9,6 +9,13 @@ class NothingToInvoiceError(InvalidInputError):
     )
 
 
+class LineNotEditableError(InvalidInputError):
+    message = LocalizedText(
+        en="This line stays on the invoice. Send only the lines that were typed on it.",
+        pt="Este lançamento permanece na fatura. Envie apenas os que foram digitados nela.",
+    )
+
+
 class TotalChangedError(ConflictError):
     code = "total_changed"
     message = LocalizedText(

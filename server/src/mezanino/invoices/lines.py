@@ -2,7 +2,10 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
+from typing import Any
 from uuid import UUID
+
+from sqlalchemy import Row
 
 from mezanino.charges.models import ChargeKind
 from mezanino.charges.schemas import ChargeDetails, ManualLine
@@ -17,7 +20,7 @@ class InvoiceLine(ChargeDetails):
     is_editable: bool = False
 
 
-def load_lines(invoice: Invoice) -> list[InvoiceLine]:
+def load_lines(invoice: Invoice | Row[Any]) -> list[InvoiceLine]:
     return [InvoiceLine.model_validate(line) for line in invoice.lines]
 
 
@@ -70,11 +73,13 @@ def replace_editable_lines(
         if not line.is_editable:
             kept_lines.append(line)
             continue
-        manual_line = ManualLine.model_construct(
-            label=line.description, amount_cents=line.amount_cents
-        )
-        if manual_line in new_lines:
-            new_lines.remove(manual_line)
+        equal_lines = [
+            new_line
+            for new_line in new_lines
+            if (new_line.label, new_line.amount_cents) == (line.description, line.amount_cents)
+        ]
+        if equal_lines:
+            new_lines.remove(equal_lines[0])
             kept_lines.append(line)
         else:
             record_charge(

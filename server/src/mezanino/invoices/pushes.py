@@ -41,6 +41,7 @@ async def enqueue_invoice_pushes(
     pushes = [
         Push(
             member_id=invoice.member_id,
+            record_id=invoice.id,
             template=template,
             link=f"/invoices/{invoice.id}",
             values=invoice._asdict(),

@@ -7,14 +7,19 @@ from uuid import UUID
 from sqlalchemy import BindParameter, ColumnElement, Row, and_, bindparam, func, select
 from sqlalchemy.orm import Bundle, aliased
 
+from mezanino.charges.labels import render_label
+from mezanino.core.i18n import Language
 from mezanino.core.pagination import fetch_page
 from mezanino.core.search import match_search_query
+from mezanino.invoices.lines import load_lines
 from mezanino.invoices.models import IS_UNPAID, Invoice, InvoiceState
 from mezanino.invoices.schemas import (
+    InvoiceListItemRead,
     InvoicePage,
     InvoiceQuery,
     InvoiceSummaryRead,
     InvoiceTotalsRead,
+    LineSummaryRead,
 )
 from mezanino.members.access import Actor
 from mezanino.office.context import ServiceContext
@@ -39,6 +44,7 @@ SUMMARY_ROW: Bundle[Any] = Bundle(
     Invoice.sequence_number,
     *(getattr(Invoice, field_name) for field_name in InvoiceSummaryRead.model_fields),
 )
+SUMMARY_WITH_LINES_ROW: Bundle[Any] = Bundle("invoice", *SUMMARY_ROW.c, Invoice.lines)
 OVERDUE_STATEMENT = select(
     func.count().label("invoice_count"),
     func.coalesce(func.sum(Invoice.total_cents), 0).label("total_cents"),
@@ -48,6 +54,13 @@ MEMBER_OVERDUE_STATEMENT = OVERDUE_STATEMENT.where(Invoice.member_id == bindpara
 
 def build_invoice_summary(context: ServiceContext, row: Row[Any]) -> InvoiceSummaryRead:
     return InvoiceSummaryRead.build_from(row, state=derive_state(row, context.today))
+
+
+def summarize_lines(row: Row[Any], language: Language) -> list[LineSummaryRead]:
+    return [
+        LineSummaryRead.build_from(line, label=render_label(line, language))
+        for line in load_lines(row)
+    ]
 
 
 async def summarize_overdue(
@@ -82,10 +95,17 @@ def build_scope_conditions(actor: Actor, query: InvoiceQuery) -> list[ColumnElem
 
 
 async def list_invoices(
-    context: ServiceContext, *, actor: Actor, query: InvoiceQuery
+    context: ServiceContext, *, actor: Actor, query: InvoiceQuery, language: Language
 ) -> InvoicePage:
+    def build_item(row: Row[Any]) -> InvoiceListItemRead:
+        lines = summarize_lines(row, language) if query.include_lines else None
+        return InvoiceListItemRead.build_from(
+            row, state=derive_state(row, context.today), lines=lines
+        )
+
     conditions = build_scope_conditions(actor, query)
-    statement = select(SUMMARY_ROW).where(*conditions)
+    columns = SUMMARY_WITH_LINES_ROW if query.include_lines else SUMMARY_ROW
+    statement = select(columns).where(*conditions)
     if query.state:
         statement = statement.where(match_state(query.state, context.today))
     page = await fetch_page(
@@ -94,7 +114,7 @@ async def list_invoices(
         query=query,
         order_by=[Invoice.sequence_number],
         descending=True,
-        build_item=lambda row: build_invoice_summary(context, row),
+        build_item=build_item,
     )
     overdue_rows = await context.db_session.execute(
         OVERDUE_STATEMENT.where(*conditions), {"today": context.today}

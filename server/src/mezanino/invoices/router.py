@@ -34,10 +34,13 @@ router = APIRouter(prefix="/invoices", tags=["invoices"])
 
 @router.get("")
 async def list_invoices(
-    query: Annotated[InvoiceQuery, Query()], context: ContextDep, actor: ActorDep
+    query: Annotated[InvoiceQuery, Query()],
+    context: ContextDep,
+    actor: ActorDep,
+    language: LanguageDep,
 ) -> InvoicePage:
     """List a member's invoices, newest first. Without `memberId`, staff get every member's."""
-    return await queries.list_invoices(context, actor=actor, query=query)
+    return await queries.list_invoices(context, actor=actor, query=query, language=language)
 
 
 @router.get("/export", response_class=CsvResponse)

@@ -1,14 +1,16 @@
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
 from fastapi import UploadFile
-from pydantic import Field
+from pydantic import Field, model_validator
 
+from mezanino.charges.models import ChargeKind
 from mezanino.charges.schemas import ChargeRead, ManualLine, Month
 from mezanino.core.fields import CalendarDate, Name, ShortText
 from mezanino.core.pagination import Page, PageQuery
 from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel
+from mezanino.invoices.errors import LineNotEditableError
 from mezanino.invoices.models import InvoiceState
 from mezanino.members.schemas import MemberPageQuery
 
@@ -25,6 +27,7 @@ class InvoiceQuery(MemberPageQuery):
     state: InvoiceState | None = None
     month: Month | None = None
     awaiting_slip: bool = False
+    include_lines: bool = True
     q: ShortText = ""
 
 
@@ -55,11 +58,23 @@ class InvoiceCreate(BillingRunCreate):
     lines: ManualLines = Field(default_factory=list)
 
 
+class EditableLine(ManualLine):
+    """Refuses a response's line with `isEditable` false, which would be billed twice."""
+
+    is_editable: bool = True
+
+    @model_validator(mode="after")
+    def require_editable(self) -> Self:
+        if not self.is_editable:
+            raise LineNotEditableError
+        return self
+
+
 class InvoiceUpdate(RequestModel):
     """`lines` replaces the invoice's editable lines and leaves its other lines intact."""
 
     due_date: CalendarDate | None = None
-    lines: ManualLines | None = None
+    lines: Annotated[list[EditableLine], Field(max_length=MAX_MANUAL_LINE_COUNT)] | None = None
 
 
 class PaymentCreate(RequestModel):
@@ -84,7 +99,7 @@ class InvoiceLineRead(ChargeRead):
 
 
 class InvoiceSummaryRead(ResponseModel):
-    """`memberId` is null once the member is deleted."""
+    """`memberId` is null once the member is deleted. `slipPath` is the slip's download route."""
 
     id: UUID
     member_id: UUID | None
@@ -98,7 +113,27 @@ class InvoiceSummaryRead(ResponseModel):
     issued_at: OfficeTimestamp
     due_date: date
     paid_on: date | None
+    slip_path: str | None
     slip_barcode: str | None
+
+    @model_validator(mode="after")
+    def replace_storage_path(self) -> Self:
+        is_available = self.slip_path and self.state is not InvoiceState.PAID
+        self.slip_path = f"/invoices/{self.id}/slip" if is_available else None
+        return self
+
+
+class LineSummaryRead(ResponseModel):
+    kind: ChargeKind
+    ref_id: UUID | None
+    label: str
+    amount_cents: int
+
+
+class InvoiceListItemRead(InvoiceSummaryRead):
+    """`lines` is null with `includeLines=false`."""
+
+    lines: list[LineSummaryRead] | None
 
 
 class SlipRead(ResponseModel):
@@ -117,7 +152,7 @@ class InvoiceRead(InvoiceSummaryRead):
     pix_code: str | None
 
 
-class InvoicePage(Page[InvoiceSummaryRead]):
+class InvoicePage(Page[InvoiceListItemRead]):
     """The overdue figures cover all pages, and ignore the `state` filter."""
 
     overdue_total_cents: int

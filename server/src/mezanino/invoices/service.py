@@ -17,6 +17,7 @@ from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate, PaymentCreate
 from mezanino.members.access import Actor
 from mezanino.members.service import lock_member
+from mezanino.notifications.service import cancel_pushes
 from mezanino.office.context import ServiceContext
 
 
@@ -79,14 +80,18 @@ async def update_invoice(
     invoice = await lock_invoice(context, actor=actor, invoice_id=invoice_id)
     require_open(invoice)
     previous_total_cents, previous_due_date = invoice.total_cents, invoice.due_date
+    previous_lines = load_lines(invoice)
     if update.lines is not None:
         member_id = require_member_id(invoice)
         replace_editable_lines(context, invoice, member_id=member_id, manual_lines=update.lines)
     invoice.due_date = update.due_date or invoice.due_date
+    if (load_lines(invoice), invoice.due_date) == (previous_lines, previous_due_date):
+        return invoice
     if invoice.due_date >= context.today:
         invoice.is_overdue_push_sent = False
     if (invoice.total_cents, invoice.due_date) != (previous_total_cents, previous_due_date):
         detach_slip(context, invoice)
+        await cancel_pushes(context, record_id=invoice.id)
     audit.record_invoice_change(
         context,
         audit.INVOICE_UPDATED,
@@ -106,6 +111,7 @@ async def void_invoice(context: ServiceContext, *, actor: Actor, invoice_id: UUI
     require_open(invoice)
     invoice.state = InvoiceState.VOID
     detach_slip(context, invoice)
+    await cancel_pushes(context, record_id=invoice.id)
     await release_charges(context, member_id=require_member_id(invoice), invoice_id=invoice.id)
     audit.record_invoice_change(context, audit.INVOICE_VOIDED, actor=actor, invoice=invoice)
     return invoice
@@ -121,6 +127,7 @@ async def record_payment(
     if paid_on > context.today:
         raise errors.PaymentInFutureError(paid_on=paid_on, today=context.today)
     invoice.state, invoice.paid_on = InvoiceState.PAID, paid_on
+    await cancel_pushes(context, record_id=invoice.id)
     audit.record_invoice_change(
         context, audit.PAYMENT_RECORDED, actor=actor, invoice=invoice, paid_on=paid_on
     )

@@ -51,6 +51,11 @@ class Member(Entity):
     company: Mapped[Company | None] = relationship(lazy="joined")
 
     @property
+    def auth_id(self) -> UUID:
+        """The `sub` claim of the member's access tokens."""
+        return self.id
+
+    @property
     def is_invitation_pending(self) -> bool:
         return self.password_hash is None
 

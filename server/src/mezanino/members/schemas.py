@@ -80,6 +80,7 @@ class PrefsRead(ResponseModel):
 
 class MemberRead(ResponseModel):
     id: UUID
+    auth_id: UUID
     email: str
     name: str
     phone: str
@@ -93,6 +94,10 @@ class MemberRead(ResponseModel):
     prefs: PrefsRead
     deletion_requested: bool
     created_at: OfficeTimestamp
+
+
+class ProfileRead(MemberRead):
+    push_tokens: list[str]
 
 
 class DirectoryMemberRead(MemberRead):

@@ -1,6 +1,8 @@
 """Assigns a device's push token to the AuthSession that registered it last."""
 
-from sqlalchemy import delete
+from uuid import UUID
+
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.exc import IntegrityError
 
@@ -9,6 +11,12 @@ from mezanino.core.services import PushPlatform
 from mezanino.members.access import Actor
 from mezanino.notifications.models import PushToken
 from mezanino.office.context import ServiceContext
+
+TOKENS_STATEMENT = select(PushToken.token).where(PushToken.member_id == bindparam("member_id"))
+
+
+async def list_push_tokens(context: ServiceContext, *, member_id: UUID) -> list[str]:
+    return list(await context.db_session.scalars(TOKENS_STATEMENT, {"member_id": member_id}))
 
 
 async def save_push_token(

@@ -1,5 +1,5 @@
 from enum import StrEnum
-from typing import Annotated, Any
+from typing import Annotated, Any, Self
 from uuid import UUID
 
 from fastapi import UploadFile
@@ -54,8 +54,12 @@ class PrintJobUpdate(RequestModel):
 
 
 class PrintJobRead(QueueEntryRead):
-    """`pages` and `priceCents` are null until the pages are counted."""
+    """`pages` and `priceCents` are null until the pages are counted.
 
+    `filePath` is the file's download route, or null once the file is deleted.
+    """
+
+    file_path: str | None
     file_name: str
     file_type: FileType
     pages: int | None
@@ -66,6 +70,11 @@ class PrintJobRead(QueueEntryRead):
     price_cents: int | None
     state: PrintJobState
     reason: str | None
+
+    @model_validator(mode="after")
+    def replace_storage_path(self) -> Self:
+        self.file_path = self.file_path and f"/print-jobs/{self.id}/file"
+        return self
 
 
 class PrintJobWithMemberRead(PrintJobRead):
