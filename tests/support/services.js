@@ -1,11 +1,13 @@
 import { create as createAxios } from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 
+const formatRoute = ({ method, url }) => `${method.toUpperCase()} ${url}`;
+
 /** `responses` maps "METHOD /path" to a body, or to a function that returns [status, body]. */
 export function createMockServer(responses) {
   const mock = new MockAdapter(createAxios());
   mock.onAny().reply(async (config) => {
-    const response = responses[`${config.method.toUpperCase()} ${config.url}`];
+    const response = responses[formatRoute(config)];
     const [status, body, headers = { 'content-type': 'application/json' }] =
       typeof response === 'function'
         ? await response(config)
@@ -15,10 +17,11 @@ export function createMockServer(responses) {
   return {
     adapter: mock.adapter(),
     setResponse: (route, response) => (responses[route] = response),
+    getRequestedRoutes: () => mock.history.map(formatRoute),
     /** Returns { body, params, headers } of each request to "METHOD /path". */
     getRequests: (route) =>
       mock.history
-        .filter(({ method, url }) => `${method.toUpperCase()} ${url}` === route)
+        .filter((config) => formatRoute(config) === route)
         .map(({ data, params, headers }) => ({
           body: typeof data === 'string' ? JSON.parse(data) : data,
           params,

@@ -2,6 +2,18 @@ import { useMemo } from 'react';
 import { api } from '.';
 import { getEndpointDefinition } from './endpointDefinition';
 
+export const MAX_REFETCHED_PAGE_COUNT = 10;
+
+/** RTK Query refetches every loaded page in sequence. The dropped ones load again on scrolling. */
+function limitRefetchedPages(_args, { getCacheEntry, updateCachedData }) {
+  const { data, isFetchingNextPage } = getCacheEntry();
+  if (isFetchingNextPage || !data || data.pages.length <= MAX_REFETCHED_PAGE_COUNT) return;
+  updateCachedData(({ pages, pageParams }) => {
+    pages.splice(MAX_REFETCHED_PAGE_COUNT);
+    pageParams.splice(MAX_REFETCHED_PAGE_COUNT);
+  });
+}
+
 /**
  * Adds a cursor-paged variant of the generated list endpoint `endpointName`, and returns its hook.
  * The hook's result also has `items` (of all loaded pages) and `firstPage`.
@@ -18,6 +30,7 @@ export function createPagedQueryHook(endpointName, endpointOptions) {
           initialPageParam: null,
           getNextPageParam: (lastPage) => lastPage.nextCursor,
         },
+        onQueryStarted: limitRefetchedPages,
         ...endpointOptions,
       }),
     }),
