@@ -2,10 +2,10 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { expect } = require('@playwright/test');
 const { createInstance } = require('i18next');
+const { trackNetwork } = require('./network');
 
 const SCENE_DIRECTORY = path.resolve(__dirname, '../scenes');
 const LOCALE_DIRECTORY = path.resolve(__dirname, '../../src/shared/i18n/locales');
-const NETWORK_IDLE_MS = 200;
 
 /**
  * A scene is one screen in one state. Each file in e2e/scenes exports a list of them.
@@ -53,22 +53,6 @@ async function interceptQuery(page, { state, queryPath, emptyResponse }, apiUrl)
   const matchesQuery = ({ origin, pathname }) =>
     origin === apiUrl && (queryPath.test?.(pathname) ?? pathname === queryPath);
   if (handleRoute) await page.route(matchesQuery, handleRoute);
-}
-
-/** Returns a function that waits until no request has started or ended for NETWORK_IDLE_MS. */
-function trackNetwork(page, { ignoresPendingRequests }) {
-  const pendingRequests = new Set();
-  let lastActivityMs = Date.now();
-  for (const event of ['request', 'requestfinished', 'requestfailed']) {
-    page.on(event, (request) => {
-      if (request.url().includes('/dev/')) return;
-      lastActivityMs = Date.now();
-      if (event === 'request' && !ignoresPendingRequests) pendingRequests.add(request);
-      else pendingRequests.delete(request);
-    });
-  }
-  const isIdle = () => pendingRequests.size === 0 && Date.now() - lastActivityMs > NETWORK_IDLE_MS;
-  return () => expect.poll(isIdle, { intervals: [50] }).toBe(true);
 }
 
 async function openScene(scene, { language, ...fixtures }) {
