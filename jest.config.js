@@ -4,8 +4,6 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   'expo.*',
   '@expo',
-  '@reduxjs/toolkit',
-  '@shopify/flash-list',
   'color',
   'immer',
   'react-redux',
@@ -18,6 +16,9 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/tests'],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.js'],
-    transformIgnorePatterns: [`/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+      '/node_modules/.*/lib/commonjs/.*\\.js$',
+    ],
   })),
 };

@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 import { configure } from '@testing-library/react-native';
 
 configure({ asyncUtilTimeout: 10_000 });
+// React's development build captures a stack for each element, and Jest raises the limit to 100.
+Error.stackTraceLimit = 10;
 
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
@@ -34,3 +36,11 @@ beforeEach(() =>
     doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'],
   }),
 );
+
+const consoleSpies = ['error', 'warn'].map((method) => jest.spyOn(console, method));
+
+afterEach(() => {
+  const consoleProblems = consoleSpies.flatMap((spy) => spy.mock.calls);
+  consoleSpies.forEach((spy) => spy.mockClear());
+  expect(consoleProblems).toEqual([]);
+});
