@@ -64,6 +64,7 @@ export function createMockServices({ server, member }) {
       getItem: async (key) => storedValues[key],
       setItem: async (key, value) => (storedValues[key] = value),
     },
+    appearance: { setColorScheme: jest.fn() },
     clipboard: { copyText: jest.fn(async () => {}) },
     files: { pickDocument: jest.fn(), shareFile: jest.fn(), clearCache: jest.fn() },
     haptics: { notifySuccess: jest.fn() },
