@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
+import { RecordLoader } from '../management/RecordLoader';
 import { useGetInvoiceQuery } from './api';
 
 /** Renders the screen `children(invoice)`, or a screen named `title` until the invoice loads. */
 export function InvoiceLoader({ invoiceId, title, children }) {
   const { t } = useTranslation();
   const query = useGetInvoiceQuery({ id: invoiceId });
-  if (query.currentData) return children(query.currentData);
   return (
-    <Screen title={title}>
-      <ScrollBody>
-        <QueryContent query={query} errorTitle={t('invoices.details.error')} />
-      </ScrollBody>
-    </Screen>
+    <RecordLoader query={query} title={title} errorTitle={t('invoices.details.error')}>
+      {children}
+    </RecordLoader>
   );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetItemQuery } from '../../features/items/api';
 import { ItemForm } from '../../features/items/ItemForm';
-import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
+import { RecordLoader } from '../../features/management/RecordLoader';
 
 /** Takes `itemId` to edit an item, or no parameter to create one. */
 export function ItemFormScreen({ navigation, route }) {
@@ -9,13 +9,13 @@ export function ItemFormScreen({ navigation, route }) {
   const itemId = route.params?.itemId;
   const query = useGetItemQuery({ id: itemId }, { skip: !itemId });
 
-  if (!itemId || query.currentData)
-    return <ItemForm item={query.currentData} onDone={() => navigation.goBack()} />;
   return (
-    <Screen title={t('items.form.editTitle')}>
-      <ScrollBody>
-        <QueryContent query={query} errorTitle={t('items.form.error')} />
-      </ScrollBody>
-    </Screen>
+    <RecordLoader
+      query={query}
+      title={t('items.form.editTitle')}
+      errorTitle={t('items.form.error')}
+    >
+      {(item) => <ItemForm item={item} onDone={() => navigation.goBack()} />}
+    </RecordLoader>
   );
 }

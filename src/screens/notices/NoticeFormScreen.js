@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetNoticeQuery } from '../../features/notices/api';
 import { NoticeForm } from '../../features/notices/NoticeForm';
-import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
 
 /** Takes `noticeId` to edit a notice. */
 export function NoticeFormScreen({ navigation, route }) {
@@ -9,13 +9,9 @@ export function NoticeFormScreen({ navigation, route }) {
   const noticeId = route.params?.noticeId;
   const query = useGetNoticeQuery({ id: noticeId }, { skip: !noticeId });
 
-  if (!noticeId || query.currentData)
-    return <NoticeForm notice={query.currentData} onSaved={() => navigation.goBack()} />;
   return (
-    <Screen title={t('notices.edit')}>
-      <ScrollBody>
-        <QueryContent query={query} errorTitle={t('notices.form.error')} />
-      </ScrollBody>
-    </Screen>
+    <RecordLoader query={query} title={t('notices.edit')} errorTitle={t('notices.form.error')}>
+      {(notice) => <NoticeForm notice={notice} onSaved={() => navigation.goBack()} />}
+    </RecordLoader>
   );
 }

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { RecordLoader } from '../../features/management/RecordLoader';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useGetReservationQuery } from '../../features/reservations/api';
 import { ReservationForm } from '../../features/reservations/ReservationForm';
 import { getDurationMinutes } from '../../features/reservations/reservationLabels';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
-import { QueryContent, Screen, ScrollBody, StateMessage } from '../../shared/ui';
+import { Screen, StateMessage } from '../../shared/ui';
 
 /** Takes `reservationId` to change a booking, or `roomId`, `start` and `end` to make one. */
 export function ReservationFormScreen({ navigation, route }) {
@@ -15,29 +16,29 @@ export function ReservationFormScreen({ navigation, route }) {
   const query = useGetReservationQuery({ id: reservationId }, { skip: !reservationId });
   const openReservations = () => navigation.popTo('Reservations', targetMember.params);
 
-  if (query.currentData)
-    return <ReservationForm reservation={query.currentData} onSaved={openReservations} />;
+  if (reservationId) {
+    return (
+      <RecordLoader
+        query={query}
+        title={t('reservations.form.changeTitle')}
+        errorTitle={t('reservations.form.error')}
+      >
+        {(reservation) => <ReservationForm reservation={reservation} onSaved={openReservations} />}
+      </RecordLoader>
+    );
+  }
   if (getDurationMinutes(initialSlot) > 0) {
     // A waitlist push can replace the parameters of a form that is already open.
     const key = JSON.stringify(initialSlot);
     return <ReservationForm key={key} initialSlot={initialSlot} onSaved={openReservations} />;
   }
-  if (!reservationId) {
-    return (
-      <Screen title={t('reservations.form.createTitle')}>
-        <StateMessage
-          icon="calendar-blank-outline"
-          title={t('reservations.empty.message')}
-          action={{ label: t('reservations.empty.action'), onPress: openRooms }}
-        />
-      </Screen>
-    );
-  }
   return (
-    <Screen title={t('reservations.form.changeTitle')}>
-      <ScrollBody>
-        <QueryContent query={query} errorTitle={t('reservations.form.error')} />
-      </ScrollBody>
+    <Screen title={t('reservations.form.createTitle')}>
+      <StateMessage
+        icon="calendar-blank-outline"
+        title={t('reservations.empty.message')}
+        action={{ label: t('reservations.empty.action'), onPress: openRooms }}
+      />
     </Screen>
   );
 }
