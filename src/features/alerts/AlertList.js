@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOfficeNow } from '../../shared/state/clock';
-import { QueryList } from '../../shared/ui';
+import { QueryList, RowCard } from '../../shared/ui';
 import { isAlertUnread, isVisitorWaiting } from './alertLabels';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';
-import { RowCard } from './RowCard';
 import { useReadOnOpen } from './useReadOnOpen';
 import { VisitorReply } from './VisitorReply';
 

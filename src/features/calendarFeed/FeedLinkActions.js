@@ -1,36 +1,17 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/config/services';
 import { useOpenUrl } from '../../shared/hooks/useOpenUrl';
-import { useWrite } from '../../shared/hooks/useWrite';
 import { useShowSnackbar } from '../../shared/state/snackbar';
-import { Button, Card, Column, ConfirmSheet, Text, WriteButton } from '../../shared/ui';
+import { Button, Card, Column, Text } from '../../shared/ui';
+import { ConfirmedAction } from '../management/ConfirmedAction';
 import { useRevokeCalendarFeedMutation } from './api';
-
-function RevocationSheet({ onClose }) {
-  const { t } = useTranslation();
-  const revocation = useWrite(useRevokeCalendarFeedMutation(), {
-    successMessage: t('calendarFeed.revoke.success'),
-    onSuccess: onClose,
-  });
-  return (
-    <ConfirmSheet
-      title={t('calendarFeed.revoke.title')}
-      subtitle={t('calendarFeed.revoke.message')}
-      write={revocation}
-      confirmLabel={t('calendarFeed.revoke.action')}
-      onConfirm={revocation.submit}
-      onClose={onClose}
-    />
-  );
-}
 
 export function FeedLinkActions({ url }) {
   const { t } = useTranslation();
   const { clipboard } = useServices();
   const openUrl = useOpenUrl();
   const showSnackbar = useShowSnackbar();
-  const [isRevoking, setIsRevoking] = useState(false);
+  const revokeMutation = useRevokeCalendarFeedMutation();
 
   async function copyLink() {
     await clipboard.copyText(url);
@@ -57,12 +38,13 @@ export function FeedLinkActions({ url }) {
           onPress={copyLink}
         />
       </Card>
-      <WriteButton
-        variant="plainDanger"
+      <ConfirmedAction
+        mutation={revokeMutation}
         label={t('calendarFeed.revoke.action')}
-        onPress={() => setIsRevoking(true)}
+        title={t('calendarFeed.revoke.title')}
+        consequence={t('calendarFeed.revoke.message')}
+        successMessage={t('calendarFeed.revoke.success')}
       />
-      {isRevoking && <RevocationSheet onClose={() => setIsRevoking(false)} />}
     </>
   );
 }

@@ -1,43 +1,32 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { formatDay, formatDuration, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeNow, useOfficeToday } from '../../shared/state/clock';
-import {
-  Avatar,
-  CARD_PADDING,
-  Column,
-  ListRow,
-  Row,
-  RowGroup,
-  Text,
-  WriteButton,
-  WriteFeedback,
-} from '../../shared/ui';
+import { Avatar, ListRow, Row, RowCard, Text, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useAcceptSessionMutation, useConfirmSessionMutation } from './api';
 import { formatElapsedTime, formatSessionCost, formatSessionTimes } from './sessionLabels';
 
 function AttendanceCard({ session, note, write, children, ...rowProps }) {
   const navigation = useNavigation();
   return (
-    <RowGroup>
-      <View>
+    <RowCard
+      gap="md"
+      row={
         <ListRow
           leading={<Avatar name={session.memberName} />}
           title={session.memberName}
           onPress={() => navigation.navigate('Member', { memberId: session.memberId })}
           {...rowProps}
         />
-        <Column gap="md" style={styles.actions}>
-          {Boolean(note) && <Text>{note}</Text>}
-          {write.error && <WriteFeedback write={write} />}
-          <Row gap="sm" isWrapping>
-            {children}
-          </Row>
-        </Column>
-      </View>
-    </RowGroup>
+      }
+    >
+      {Boolean(note) && <Text>{note}</Text>}
+      {write.error && <WriteFeedback write={write} />}
+      <Row gap="sm" isWrapping>
+        {children}
+      </Row>
+    </RowCard>
   );
 }
 
@@ -120,7 +109,3 @@ export function FlaggedSessionCard({ session }) {
     </AttendanceCard>
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING },
-});

@@ -1,5 +1,5 @@
 import { formatDayAndTime } from '../../shared/format';
-import { Card, Column, IconCircle, Row, Text } from '../../shared/ui';
+import { Card, CardHeader, IconCircle, Text } from '../../shared/ui';
 import { ENTRY_ICONS } from '../alerts/alertLabels';
 import { CallBackButton } from './CallBackButton';
 
@@ -7,13 +7,11 @@ import { CallBackButton } from './CallBackButton';
 export function MessageCard({ message, today }) {
   return (
     <Card>
-      <Row>
-        <IconCircle {...ENTRY_ICONS.message} />
-        <Column isFlexible>
-          <Text variant="bodyStrong">{message.from}</Text>
-          <Text variant="secondary">{formatDayAndTime(message.createdAt, today)}</Text>
-        </Column>
-      </Row>
+      <CardHeader
+        leading={<IconCircle {...ENTRY_ICONS.message} />}
+        title={message.from}
+        subtitle={formatDayAndTime(message.createdAt, today)}
+      />
       <Text selectable>{message.body}</Text>
       {message.phone !== '' && <CallBackButton phone={message.phone} variant="tonal" isCompact />}
     </Card>

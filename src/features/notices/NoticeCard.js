@@ -1,4 +1,4 @@
-import { Card, Column, IconCircle, Row, Text, Touchable } from '../../shared/ui';
+import { Card, CardHeader, IconCircle, Text, Touchable } from '../../shared/ui';
 import { UnreadDot } from '../alerts/UnreadDot';
 import { EventTime } from './EventTime';
 import { CATEGORY_ICONS, formatNoticeSubtitle } from './noticeLabels';
@@ -8,14 +8,12 @@ export function NoticeCard({ notice, now, onPress }) {
   return (
     <Touchable onPress={() => onPress(notice)}>
       <Card>
-        <Row>
-          <IconCircle {...CATEGORY_ICONS[notice.category]} />
-          <Column isFlexible>
-            <Text variant="bodyStrong">{notice.title}</Text>
-            <Text variant="secondary">{formatNoticeSubtitle(notice, now)}</Text>
-          </Column>
-          {notice.isUnread && <UnreadDot />}
-        </Row>
+        <CardHeader
+          leading={<IconCircle {...CATEGORY_ICONS[notice.category]} />}
+          title={notice.title}
+          subtitle={formatNoticeSubtitle(notice, now)}
+          trailing={notice.isUnread && <UnreadDot />}
+        />
         <Text numberOfLines={2}>{notice.body}</Text>
         <EventTime eventAt={notice.eventAt} now={now} />
       </Card>

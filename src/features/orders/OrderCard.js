@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, getTimeOfDay, joinDetails } from '../../shared/format';
-import { Button, Card, IconCircle } from '../../shared/ui';
+import { Button, Card, CardHeader, IconCircle, StatusBadge } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
-import { CardHeader, QuotedNote } from '../queues/cardParts';
+import { QuotedNote } from '../queues/QuotedNote';
 import { buildOrderBadge, formatOrderLines } from './orderLabels';
 
 /** An order in a member's history. */
@@ -14,7 +14,7 @@ export function OrderCard({ order, onCancel, onRepeat }) {
         leading={<IconCircle {...ITEM_ICONS[order.lines[0].icon]} />}
         title={formatOrderLines(order, '\n')}
         subtitle={joinDetails(getTimeOfDay(order.createdAt), formatCents(order.totalCents))}
-        badge={buildOrderBadge(order)}
+        trailing={<StatusBadge {...buildOrderBadge(order)} />}
       />
       <QuotedNote note={order.note} />
       {order.state === 'sent' ? (

@@ -1,7 +1,6 @@
 import { formatCents, formatTimeAgo, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
-import { Avatar, Card } from '../../shared/ui';
-import { CardHeader } from './cardParts';
+import { Avatar, Card, CardHeader, StatusBadge } from '../../shared/ui';
 
 /** An order or print job in a queue, with its waiting time or, if `isDone`, its closing time. */
 export function QueueCard({ entry, priceCents, badge, isDone, children }) {
@@ -13,7 +12,7 @@ export function QueueCard({ entry, priceCents, badge, isDone, children }) {
         leading={<Avatar name={entry.memberName} />}
         title={entry.memberName}
         subtitle={joinDetails(time, priceCents !== null && formatCents(priceCents))}
-        badge={badge}
+        trailing={<StatusBadge {...badge} />}
       />
       {children}
     </Card>

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime, joinDetails } from '../../shared/format';
-import { ListRow, QueryList, Text } from '../../shared/ui';
+import { ListRow, QueryList, RowCard, Text } from '../../shared/ui';
 import { ENTRY_ICONS } from '../alerts/alertLabels';
-import { RowCard } from '../alerts/RowCard';
 import { CollectMailButton } from './CollectMailButton';
 
 export function WaitingMailList({ query, today, onOpen }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { ListRow, QueryList, Text, WriteButton, WriteFeedback } from '../../shared/ui';
+import { ListRow, QueryList, RowCard, WriteButton, WriteFeedback } from '../../shared/ui';
 import { buildReplyBadge, ENTRY_ICONS } from '../alerts/alertLabels';
-import { RowCard } from '../alerts/RowCard';
+import { QuotedNote } from '../queues/QuotedNote';
 import { useRecordVisitorArrivalMutation } from './api';
 
 const isPending = (visitor) => visitor.arrivedAt === null;
@@ -25,7 +25,7 @@ function PendingVisitorCard({ visitor }) {
         />
       }
     >
-      {visitor.note !== '' && <Text variant="secondary">“{visitor.note}”</Text>}
+      <QuotedNote note={visitor.note} />
       <WriteButton
         isCompact
         write={arrival}

@@ -2,6 +2,8 @@ import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
 import { createStyleHook, radius, spacing } from '../../theme';
+import { Text } from '../display/Text';
+import { Column, Row } from './Stack';
 
 export const CARD_PADDING = 14;
 
@@ -9,6 +11,19 @@ export function Card({ style, ...props }) {
   const styles = useStyles();
   return (
     <View style={[styles.sides, styles.top, styles.bottom, styles.padded, style]} {...props} />
+  );
+}
+
+export function CardHeader({ leading, title, subtitle, trailing }) {
+  return (
+    <Row>
+      {leading}
+      <Column isFlexible>
+        <Text variant="bodyStrong">{title}</Text>
+        <Text variant="secondary">{subtitle}</Text>
+      </Column>
+      {trailing}
+    </Row>
   );
 }
 
@@ -24,6 +39,21 @@ export function RowGroup({ children, ...props }) {
         </Fragment>
       ))}
     </View>
+  );
+}
+
+/** A card of one ListRow, with `children` below it and outside its touch target. */
+export function RowCard({ row, gap = 'sm', children }) {
+  const styles = useStyles();
+  return (
+    <RowGroup>
+      <Column>
+        {row}
+        <Column gap={gap} style={styles.belowRow}>
+          {children}
+        </Column>
+      </Column>
+    </RowGroup>
   );
 }
 
@@ -53,5 +83,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderBottomRightRadius: radius.card,
   },
   padded: { padding: CARD_PADDING, gap: spacing.md },
+  belowRow: { paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING },
   divider: { marginHorizontal: CARD_PADDING },
 }));

@@ -1,0 +1,5 @@
+import { Text } from '../../shared/ui';
+
+export function QuotedNote({ note }) {
+  return note ? <Text variant="secondary">“{note}”</Text> : null;
+}
