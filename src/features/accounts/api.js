@@ -2,7 +2,7 @@ import { api } from '../../shared/api';
 import { sendAsMultipart } from '../../shared/api/multipart';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
-const TAGS = ['members'];
+const MEMBER_TAGS = ['members'];
 
 export const {
   useCreateCompanyMutation,
@@ -16,16 +16,16 @@ export const {
   useUpdateMemberMutation,
 } = api.enhanceEndpoints({
   endpoints: {
-    getCompany: { providesTags: TAGS },
-    listCompanies: { providesTags: TAGS, keepUnusedDataFor: 60 },
-    createCompany: { invalidatesTags: TAGS },
-    updateCompany: { invalidatesTags: TAGS },
-    deleteCompany: { invalidatesTags: TAGS },
-    inviteMember: { invalidatesTags: TAGS },
-    updateMember: { invalidatesTags: TAGS },
-    resendInvitation: { invalidatesTags: TAGS },
-    importMembers: sendAsMultipart({ invalidatesTags: TAGS }),
+    getCompany: { providesTags: MEMBER_TAGS },
+    listCompanies: { providesTags: MEMBER_TAGS, keepUnusedDataFor: 60 },
+    createCompany: { invalidatesTags: MEMBER_TAGS },
+    updateCompany: { invalidatesTags: MEMBER_TAGS },
+    deleteCompany: { invalidatesTags: MEMBER_TAGS },
+    inviteMember: { invalidatesTags: MEMBER_TAGS },
+    updateMember: { invalidatesTags: MEMBER_TAGS },
+    resendInvitation: { invalidatesTags: MEMBER_TAGS },
+    importMembers: sendAsMultipart({ invalidatesTags: MEMBER_TAGS }),
   },
 });
 
-export const useCompanyPages = createPagedQueryHook('listCompanies', { providesTags: TAGS });
+export const useCompanyPages = createPagedQueryHook('listCompanies', { providesTags: MEMBER_TAGS });

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { QueryList, RowCard } from '../../shared/ui';
 import { isAlertUnread, isVisitorWaiting } from './alertLabels';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';
-import { useReadOnOpen } from './useReadOnOpen';
 import { VisitorReply } from './VisitorReply';
 
 /** A member's front-desk alerts. Visitors who are still waiting come first, with the replies. */

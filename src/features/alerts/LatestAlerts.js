@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { isAlertUnread } from './alertLabels';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';
-import { useReadOnOpen } from './useReadOnOpen';
 
 /** Home's section of the most recent front-desk alerts. */
 export function LatestAlerts({ alerts }) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { createStyleHook, radius, useTheme } from '../../shared/theme';
 import { InlineBanner } from '../../shared/ui';
-import { useDownloadMailPhotoMutation } from './api';
+import { useDownloadMailPhotoMutation } from './photoDownload';
 
 export function MailPhoto({ alertId }) {
   const { t } = useTranslation();

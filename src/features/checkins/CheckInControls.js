@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useCooldown } from '../../shared/hooks/useCooldown';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { Column, StatusBadge, Text, WriteFeedback } from '../../shared/ui';
 import { CheckInToggle } from './CheckInToggle';
 import { useToggleCheckInMutation } from './hooks';
 import { formatSessionTimes } from './sessionLabels';
 import { SessionTimer } from './SessionTimer';
-import { useCooldown } from './useCooldown';
 
 // A double tap would otherwise check in and out, which bills 15 minutes.
 const COOLDOWN_MS = 1000;

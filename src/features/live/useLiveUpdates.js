@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../../shared/api';
 import { CACHE_TAGS } from '../../shared/api/baseApi';
+import { useIsForeground } from '../../shared/hooks/useIsForeground';
 import { useIsOnline } from '../../shared/state/network';
 import { openLiveConnection } from './liveConnection';
-import { useIsForeground } from './useIsForeground';
 
 const INVALIDATION_INTERVAL_MS = 500;
 const POLLING_INTERVAL_MS = 30_000;

@@ -1,13 +1,16 @@
 import { api } from '../../shared/api';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
-const providesTags = ['members', 'sessions'];
+const DIRECTORY_TAGS = ['members', 'sessions'];
 
 export const { useGetMemberQuery, useListMembersQuery } = api.enhanceEndpoints({
-  endpoints: { getMember: { providesTags }, listMembers: { providesTags, keepUnusedDataFor: 60 } },
+  endpoints: {
+    getMember: { providesTags: DIRECTORY_TAGS },
+    listMembers: { providesTags: DIRECTORY_TAGS, keepUnusedDataFor: 60 },
+  },
 });
 
 export const useMemberPages = createPagedQueryHook('listMembers', {
-  providesTags,
+  providesTags: DIRECTORY_TAGS,
   keepUnusedDataFor: 60,
 });

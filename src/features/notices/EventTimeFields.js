@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { buildTimeOptions } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { Button, DateField, SelectField } from '../../shared/ui';
-import { buildTimeOptions } from '../visitors/timeOptions';
 import { ALL_DAY_TIME } from './noticeLabels';
 
 const EVENT_HOURS = { opensAt: '07:00', closesAt: '23:00' };

@@ -1,7 +1,7 @@
 import { Card, CardHeader, IconCircle, Text, Touchable } from '../../shared/ui';
 import { UnreadDot } from '../alerts/UnreadDot';
 import { EventTime } from './EventTime';
-import { CATEGORY_ICONS, formatNoticeSubtitle } from './noticeLabels';
+import { NOTICE_ICONS, formatNoticeSubtitle } from './noticeLabels';
 
 /** @param {{ notice: import('../../shared/api').Schemas['NoticeRead'] }} props */
 export function NoticeCard({ notice, now, onPress }) {
@@ -9,7 +9,7 @@ export function NoticeCard({ notice, now, onPress }) {
     <Touchable onPress={() => onPress(notice)}>
       <Card>
         <CardHeader
-          leading={<IconCircle {...CATEGORY_ICONS[notice.category]} />}
+          leading={<IconCircle {...NOTICE_ICONS[notice.category]} />}
           title={notice.title}
           subtitle={formatNoticeSubtitle(notice, now)}
           trailing={notice.isUnread && <UnreadDot />}

@@ -7,7 +7,7 @@ import { useOfficeNow } from '../../shared/state/clock';
 import { ChipGroup, FieldFrame, FormField, FormScreen, InlineBanner } from '../../shared/ui';
 import { useCreateNoticeMutation, useUpdateNoticeMutation } from './api';
 import { EventTimeFields } from './EventTimeFields';
-import { ALL_DAY_TIME, CATEGORY_ICONS, formatCategory } from './noticeLabels';
+import { ALL_DAY_TIME, NOTICE_ICONS, formatCategory } from './noticeLabels';
 
 function buildDefaultValues({ category = 'notice', title = '', body = '', eventAt } = {}) {
   return {
@@ -50,7 +50,7 @@ export function NoticeForm({ notice, onSaved }) {
         <ChipGroup
           isWrapping
           label={t('notices.form.category')}
-          options={Object.keys(CATEGORY_ICONS).map((value) => ({
+          options={Object.keys(NOTICE_ICONS).map((value) => ({
             value,
             label: formatCategory(value),
           }))}

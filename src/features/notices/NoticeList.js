@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { QueryList } from '../../shared/ui';
-import { useReadOnOpen } from '../alerts/useReadOnOpen';
 import { useMarkNoticeReadMutation } from './api';
 import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';

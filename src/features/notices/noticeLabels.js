@@ -4,7 +4,7 @@ import { i18n } from '../../shared/i18n';
 /** The time of day of an `eventAt` that is only a date. */
 export const ALL_DAY_TIME = '00:00';
 
-export const CATEGORY_ICONS = {
+export const NOTICE_ICONS = {
   notice: { icon: 'bullhorn-outline', tone: 'blue' },
   event: { icon: 'calendar-star', tone: 'pink' },
   lecture: { icon: 'microphone-outline', tone: 'purple' },

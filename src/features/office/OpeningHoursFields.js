@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { buildTextOptions, HALF_HOUR_TIMES } from '../../shared/format';
 import {
   Button,
   CARD_PADDING,
@@ -14,10 +15,10 @@ import {
   SelectField,
   Text,
 } from '../../shared/ui';
-import { formatHours, formatWeekday, WEEKDAYS } from './officeLabels';
-import { TIME_OPTIONS } from './openingHours';
+import { formatOpeningHours, formatWeekday, WEEKDAYS } from './officeLabels';
 
 const DEFAULT_HOURS = { opensAt: '08:00', closesAt: '20:00' };
+const TIME_OPTIONS = buildTextOptions([...HALF_HOUR_TIMES, '24:00']);
 
 function WeekdayEditor({ hours, onChange, onCopy }) {
   const { t } = useTranslation();
@@ -88,7 +89,7 @@ export function OpeningHoursFields({ control }) {
         <ListRow
           aria-expanded={isExpanded}
           title={formatWeekday(weekday)}
-          value={hours && formatHours(hours)}
+          value={hours && formatOpeningHours(hours)}
           badge={!hours && { label: t('office.hours.closed') }}
           trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
           onPress={() => setExpandedWeekday(isExpanded ? null : weekday)}

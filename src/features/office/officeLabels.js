@@ -21,7 +21,7 @@ export function formatWeekday(weekday, patternName = 'weekday') {
   return formatDate(addDays(REFERENCE_MONDAY, weekday), patternName);
 }
 
-export function formatHours(hours) {
+export function formatOpeningHours(hours) {
   return hours ? `${hours.opensAt}–${hours.closesAt}` : i18n.t('office.hours.closed');
 }
 
@@ -30,8 +30,8 @@ export function formatOpeningWeek(openingHours) {
   const runs = [];
   for (const hours of openingHours) {
     const run = runs.at(-1);
-    if (run?.last === hours.weekday - 1 && run.text === formatHours(hours)) run.last += 1;
-    else runs.push({ first: hours.weekday, last: hours.weekday, text: formatHours(hours) });
+    if (run?.last === hours.weekday - 1 && run.text === formatOpeningHours(hours)) run.last += 1;
+    else runs.push({ first: hours.weekday, last: hours.weekday, text: formatOpeningHours(hours) });
   }
   const lines = runs.map(({ first, last, text }) => {
     const names = [...new Set([first, last])].map((day) => formatWeekday(day, 'shortWeekday'));

@@ -1,12 +1,6 @@
 import { getWeekday } from '../../shared/format';
 import { useGetOfficeQuery } from './api';
 
-/** "00:00" to "24:00", in 30-minute steps. */
-export const TIME_OPTIONS = Array.from({ length: 49 }, (_, index) => {
-  const value = `${String(Math.floor(index / 2)).padStart(2, '0')}:${index % 2 ? '30' : '00'}`;
-  return { value, label: value };
-});
-
 /** Returns the cached office settings, or undefined while they load. */
 export function useOffice() {
   return useGetOfficeQuery(undefined, { refetchOnMountOrArgChange: false }).data;

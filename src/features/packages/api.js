@@ -1,8 +1,8 @@
 import { api } from '../../shared/api';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
-const providesTags = ['packages'];
-const invalidatesTags = ['charges', 'packages'];
+const PACKAGE_TAGS = ['packages'];
+const WRITE_TAGS = ['charges', 'packages'];
 
 export const {
   useCreatePackageMutation,
@@ -11,14 +11,14 @@ export const {
   useUpdatePackageMutation,
 } = api.enhanceEndpoints({
   endpoints: {
-    getPackage: { providesTags },
-    createPackage: { invalidatesTags },
-    updatePackage: { invalidatesTags },
-    deletePackage: { invalidatesTags },
+    getPackage: { providesTags: PACKAGE_TAGS },
+    createPackage: { invalidatesTags: WRITE_TAGS },
+    updatePackage: { invalidatesTags: WRITE_TAGS },
+    deletePackage: { invalidatesTags: WRITE_TAGS },
   },
 });
 
-export const usePackagePages = createPagedQueryHook('listPackages', { providesTags });
+export const usePackagePages = createPagedQueryHook('listPackages', { providesTags: PACKAGE_TAGS });
 
 export const useOfficePackagePages = createPagedQueryHook('listOfficePackages', {
   providesTags: ['members', 'packages'],

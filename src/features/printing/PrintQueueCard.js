@@ -2,12 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useShareDownloadMutation } from '../../shared/api/download';
 import { formatCents, getFirstName, joinDetails } from '../../shared/format';
+import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useTheme } from '../../shared/theme';
 import { Icon, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
 import { QuotedNote } from '../queues/QuotedNote';
-import { useCardWrite } from '../queues/useCardWrite';
 import { useUpdatePrintJobMutation } from './api';
 import { FileRow } from './FileRow';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
@@ -21,7 +21,7 @@ const NEXT_STEPS = {
 function PrintFile({ job, isDeleted }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const download = useCardWrite(useShareDownloadMutation());
+  const download = useSnackbarWrite(useShareDownloadMutation());
   const settings = joinDetails(
     job.color ? t('printing.color') : t('printing.mono'),
     job.duplex ? t('printing.duplex') : t('printing.simplex'),

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
-import { getFirstName, joinDetails } from '../../shared/format';
+import { buildTextOptions, getFirstName, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { ChipGroup, ConfirmSheet, FormField } from '../../shared/ui';
 import { useUpdatePrintJobMutation } from './api';
@@ -32,7 +32,7 @@ export function RejectionSheet({ job, onClose }) {
       <ChipGroup
         isWrapping
         label={t('printing.reject.commonReasons')}
-        options={commonReasons.map((text) => ({ value: text, label: text }))}
+        options={buildTextOptions(commonReasons)}
         value={reason}
         onChange={(text) => form.setValue('reason', text, { shouldValidate: true })}
       />

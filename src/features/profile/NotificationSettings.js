@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../shared/api/apiError';
-import { useWrite } from '../../shared/hooks/useWrite';
+import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
 import { useCurrentMember } from '../../shared/state/session';
-import { useShowSnackbar } from '../../shared/state/snackbar';
 import { RowGroup, SectionHeader, SwitchRow, WriteFeedback } from '../../shared/ui';
 import { NotificationsOffBanner } from '../push/NotificationsOffBanner';
 import { useUpdateProfileMutation } from './api';
@@ -20,12 +18,9 @@ const CATEGORIES = [
 function NotificationSwitch({ category }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const showSnackbar = useShowSnackbar();
   const isEnabled = useCurrentMember().prefs[category];
   const [updateProfile, result] = useUpdateProfileMutation();
-  const save = useWrite([updateProfile, result], {
-    onError: (error) => showSnackbar(getErrorMessage(error), { isError: true }),
-  });
+  const save = useSnackbarWrite([updateProfile, result]);
   return (
     <SwitchRow
       title={t(`profile.notifications.${category}.title`)}

@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { api } from '../../shared/api';
 import { useServices } from '../../shared/config/services';
+import { useIsForeground } from '../../shared/hooks/useIsForeground';
 import { useIsOnline } from '../../shared/state/network';
-import { useIsForeground } from '../live/useIsForeground';
 import { useRegisterPushTokenMutation } from './api';
 import { usePushPermission } from './permission';
 

@@ -1,8 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { useIsForeground } from '../../shared/hooks/useIsForeground';
 import { sessionStarted } from '../../shared/state/session';
-import { useIsForeground } from '../live/useIsForeground';
 
 export const pushPermissionSlice = createSlice({
   name: 'pushPermission',

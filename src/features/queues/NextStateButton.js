@@ -1,9 +1,10 @@
+import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { WriteButton } from '../../shared/ui';
-import { useCardWrite } from './useCardWrite';
 
 /** Moves the entry `id` to `state` in one tap, then stays disabled until the list has reloaded. */
 export function NextStateButton({ mutation, id, state, successMessage, ...buttonProps }) {
-  const write = useCardWrite(mutation, { successMessage });
+  // After a lost race the card leaves the list, so it cannot show the error itself.
+  const write = useSnackbarWrite(mutation, { successMessage });
   return (
     <WriteButton
       isCompact

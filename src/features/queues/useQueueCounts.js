@@ -1,8 +1,4 @@
-import { api } from '../../shared/api';
-
-const { useGetQueueCountsQuery } = api.enhanceEndpoints({
-  endpoints: { getQueueCounts: { providesTags: ['orders', 'printJobs'] } },
-});
+import { useGetQueueCountsQuery } from './api';
 
 /** @returns {Partial<import('../../shared/api').Schemas['QueueCountsRead']>} */
 export function useQueueCounts() {

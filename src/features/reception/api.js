@@ -2,7 +2,7 @@ import { api } from '../../shared/api';
 import { sendAsMultipart } from '../../shared/api/multipart';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
-const providesTags = ['alerts'];
+const ALERT_TAGS = ['alerts'];
 
 export const {
   useCollectMailMutation,
@@ -11,12 +11,16 @@ export const {
   useWithdrawAlertMutation,
 } = api.enhanceEndpoints({
   endpoints: {
-    collectMail: { invalidatesTags: ['alerts'] },
-    createAlert: { invalidatesTags: ['alerts'] },
-    createMailWithPhoto: sendAsMultipart({ invalidatesTags: ['alerts'] }),
+    collectMail: { invalidatesTags: ALERT_TAGS },
+    createAlert: { invalidatesTags: ALERT_TAGS },
+    createMailWithPhoto: sendAsMultipart({ invalidatesTags: ALERT_TAGS }),
     withdrawAlert: { invalidatesTags: ['alerts', 'messages'] },
   },
 });
 
-export const useTodayEntryPages = createPagedQueryHook('listTodayEntries', { providesTags });
-export const useWaitingMailPages = createPagedQueryHook('listWaitingMail', { providesTags });
+export const useTodayEntryPages = createPagedQueryHook('listTodayEntries', {
+  providesTags: ALERT_TAGS,
+});
+export const useWaitingMailPages = createPagedQueryHook('listWaitingMail', {
+  providesTags: ALERT_TAGS,
+});

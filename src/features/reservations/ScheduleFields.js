@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { addMinutes, getTimeOfDay } from '../../shared/format';
+import { addMinutes, buildTextOptions, getTimeOfDay } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, Column, DateField, Row, SelectField, Text } from '../../shared/ui';
 import { useIsClosedOn } from '../office/openingHours';
@@ -36,7 +36,7 @@ export function ScheduleFields({ selection }) {
             label={t('reservations.form.start')}
             text={selection.startTime}
             value={selection.startTime}
-            options={startTimes.map((time) => ({ value: time, label: time }))}
+            options={buildTextOptions(startTimes)}
             emptyMessage={t('reservations.form.noFreeStart')}
             onChange={selection.selectStartTime}
           />

@@ -1,7 +1,7 @@
 import { api } from '../../shared/api';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
-const TAGS = ['rooms'];
+const ROOM_TAGS = ['rooms'];
 
 export const {
   useCreateRoomMutation,
@@ -10,14 +10,14 @@ export const {
   useUpdateRoomMutation,
 } = api.enhanceEndpoints({
   endpoints: {
-    getRoom: { providesTags: TAGS },
-    createRoom: { invalidatesTags: TAGS },
-    updateRoom: { invalidatesTags: TAGS },
-    deleteRoom: { invalidatesTags: TAGS },
+    getRoom: { providesTags: ROOM_TAGS },
+    createRoom: { invalidatesTags: ROOM_TAGS },
+    updateRoom: { invalidatesTags: ROOM_TAGS },
+    deleteRoom: { invalidatesTags: ROOM_TAGS },
   },
 });
 
-export const useRoomPages = createPagedQueryHook('listRooms', { providesTags: TAGS });
+export const useRoomPages = createPagedQueryHook('listRooms', { providesTags: ROOM_TAGS });
 export const useRoomReservationPages = createPagedQueryHook('listRoomReservations', {
   providesTags: ['reservations'],
 });

@@ -1,18 +1,15 @@
-import { formatDay } from '../../shared/format';
+import { buildTextOptions, formatDay, HALF_HOUR_TIMES } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { Column, DateField, Row, SelectField } from '../../shared/ui';
-import { findOpeningHours, TIME_OPTIONS, useOffice } from '../office/openingHours';
-
-// A timestamp cannot have the last option, 24:00.
-const TIMESTAMP_TIME_OPTIONS = TIME_OPTIONS.slice(0, -1);
+import { findOpeningHours, useOffice } from '../office/openingHours';
 
 /** `value` is { day, time }. The times offered are within the day's opening hours, if it has any. */
 export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMessage, onChange }) {
   const today = useOfficeToday();
   const office = useOffice();
   const hours = office && findOpeningHours(office, value.day);
-  const timeOptions = TIMESTAMP_TIME_OPTIONS.filter(
-    ({ value: time }) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
+  const times = HALF_HOUR_TIMES.filter(
+    (time) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
   );
   return (
     <Row align="flex-start">
@@ -31,7 +28,7 @@ export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMess
           label={timeLabel}
           text={value.time}
           value={value.time}
-          options={timeOptions}
+          options={buildTextOptions(times)}
           errorMessage={errorMessage}
           onChange={(time) => onChange({ ...value, time })}
         />

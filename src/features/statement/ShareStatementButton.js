@@ -1,18 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { getErrorMessage } from '../../shared/api/apiError';
 import { useShareDownloadMutation } from '../../shared/api/download';
-import { useWrite } from '../../shared/hooks/useWrite';
+import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
-import { useShowSnackbar } from '../../shared/state/snackbar';
 import { IconButton } from '../../shared/ui';
 
 export function ShareStatementButton({ month, memberId }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const showSnackbar = useShowSnackbar();
-  const share = useWrite(useShareDownloadMutation(), {
-    onError: (error) => showSnackbar(getErrorMessage(error), { isError: true }),
-  });
+  const share = useSnackbarWrite(useShareDownloadMutation());
   const fileName = t('statement.fileName', { month });
   return (
     <IconButton

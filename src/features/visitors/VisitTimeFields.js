@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { buildTimeOptions } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { DateField, SelectField } from '../../shared/ui';
 import { findOpeningHours, useIsClosedOn, useOffice } from '../office/openingHours';
-import { buildTimeOptions } from './timeOptions';
 
 const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
 

@@ -5,7 +5,7 @@ import { ManualLineFields } from '../../features/charges/ManualLineFields';
 import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
 import { MemberField } from '../../features/charges/MemberField';
 import { useTargetMember } from '../../features/members/useTargetMember';
-import { formatCents } from '../../shared/format';
+import { buildTextOptions, formatCents } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useCurrentMember } from '../../shared/state/session';
 import { ChipGroup, FormScreen, InlineBanner } from '../../shared/ui';
@@ -46,7 +46,7 @@ export function ChargeFormScreen({ navigation }) {
             <ChipGroup
               isWrapping
               label={t('charges.suggestions')}
-              options={serviceLabels.map((value) => ({ value, label: value }))}
+              options={buildTextOptions(serviceLabels)}
               value={label}
               onChange={(value) =>
                 form.setValue('line.label', value, { shouldDirty: true, shouldValidate: true })

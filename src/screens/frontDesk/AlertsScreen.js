@@ -10,6 +10,7 @@ import { UnreadSummary } from '../../features/alerts/UnreadSummary';
 import { useMarkAllNoticesReadMutation, useNoticePages } from '../../features/notices/api';
 import { NoticeList } from '../../features/notices/NoticeList';
 import { NotificationsOffBanner } from '../../features/push/NotificationsOffBanner';
+import { combineRefetch } from '../../shared/api/combineRefetch';
 import { joinDetails } from '../../shared/format';
 import { LinkButton, Row, Screen, SegmentedControl } from '../../shared/ui';
 
@@ -39,12 +40,9 @@ export function AlertsScreen({ navigation, route }) {
   };
   const sectionName = route.params?.section === 'notices' ? 'notices' : 'frontDesk';
   const { List, markAllMutation, unreadCount } = sections[sectionName];
-  const allQueries = [countsQuery, sections.frontDesk.query, sections.notices.query];
+  const otherSection = sectionName === 'notices' ? sections.frontDesk : sections.notices;
   // The counts and both lists are refetched together, so that they agree.
-  const query = {
-    ...sections[sectionName].query,
-    refetch: () => Promise.all(allQueries.map(({ refetch }) => refetch())),
-  };
+  const query = combineRefetch(sections[sectionName].query, otherSection.query, countsQuery);
 
   return (
     <Screen

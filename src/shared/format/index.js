@@ -1,4 +1,5 @@
 export * from './dates';
 export * from './money';
 export * from './officeTime';
+export * from './options';
 export * from './text';

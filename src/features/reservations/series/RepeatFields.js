@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../../shared/api';
-import { addDays, formatShortDate } from '../../../shared/format';
+import { addDays, buildTextOptions, formatShortDate } from '../../../shared/format';
 import { useOfficeToday } from '../../../shared/state/clock';
 import { RowGroup, SelectField, SwitchRow } from '../../../shared/ui';
 
@@ -31,7 +31,7 @@ export function RepeatFields({ firstDay, weekCount, onChange }) {
             day: formatShortDate(addDays(firstDay, (weekCount - 1) * 7), today),
           })}
           value={weekCount}
-          options={WEEK_COUNTS.map((value) => ({ value, label: String(value) }))}
+          options={buildTextOptions(WEEK_COUNTS)}
           onChange={onChange}
         />
       )}

@@ -6,7 +6,7 @@ import { IconButton } from './IconButton';
 
 const BUTTON_PROPS = { isFilled: true, fill: 'primaryContainer', color: 'primary' };
 
-/** At 0 only the plus button shows. `label` names the counted thing for screen readers. */
+/** At 0 only the plus button shows. `label` names the quantity for screen readers. */
 export function QuantityStepper({ label, value, min = 0, max, onChange }) {
   const { t } = useTranslation();
   return (

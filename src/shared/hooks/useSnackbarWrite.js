@@ -2,8 +2,8 @@ import { getErrorMessage } from '../../shared/api/apiError';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useShowSnackbar } from '../../shared/state/snackbar';
 
-/** A `useWrite` that reports failure in the snackbar: after a lost race its card leaves the list. */
-export function useCardWrite(mutation, options) {
+/** A `useWrite` that reports failure in the snackbar, for a control that has no WriteFeedback. */
+export function useSnackbarWrite(mutation, options) {
   const showSnackbar = useShowSnackbar();
   return useWrite(mutation, {
     ...options,
