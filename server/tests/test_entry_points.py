@@ -31,7 +31,7 @@ async def unmarked_database_url(worker_id):
     return database_url
 
 
-async def run_command(database_url, command):
+async def invoke_cli(database_url, command):
     runner = CliRunner(env={"DATABASE_URL": database_url, "BCRYPT_ROUNDS": "4"})
     return await asyncio.to_thread(runner.invoke, main, command)
 
@@ -54,7 +54,7 @@ async def test_production_app_has_no_dev_route(anonymous):
 
 
 async def test_create_office_creates_the_first_admin(unmarked_database_url):
-    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+    await invoke_cli(unmarked_database_url, CREATE_OFFICE_COMMAND)
 
     async with open_connection(unmarked_database_url) as connection:
         (row,) = await connection.fetch("SELECT email, role FROM members")
@@ -62,21 +62,21 @@ async def test_create_office_creates_the_first_admin(unmarked_database_url):
 
 
 async def test_create_office_refuses_a_second_office(unmarked_database_url):
-    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+    await invoke_cli(unmarked_database_url, CREATE_OFFICE_COMMAND)
 
-    result = await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+    result = await invoke_cli(unmarked_database_url, CREATE_OFFICE_COMMAND)
 
     assert "already holds the office" in result.output
 
 
 async def test_create_office_names_an_invalid_option(unmarked_database_url):
-    result = await run_command(unmarked_database_url, f"{CREATE_OFFICE_COMMAND} --time-zone Mars")
+    result = await invoke_cli(unmarked_database_url, f"{CREATE_OFFICE_COMMAND} --time-zone Mars")
 
     assert "--time-zone: This time zone is not known." in result.output
 
 
 async def test_dev_entry_point_refuses_an_unmarked_database_with_members(unmarked_database_url):
-    await run_command(unmarked_database_url, CREATE_OFFICE_COMMAND)
+    await invoke_cli(unmarked_database_url, CREATE_OFFICE_COMMAND)
 
     with pytest.raises(SystemExit, match="not marked as a development database"):
         await prepare_database(unmarked_database_url)

@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from mezanino.auth.accounts import update_account
-from mezanino.members.administration import LastAdminError
+from mezanino.members.errors import LastAdminError
 from mezanino.members.models import Member, Role
 from mezanino.members.schemas import MemberUpdate
 from mezanino.office.context import open_context

@@ -102,7 +102,7 @@ async def test_response_carries_the_office_offset(member, room):
     assert response.json()["start"] == "2027-01-12T10:00:00-03:00"
 
 
-async def test_staff_booking_for_a_member_is_audited(staff, member, room, runtime):
+async def test_staff_reservation_for_a_member_is_audited(staff, member, room, runtime):
     await create_reservation(staff, room, memberId=member.id)
 
     (entry,) = await fetch_rows(runtime, AuditEntry)

@@ -76,7 +76,7 @@ async def test_unexpected_price_is_refused_with_a_new_quote(member, room):
     assert response.json()["quote"]["priceCents"] == 9000
 
 
-async def test_quote_gives_the_balance_after_the_booking(member, room):
+async def test_quote_gives_the_balance_after_the_reservation(member, room):
     await create_package(member, total_minutes=600)
 
     assert (await get_quote(member, room, "10:00", "11:30"))["packageRemainingMinutes"] == 510

@@ -4,11 +4,10 @@ from uuid import UUID, uuid4
 from sqlalchemy import update
 
 from mezanino.audit.service import AuditAction, record_audit_entry
+from mezanino.charges.errors import CreditForbiddenError
 from mezanino.charges.models import Charge, ChargeKind
 from mezanino.charges.schemas import ChargeCreate
-from mezanino.core.errors import ForbiddenError
 from mezanino.core.events import Topic, publish_event
-from mezanino.core.i18n import LocalizedText
 from mezanino.members.access import Actor
 from mezanino.members.models import Role
 from mezanino.members.service import lock_member
@@ -24,12 +23,6 @@ CREDIT_CREATED = AuditAction(
     en="Added a credit of {amount_cents:money}",
     pt="Lançou um crédito de {amount_cents:money}",
 )
-
-
-class CreditForbiddenError(ForbiddenError):
-    message = LocalizedText(
-        en="Only an admin can enter a credit.", pt="Só a administração pode lançar um crédito."
-    )
 
 
 def record_charge(

@@ -21,7 +21,7 @@ from mezanino.front_desk.schemas import (
     VisitorReplyCreate,
     WaitingMailPage,
 )
-from mezanino.inbox.pushes import push_alert
+from mezanino.inbox.pushes import enqueue_alert_push
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 
@@ -41,7 +41,7 @@ async def create_alert(
     body: AlertCreate, context: ContextDep, _actor: StaffDep, idempotency: IdempotencyDep
 ) -> AlertRead:
     alert = await service.create_alert(context, create=body)
-    await push_alert(context, alert=alert)
+    await enqueue_alert_push(context, alert=alert)
     return await idempotency.save_result(AlertRead.model_validate(alert))
 
 
@@ -73,7 +73,7 @@ async def create_mail_with_photo(
         create=AlertCreate(kind=AlertKind.MAIL, **form.model_dump(exclude={"file"})),
         photo_path=await service.store_photo(context, photo=form.file),
     )
-    await push_alert(context, alert=alert)
+    await enqueue_alert_push(context, alert=alert)
     return await idempotency.save_result(AlertRead.model_validate(alert))
 
 
@@ -107,7 +107,7 @@ async def collect_mail(id: UUID, context: ContextDep, actor: StaffDep) -> AlertR
 
 
 @router.get("/alerts/{id}/photo", response_class=FileResponse)
-async def get_alert_photo(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
+async def download_alert_photo(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
     alert = await service.get_alert(context, actor=actor, alert_id=id)
     if alert.photo_path is None:
         raise NotFoundError(alert_id=id, photo_path=None)
@@ -129,5 +129,5 @@ async def create_message(
     body: MessageCreate, context: ContextDep, actor: StaffDep, idempotency: IdempotencyDep
 ) -> MessageRead:
     message, alert = await service.create_message(context, actor=actor, create=body)
-    await push_alert(context, alert=alert)
+    await enqueue_alert_push(context, alert=alert)
     return await idempotency.save_result(MessageRead.model_validate(message))

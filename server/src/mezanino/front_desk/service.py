@@ -61,16 +61,16 @@ async def create_message(
 
 
 async def get_alert(
-    context: ServiceContext, *, actor: Actor, alert_id: UUID, for_update: bool = False
+    context: ServiceContext, *, actor: Actor, alert_id: UUID, lock: bool = False
 ) -> Alert:
-    alert = await context.db_session.get(Alert, alert_id, with_for_update=for_update)
+    alert = await context.db_session.get(Alert, alert_id, with_for_update=lock)
     if alert is None or not actor.can_access(alert.member_id):
         raise NotFoundError(alert_id=alert_id)
     return alert
 
 
 async def mark_alert_read(context: ServiceContext, *, actor: Actor, alert_id: UUID) -> Alert:
-    alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
+    alert = await get_alert(context, actor=actor, alert_id=alert_id, lock=True)
     if alert.read_at is None:
         alert.read_at = context.now
         publish_alert_change(context, alert)
@@ -97,7 +97,7 @@ async def reply_to_alert(
     context: ServiceContext, *, actor: Actor, alert_id: UUID, reply: VisitorReply
 ) -> Alert:
     """Set or replace the reply to a visitor alert."""
-    alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
+    alert = await get_alert(context, actor=actor, alert_id=alert_id, lock=True)
     if alert.reply_until is None or context.now >= alert.reply_until:
         raise ReplyClosedError(kind=alert.kind, reply_until=alert.reply_until)
     alert.reply = reply
@@ -106,7 +106,7 @@ async def reply_to_alert(
 
 
 async def collect_mail(context: ServiceContext, *, actor: Actor, alert_id: UUID) -> Alert:
-    alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
+    alert = await get_alert(context, actor=actor, alert_id=alert_id, lock=True)
     if alert.kind is not AlertKind.MAIL or alert.collected_at:
         raise MailNotWaitingError(kind=alert.kind, collected_at=alert.collected_at)
     alert.collected_at = context.now
@@ -116,7 +116,7 @@ async def collect_mail(context: ServiceContext, *, actor: Actor, alert_id: UUID)
 
 async def withdraw_alert(context: ServiceContext, *, actor: Actor, alert_id: UUID) -> Alert:
     """Delete an alert with its message, its photo and its unsent pushes."""
-    alert = await get_alert(context, actor=actor, alert_id=alert_id, for_update=True)
+    alert = await get_alert(context, actor=actor, alert_id=alert_id, lock=True)
     await context.db_session.delete(alert)
     await context.db_session.flush()
     await cancel_pushes(context, record_id=alert.id)

@@ -5,9 +5,8 @@ import asyncio
 from fastapi import APIRouter
 from sqlalchemy import select
 
-from mezanino.core.errors import UnavailableError
-from mezanino.core.i18n import LocalizedText
 from mezanino.core.runtime import RuntimeDep
+from mezanino.health.errors import JobsStoppedError
 from mezanino.health.heartbeat import get_job_status
 from mezanino.health.schemas import StatusRead
 from mezanino.office.context import ContextDep
@@ -15,13 +14,6 @@ from mezanino.office.context import ContextDep
 READINESS_TIMEOUT_SECONDS = 5
 
 router = APIRouter(tags=["health"])
-
-
-class JobsStoppedError(UnavailableError):
-    code = "jobs_stopped"
-    message = LocalizedText(
-        en="Scheduled jobs have stopped.", pt="As tarefas automáticas estão paradas."
-    )
 
 
 @router.get("/health")

@@ -14,7 +14,7 @@ from mezanino.notifications.service import NotificationTemplate, Push, enqueue_p
 from mezanino.office.context import ServiceContext
 
 VERBATIM_BODY = LocalizedText(en="{body}", pt="{body}")
-ALERT_TEMPLATES = {
+ALERT_PUSHES = {
     AlertKind.CALL: NotificationTemplate(
         title=LocalizedText(en="{sender} called", pt="{sender} ligou"),
         body=VERBATIM_BODY,
@@ -31,12 +31,12 @@ ALERT_TEMPLATES = {
         time_to_live=timedelta(days=2),
     ),
 }
-MESSAGE_TEMPLATE = NotificationTemplate(
+MESSAGE_PUSH = NotificationTemplate(
     title=LocalizedText(en="{sender} left a message", pt="{sender} deixou um recado"),
     body=VERBATIM_BODY,
     time_to_live=timedelta(days=1),
 )
-NOTICE_TEMPLATE = NotificationTemplate(
+NOTICE_PUSH = NotificationTemplate(
     title=LocalizedText(en="{title}", pt="{title}"),
     body=VERBATIM_BODY,
     time_to_live=timedelta(days=1),
@@ -51,12 +51,12 @@ NOTICE_RECIPIENTS_STATEMENT = select(Member.id, UNREAD_ALERT_COUNT + UNREAD_NOTI
 )
 
 
-async def push_alert(context: ServiceContext, *, alert: Alert) -> None:
+async def enqueue_alert_push(context: ServiceContext, *, alert: Alert) -> None:
     unread_counts = await get_unread_counts(context, member_id=alert.member_id)
     push = Push(
         member_id=alert.member_id,
         record_id=alert.id,
-        template=MESSAGE_TEMPLATE if alert.message_id else ALERT_TEMPLATES[alert.kind],
+        template=MESSAGE_PUSH if alert.message_id else ALERT_PUSHES[alert.kind],
         values={"sender": alert.sender, "body": alert.detail or DEFAULT_ALERT_BODIES[alert.kind]},
         link="/alerts?section=frontDesk",
         badge=unread_counts.total,
@@ -64,7 +64,7 @@ async def push_alert(context: ServiceContext, *, alert: Alert) -> None:
     await enqueue_pushes(context, [push], preference=Member.notify_front_desk)
 
 
-async def push_notice(context: ServiceContext, *, notice: Notice) -> None:
+async def enqueue_notice_pushes(context: ServiceContext, *, notice: Notice) -> None:
     recipients = await context.db_session.execute(
         NOTICE_RECIPIENTS_STATEMENT, build_unread_parameters(context)
     )
@@ -72,7 +72,7 @@ async def push_notice(context: ServiceContext, *, notice: Notice) -> None:
         Push(
             member_id=member_id,
             record_id=notice.id,
-            template=NOTICE_TEMPLATE,
+            template=NOTICE_PUSH,
             values={"title": notice.title, "body": notice.body},
             link="/alerts?section=notices",
             badge=unread_count,

@@ -1,6 +1,5 @@
 """Month close."""
 
-from datetime import date
 from uuid import uuid4
 
 from sqlalchemy import select
@@ -15,6 +14,7 @@ from mezanino.invoices.schemas import BillingRunCreate
 from mezanino.invoices.uninvoiced import match_uninvoiced
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
+from mezanino.office.calendar import get_first_day
 from mezanino.office.context import ServiceContext
 
 
@@ -43,7 +43,7 @@ async def create_billing_run(
         context,
         MONTH_CLOSED,
         actor_id=actor.id,
-        first_day=date.fromisoformat(f"{create.month}-01"),
+        first_day=get_first_day(create.month),
         invoice_count=billing_run.invoice_count,
         total_cents=billing_run.total_cents,
     )

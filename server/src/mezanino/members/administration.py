@@ -6,12 +6,12 @@ from uuid import UUID
 from sqlalchemy import exists, select
 
 from mezanino.audit.service import AuditAction, record_audit_entry
-from mezanino.core.errors import ConflictError
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.i18n import LocalizedText
 from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.members.companies import lock_company
+from mezanino.members.errors import EmailTakenError, LastAdminError
 from mezanino.members.models import Member, Role
 from mezanino.members.schemas import MemberCreate, MemberUpdate
 from mezanino.office.context import ServiceContext
@@ -46,22 +46,6 @@ PAYER_CHANGED = AuditAction(
     en="Changed the company that is billed",
     pt="Alterou a empresa que recebe as faturas",
 )
-
-
-class EmailTakenError(ConflictError):
-    code = "email_taken"
-    field = "email"
-    message = LocalizedText(
-        en="Another account already uses this e-mail.", pt="Outra conta já usa este e-mail."
-    )
-
-
-class LastAdminError(ConflictError):
-    code = "last_admin"
-    message = LocalizedText(
-        en="This is the last admin who can sign in. Make someone else an admin first.",
-        pt="Esta é a última conta de administração ativa. Dê esse perfil a outra pessoa antes.",
-    )
 
 
 async def require_unused_email(context: ServiceContext, *, email: str) -> None:

@@ -4,12 +4,11 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.orm import Bundle
 
-from mezanino.core.errors import ConflictError, NotFoundError
 from mezanino.core.events import Topic, publish_event
-from mezanino.core.i18n import LocalizedText
 from mezanino.core.pagination import Page, fetch_page
 from mezanino.core.search import match_search_query
 from mezanino.core.updates import apply_changes
+from mezanino.members.errors import CompanyHasMembersError, CompanyNotFoundError
 from mezanino.members.models import Company, Member
 from mezanino.members.schemas import (
     CompanyCreate,
@@ -21,20 +20,6 @@ from mezanino.office.context import ServiceContext
 
 MEMBER_COUNT = select(func.count()).where(Member.company_id == Company.id).label("member_count")
 COMPANY_ROW: Bundle[Any] = Bundle("company", *Company.__table__.columns, MEMBER_COUNT)
-
-
-class CompanyNotFoundError(NotFoundError):
-    code = "company_not_found"
-    message = LocalizedText(en="This company no longer exists.", pt="Esta empresa não existe mais.")
-
-
-class CompanyHasMembersError(ConflictError):
-    code = "company_has_members"
-    message = LocalizedText(
-        en="Members are still billed to this company ({member_count}). Change their company first.",
-        pt="Ainda há membros faturados para esta empresa ({member_count}). "
-        "Altere a empresa deles antes.",
-    )
 
 
 async def lock_company(context: ServiceContext, *, company_id: UUID) -> Company:

@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from mezanino.auth.dependencies import ActorDep, IdempotencyDep, StaffDep
 from mezanino.core.pagination import Page, PageQuery
-from mezanino.inbox.pushes import push_notice
+from mezanino.inbox.pushes import enqueue_notice_pushes
 from mezanino.notices import queries, service
 from mezanino.notices.schemas import NoticeCreate, NoticeRead, NoticeUpdate
 from mezanino.office.context import ContextDep
@@ -26,7 +26,7 @@ async def create_notice(
 ) -> NoticeRead:
     """Post a notice. Its pushes are queued here, and sent after the response."""
     notice = await service.create_notice(context, actor=actor, create=body)
-    await push_notice(context, notice=notice)
+    await enqueue_notice_pushes(context, notice=notice)
     return await idempotency.save_result(NoticeRead.build_from(notice, is_unread=False))
 
 

@@ -5,6 +5,7 @@ from sqlalchemy.dialects.postgresql import insert
 
 from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
+from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
 from mezanino.notices.models import Notice, NoticeReceipt
@@ -33,8 +34,7 @@ async def update_notice(
     context: ServiceContext, *, notice_id: UUID, update: NoticeUpdate
 ) -> Notice:
     notice = await lock_notice(context, notice_id=notice_id)
-    for name, value in update.get_changes().items():
-        setattr(notice, name, value)
+    apply_changes(notice, update.get_changes())
     publish_event(context.db_session, Topic.NOTICES, member_id=None)
     return notice
 

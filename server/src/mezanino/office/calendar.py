@@ -37,9 +37,17 @@ def get_day_interval(office: OfficeSettings, day: date) -> Interval:
     return Interval(build_timestamp(office, day), build_timestamp(office, day, "24:00"))
 
 
+def get_month(day: date) -> str:
+    return f"{day:%Y-%m}"
+
+
+def get_first_day(month: str) -> date:
+    return date.fromisoformat(f"{month}-01")
+
+
 def get_month_interval(office: OfficeSettings, month: str) -> Interval:
     """Return the interval of `month`, given as YYYY-MM."""
-    first_day = date.fromisoformat(f"{month}-01")
+    first_day = get_first_day(month)
     next_first_day = (first_day + timedelta(days=31)).replace(day=1)
     return Interval(build_timestamp(office, first_day), build_timestamp(office, next_first_day))
 

@@ -7,7 +7,7 @@ from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
 from mezanino.core.pagination import Page
 from mezanino.office.context import ContextDep
 from mezanino.orders import items
-from mezanino.orders.schemas import ItemCreate, ItemDeletionRead, ItemQuery, ItemRead, ItemUpdate
+from mezanino.orders.schemas import DeletedItemRead, ItemCreate, ItemQuery, ItemRead, ItemUpdate
 
 router = APIRouter(prefix="/items", tags=["orders"])
 
@@ -38,5 +38,5 @@ async def update_item(id: UUID, body: ItemUpdate, context: ContextDep, actor: Ad
 
 
 @router.delete("/{id}")
-async def delete_item(id: UUID, context: ContextDep, actor: AdminDep) -> ItemDeletionRead:
+async def delete_item(id: UUID, context: ContextDep, actor: AdminDep) -> DeletedItemRead:
     return await items.delete_item(context, actor=actor, item_id=id)

@@ -7,11 +7,12 @@ from sqlalchemy import exists, select
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.pagination import Page, fetch_page
+from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.office.context import ServiceContext
 from mezanino.orders.errors import ItemNotFoundError
 from mezanino.orders.models import Item, Order
-from mezanino.orders.schemas import ItemCreate, ItemDeletionRead, ItemQuery, ItemRead, ItemUpdate
+from mezanino.orders.schemas import DeletedItemRead, ItemCreate, ItemQuery, ItemRead, ItemUpdate
 
 ITEM_CREATED = AuditAction(
     code="item.created",
@@ -63,23 +64,21 @@ async def update_item(
     context: ServiceContext, *, actor: Actor, item_id: UUID, update: ItemUpdate
 ) -> ItemRead:
     item = await get_item(context, item_id=item_id, lock=True)
-    previous_price_cents = item.price_cents
-    for name, value in update.get_changes().items():
-        setattr(item, name, value)
-    if item.price_cents != previous_price_cents:
+    previous_values = apply_changes(item, update.get_changes())
+    if "price_cents" in previous_values:
         record_audit_entry(
             context,
             ITEM_REPRICED,
             actor_id=actor.id,
             name=item.name,
-            previous_price_cents=previous_price_cents,
+            previous_price_cents=previous_values["price_cents"],
             price_cents=item.price_cents,
         )
     publish_event(context.db_session, Topic.ITEMS, member_id=None)
     return ItemRead.model_validate(item)
 
 
-async def delete_item(context: ServiceContext, *, actor: Actor, item_id: UUID) -> ItemDeletionRead:
+async def delete_item(context: ServiceContext, *, actor: Actor, item_id: UUID) -> DeletedItemRead:
     """Delete an item, or archive it if an order refers to it."""
     item = await get_item(context, item_id=item_id, lock=True)
     statement = select(exists().where(Order.lines.contains([{"item_id": str(item.id)}])))
@@ -90,4 +89,4 @@ async def delete_item(context: ServiceContext, *, actor: Actor, item_id: UUID) -
     action = ITEM_ARCHIVED if has_orders else ITEM_DELETED
     record_audit_entry(context, action, actor_id=actor.id, name=item.name)
     publish_event(context.db_session, Topic.ITEMS, member_id=None)
-    return ItemDeletionRead.build_from(item, is_archived=has_orders)
+    return DeletedItemRead.build_from(item, is_archived=has_orders)

@@ -37,7 +37,7 @@ class ItemRead(ResponseModel):
     active: bool
 
 
-class ItemDeletionRead(ItemRead):
+class DeletedItemRead(ItemRead):
     """`isArchived` is true if the item was kept because an order refers to it."""
 
     is_archived: bool

@@ -68,7 +68,7 @@ async def update_print_job(
 
 
 @router.get("/print-jobs/{id}/file", response_class=FileResponse)
-async def get_print_job_file(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
+async def download_print_job_file(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
     job = await get_entry(context, PrintJob, actor=actor, entry_id=id)
     if job.file_path is None:
         raise PrintFileDeletedError(print_job_id=id)

@@ -20,7 +20,7 @@ from mezanino.printing.models import (
     PrintJob,
     PrintJobState,
 )
-from mezanino.printing.notifications import notify_state_change
+from mezanino.printing.pushes import enqueue_state_push
 from mezanino.printing.schemas import (
     PrintJobQuery,
     PrintJobRead,
@@ -137,7 +137,7 @@ async def change_state(
         delete_file_after_commit(context.db_session, file_path=job.file_path)
         job.file_path = None
     job.state = state
-    await notify_state_change(context, job)
+    await enqueue_state_push(context, job)
 
 
 async def update_print_job(

@@ -7,6 +7,7 @@ from mezanino.auth.dependencies import AdminDep
 from mezanino.core.i18n import LanguageDep
 from mezanino.core.pagination import Page
 from mezanino.members.schemas import MemberPageQuery
+from mezanino.office.calendar import get_month
 from mezanino.office.context import ContextDep
 from mezanino.reports import audit_log, service
 from mezanino.reports.schemas import OverviewRead, ReportQuery, ReportRead
@@ -23,7 +24,7 @@ async def get_overview(context: ContextDep, _actor: AdminDep) -> OverviewRead:
 async def get_report(
     query: Annotated[ReportQuery, Query()], context: ContextDep, _actor: AdminDep
 ) -> ReportRead:
-    return await service.get_report(context, month=query.month or f"{context.today:%Y-%m}")
+    return await service.get_report(context, month=query.month or get_month(context.today))
 
 
 @router.get("/audit-log")

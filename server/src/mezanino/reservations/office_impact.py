@@ -17,7 +17,7 @@ from mezanino.reservations.queries import match_upcoming
 from mezanino.rooms.models import Room
 from mezanino.rooms.service import RoomUsage
 
-RESERVATION_ROW: Bundle[Any] = Bundle(
+AFFECTED_ROW: Bundle[Any] = Bundle(
     "reservation",
     Reservation.id,
     Reservation.start,
@@ -26,8 +26,8 @@ RESERVATION_ROW: Bundle[Any] = Bundle(
     Member.name.label("member_name"),
     Room.name.label("room_name"),
 )
-RESERVATION_ROWS_STATEMENT = (
-    select(RESERVATION_ROW).join_from(Reservation, Member).join_from(Reservation, Room)
+AFFECTED_ROWS_STATEMENT = (
+    select(AFFECTED_ROW).join_from(Reservation, Member).join_from(Reservation, Room)
 )
 
 
@@ -39,7 +39,7 @@ def is_within_opening_hours(office: OfficeSettings, interval: Interval) -> bool:
 async def list_reservations_outside_opening_hours(
     context: ServiceContext,
 ) -> list[AffectedReservationRead]:
-    statement = RESERVATION_ROWS_STATEMENT.where(match_upcoming(context))
+    statement = AFFECTED_ROWS_STATEMENT.where(match_upcoming(context))
     rows = await context.db_session.scalars(statement.order_by(Reservation.start, Reservation.id))
     return [
         AffectedReservationRead.model_validate(row)
@@ -53,7 +53,7 @@ async def list_upcoming_room_reservations(
 ) -> Page[AffectedReservationRead]:
     return await fetch_page(
         context.db_session,
-        RESERVATION_ROWS_STATEMENT.where(Reservation.room_id == room_id, match_upcoming(context)),
+        AFFECTED_ROWS_STATEMENT.where(Reservation.room_id == room_id, match_upcoming(context)),
         query=query,
         order_by=[Reservation.start, Reservation.id],
         build_item=AffectedReservationRead.model_validate,

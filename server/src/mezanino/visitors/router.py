@@ -5,7 +5,7 @@ from fastapi import APIRouter, Query
 
 from mezanino.auth.dependencies import ActorDep, IdempotencyDep, StaffDep
 from mezanino.core.pagination import Page, PageQuery
-from mezanino.inbox.pushes import push_alert
+from mezanino.inbox.pushes import enqueue_alert_push
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 from mezanino.visitors import queries, service
@@ -67,7 +67,7 @@ async def record_visitor_arrival(
 ) -> VisitorRead:
     """Send the visitor alert to the member who expects this visitor."""
     alert = await service.record_arrival(context, actor=actor, visitor_id=id)
-    await push_alert(context, alert=alert)
+    await enqueue_alert_push(context, alert=alert)
     return await idempotency.save_result(
         await queries.get_visitor_read(context, actor=actor, visitor_id=id)
     )

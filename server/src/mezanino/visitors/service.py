@@ -1,9 +1,9 @@
 from datetime import datetime
 from uuid import UUID
 
-from mezanino.core.errors import ConflictError, InvalidInputError, NotFoundError
+from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
-from mezanino.core.i18n import LocalizedText
+from mezanino.core.updates import apply_changes
 from mezanino.front_desk.models import Alert, AlertKind
 from mezanino.front_desk.schemas import AlertCreate
 from mezanino.front_desk.service import create_alert
@@ -11,22 +11,10 @@ from mezanino.members.access import Actor
 from mezanino.members.service import lock_member
 from mezanino.office.calendar import get_office_date
 from mezanino.office.context import ServiceContext
+from mezanino.visitors.errors import VisitInPastError, VisitorArrivedError
 from mezanino.visitors.models import ExpectedVisitor
 from mezanino.visitors.queries import get_visitor_read
 from mezanino.visitors.schemas import VisitorCreate, VisitorUpdate
-
-
-class VisitInPastError(InvalidInputError):
-    code = "visit_in_past"
-    field = "expectedAt"
-    message = LocalizedText(
-        en="Choose today or a later date.", pt="Escolha hoje ou uma data futura."
-    )
-
-
-class VisitorArrivedError(ConflictError):
-    code = "visitor_already_arrived"
-    message = LocalizedText(en="This visitor has already arrived.", pt="Esta visita já chegou.")
 
 
 def validate_expected_at(context: ServiceContext, expected_at: datetime) -> None:
@@ -67,8 +55,7 @@ async def update_visitor(
     visitor = await lock_pending_visitor(context, actor=actor, visitor_id=visitor_id)
     if update.expected_at:
         validate_expected_at(context, update.expected_at)
-    for name, value in update.get_changes().items():
-        setattr(visitor, name, value)
+    apply_changes(visitor, update.get_changes())
     publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
 
 

@@ -5,21 +5,15 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from mezanino.core.errors import ConflictError
-from mezanino.core.i18n import LocalizedText
 from mezanino.members.access import Actor
 from mezanino.office.context import ServiceContext
 from mezanino.reservations.cancellation import apply_cancellation
 from mezanino.reservations.errors import CancellationChargeError
 from mezanino.reservations.models import IS_ACTIVE, Reservation
 from mezanino.reservations.pricing import can_cancel_for_free
+from mezanino.reservations.series.errors import NotInSeriesError
 from mezanino.reservations.series.schemas import CostTotalRead, SeriesCancellationRead
 from mezanino.reservations.service import get_reservation, lock_rooms, require_not_started
-
-
-class NotInSeriesError(ConflictError):
-    code = "not_in_series"
-    message = LocalizedText(en="This booking does not repeat.", pt="Esta reserva não se repete.")
 
 
 async def list_following_reservations(

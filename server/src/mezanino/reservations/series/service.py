@@ -3,8 +3,6 @@
 from datetime import UTC, timedelta
 from uuid import UUID, uuid4
 
-from mezanino.core.errors import ConflictError
-from mezanino.core.i18n import LocalizedText
 from mezanino.members.access import Actor
 from mezanino.members.service import lock_member
 from mezanino.office.calendar import Interval, convert_to_office_time
@@ -17,6 +15,7 @@ from mezanino.reservations.pricing import (
     load_package_balances,
     price_slot_from_balances,
 )
+from mezanino.reservations.series.errors import SeriesChangedError
 from mezanino.reservations.series.schemas import (
     OccurrenceRead,
     SeriesCreate,
@@ -30,14 +29,6 @@ from mezanino.rooms.models import Room
 from mezanino.rooms.service import get_room
 
 SeriesPlan = dict[Interval, PricedSlot | SkipReason]
-
-
-class SeriesChangedError(ConflictError):
-    code = "series_changed"
-    message = LocalizedText(
-        en="A date or its cost just changed, so nothing was booked. Check them and confirm again.",
-        pt="Uma data ou um custo mudou, e nada foi reservado. Confira e confirme de novo.",
-    )
 
 
 def build_weekly_intervals(office: OfficeSettings, query: SeriesQuery) -> list[Interval]:

@@ -8,7 +8,7 @@ from mezanino.office.context import ServiceContext
 from mezanino.printing.models import PrintJob, PrintJobState
 
 TIME_TO_LIVE = timedelta(hours=4)
-TEMPLATES = {
+STATE_PUSHES = {
     PrintJobState.READY: NotificationTemplate(
         title=LocalizedText(en="Your print is ready", pt="Sua impressão está pronta"),
         body=LocalizedText(
@@ -25,8 +25,8 @@ TEMPLATES = {
 }
 
 
-async def notify_state_change(context: ServiceContext, job: PrintJob) -> None:
-    if template := TEMPLATES.get(job.state):
+async def enqueue_state_push(context: ServiceContext, job: PrintJob) -> None:
+    if template := STATE_PUSHES.get(job.state):
         values = {"file_name": job.file_name, "price_cents": job.price_cents, "reason": job.reason}
         push = Push(member_id=job.member_id, template=template, link="/print", values=values)
         await enqueue_pushes(context, [push])
