@@ -9,7 +9,7 @@ const {
   selectTab,
 } = require('./support/locators');
 const { getQueueCard } = require('./support/orders');
-const { buildPdfFile, choosePrintFile } = require('./support/printing');
+const { buildPdfFile, pickPrintFile } = require('./support/printing');
 
 test('acceptance check 7: oversized print file', async ({ openApp }) => {
   const page = await openApp('member', '/print');
@@ -19,7 +19,7 @@ test('acceptance check 7: oversized print file', async ({ openApp }) => {
       uploadUrls.push(request.url());
   });
 
-  await choosePrintFile(page, buildPdfFile('Processo.pdf', 25));
+  await pickPrintFile(page, buildPdfFile('Processo.pdf', 25));
 
   await expect(page.getByRole('alert')).toContainText('too large (25 MB). The limit is 20 MB.');
   await expect(getButton(page, /^Send to print/)).toBeDisabled();
@@ -29,7 +29,7 @@ test('acceptance check 7: oversized print file', async ({ openApp }) => {
 test('an uploaded file is opened, counted, collected and charged', async ({ openApp }) => {
   const file = buildPdfFile('Procuração.pdf', 0.01);
   const memberPage = await openApp('newMember', '/print');
-  await choosePrintFile(memberPage, file);
+  await pickPrintFile(memberPage, file);
   await pressButton(memberPage, 'More: Copies');
   await pressButton(memberPage, /^Send to print/);
   await expect(getVisibleText(memberPage, 'Sent')).toBeVisible();

@@ -8,7 +8,7 @@ const {
   pressButton,
   selectTab,
 } = require('./support/locators');
-const { bookRoom, buildBookingPath, sumUsedMinutes } = require('./support/reservations');
+const { bookRoom, buildReservationPath, sumUsedMinutes } = require('./support/reservations');
 
 /** Opens the app and waits until the server can push to it. */
 async function openAppWithPush(openApp, accountName, path) {
@@ -28,7 +28,10 @@ test('a member books a weekly series and cancels its later dates', async ({
 }) => {
   const client = await createClient('member');
   await bookRoom(client, 'Ipê', '18:00', '19:00', '2027-01-19');
-  const page = await openApp('newMember', await buildBookingPath(client, 'Ipê', '18:00', '19:00'));
+  const page = await openApp(
+    'newMember',
+    await buildReservationPath(client, 'Ipê', '18:00', '19:00'),
+  );
   const rows = getButton(page, /18:00–19:00 · Ipê Weekly/);
 
   await page.getByRole('switch', { name: 'Repeat weekly' }).click();

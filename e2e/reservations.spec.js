@@ -8,17 +8,17 @@ const {
   pressButton,
   selectTab,
 } = require('./support/locators');
-const { bookRoom, buildBookingPath, sumUsedMinutes } = require('./support/reservations');
+const { bookRoom, buildReservationPath, sumUsedMinutes } = require('./support/reservations');
 
 test('acceptance check 1: booking clash', async ({ openApp, createClient }) => {
   const client = await createClient('member');
   const firstPage = await openApp(
     'member',
-    await buildBookingPath(client, 'Jequitibá', '10:00', '11:00'),
+    await buildReservationPath(client, 'Jequitibá', '10:00', '11:00'),
   );
   const secondPage = await openApp(
     'newMember',
-    await buildBookingPath(client, 'Jequitibá', '10:30', '11:30'),
+    await buildReservationPath(client, 'Jequitibá', '10:30', '11:30'),
   );
   await fillField(secondPage, 'Title', 'Pitch');
   await pressButton(firstPage, 'Confirm booking');
@@ -89,7 +89,10 @@ test('retrying a booking after a timeout creates one booking', async ({
   server,
 }) => {
   const client = await createClient('newMember');
-  const page = await openApp('newMember', await buildBookingPath(client, 'Ipê', '18:00', '19:00'));
+  const page = await openApp(
+    'newMember',
+    await buildReservationPath(client, 'Ipê', '18:00', '19:00'),
+  );
   await expect(getButton(page, 'Confirm booking')).toBeEnabled();
   await server.setFault('timeout');
   await pressButton(page, 'Confirm booking');

@@ -1,6 +1,6 @@
 const path = require('node:path');
 const { pickMember } = require('../support/frontDesk');
-const { fillField, pressButton, selectTab } = require('../support/locators');
+const { fillField, pickFile, pressButton, selectTab } = require('../support/locators');
 
 const PHOTO_PATH = path.resolve(__dirname, '../../src/assets/icon.png');
 const emptyResponse = { items: [], nextCursor: null };
@@ -15,9 +15,7 @@ async function fillMailWithPhoto({ page, t }) {
   await selectEntryType(page, t, 'mail');
   await pickMember(page, 'Ana Souza');
   await fillField(page, t('reception.form.from.mail'), 'Editora Forense');
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, t('reception.photo.sources.library'));
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await pickFile(page, t('reception.photo.sources.library'), PHOTO_PATH);
   await page.getByText(t('reception.photo.attached')).waitFor();
 }
 

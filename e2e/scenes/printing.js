@@ -1,6 +1,6 @@
 const { fillField, pressButton, selectTab } = require('../support/locators');
 const { getQueueCard } = require('../support/orders');
-const { buildPdfFile, choosePrintFile } = require('../support/printing');
+const { buildPdfFile, pickPrintFile } = require('../support/printing');
 
 const listStates = { queryPath: '/print-jobs', emptyResponse: { items: [], nextCursor: null } };
 const formScene = { account: 'member', path: '/print' };
@@ -8,7 +8,7 @@ const queueScene = { account: 'staff', path: '/print-queue' };
 
 async function fillForm({ page, t }) {
   const file = buildPdfFile('Contrato de locação.pdf', 1.4);
-  await choosePrintFile(page, file, t('printing.file.choose'));
+  await pickPrintFile(page, file, t('printing.file.choose'));
   await pressButton(page, t('common.increase', { label: t('printing.copies') }));
   await page.getByRole('switch').click();
   await fillField(page, t('queues.note'), 'Grampear cada cópia');
@@ -21,7 +21,7 @@ module.exports = [
     name: 'print-form-too-large',
     ...formScene,
     prepare: ({ page, t }) =>
-      choosePrintFile(page, buildPdfFile('Processo.pdf', 21), t('printing.file.choose')),
+      pickPrintFile(page, buildPdfFile('Processo.pdf', 21), t('printing.file.choose')),
   },
   {
     name: 'print-form-failed',

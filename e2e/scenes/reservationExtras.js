@@ -1,7 +1,7 @@
 const { getSheet, pressButton, selectTab } = require('../support/locators');
-const { bookRoom, buildBookingPath } = require('../support/reservations');
+const { bookRoom, buildReservationPath } = require('../support/reservations');
 
-async function openHomeDuringBooking({ server }) {
+async function openHomeDuringReservation({ server }) {
   await server.setClock('2027-01-12T15:10:00-03:00');
   return '/';
 }
@@ -26,7 +26,7 @@ module.exports = [
     async path({ createClient }) {
       const client = await createClient('newMember');
       await bookRoom(client, 'Ipê', '18:00', '19:00', '2027-02-16');
-      return buildBookingPath(client, 'Ipê', '18:00', '19:00', '2027-02-09');
+      return buildReservationPath(client, 'Ipê', '18:00', '19:00', '2027-02-09');
     },
     async prepare({ page, t }) {
       await page.getByRole('switch', { name: t('series.repeat') }).click();
@@ -46,11 +46,11 @@ module.exports = [
       await selectTab(page, t('series.cancel.scopes.following'));
     },
   },
-  { name: 'booking-extension-offer', account: 'member', path: openHomeDuringBooking },
+  { name: 'booking-extension-offer', account: 'member', path: openHomeDuringReservation },
   {
     name: 'booking-extension',
     account: 'member',
-    path: openHomeDuringBooking,
+    path: openHomeDuringReservation,
     prepare: ({ page, t }) =>
       pressButton(page, new RegExp(t('reservations.extension.action', { time: '16:00' }))),
   },

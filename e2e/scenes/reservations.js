@@ -1,8 +1,8 @@
 const { getSheet, pressButton, selectTab } = require('../support/locators');
-const { bookRoom, buildBookingPath } = require('../support/reservations');
+const { bookRoom, buildReservationPath } = require('../support/reservations');
 
 const openFormPath = async ({ createClient }) =>
-  buildBookingPath(await createClient('member'), 'Ipê', '10:00', '11:00');
+  buildReservationPath(await createClient('member'), 'Ipê', '10:00', '11:00');
 
 module.exports = [
   {

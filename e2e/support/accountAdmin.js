@@ -1,4 +1,4 @@
-const { pressButton } = require('./locators');
+const { pickFile } = require('./locators');
 
 const MEMBERS_CSV = [
   'Associados - janeiro',
@@ -11,10 +11,8 @@ const MEMBERS_CSV = [
 
 /** Picks `text` as a CSV file in the encoding that Excel uses on Windows. */
 async function pickCsvFile(page, buttonName, text = MEMBERS_CSV) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, buttonName);
   const buffer = Buffer.from(text, 'latin1');
-  await (await fileChooser).setFiles({ name: 'associados.csv', mimeType: 'text/csv', buffer });
+  await pickFile(page, buttonName, { name: 'associados.csv', mimeType: 'text/csv', buffer });
 }
 
 module.exports = { pickCsvFile };

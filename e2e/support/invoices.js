@@ -1,4 +1,4 @@
-const { fillField, pressButton } = require('./locators');
+const { fillField, pickFile } = require('./locators');
 
 const SLIP_AMOUNT_CENTS = 58830;
 const SLIP_NUMBER = '34191.23454 67890.123457 67890.000010 9 17180000058830';
@@ -15,9 +15,7 @@ function issueInvoice(adminClient, memberId, { dueDate, amountCents = SLIP_AMOUN
 }
 
 async function fillSlipForm(page, { fileLabel, numberLabel }) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, new RegExp(fileLabel));
-  await (await fileChooser).setFiles(SLIP_FILE);
+  await pickFile(page, new RegExp(fileLabel), SLIP_FILE);
   await fillField(page, numberLabel, SLIP_NUMBER);
 }
 

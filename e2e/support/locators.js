@@ -30,6 +30,13 @@ async function pickOption(page, fieldLabel, optionName) {
   await getSheet(page).getByRole('radio', { name: optionName, exact: true }).click();
 }
 
+/** Presses the button that opens a file picker, and answers it with `file`. */
+async function pickFile(page, buttonName, file) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, buttonName);
+  await (await fileChooser).setFiles(file);
+}
+
 async function submitSignIn(page, { email, password }) {
   await fillField(page, 'E-mail', email);
   await fillField(page, 'Password', password);
@@ -41,6 +48,7 @@ module.exports = {
   getButton,
   getSheet,
   getVisibleText,
+  pickFile,
   pickOption,
   pressButton,
   selectTab,

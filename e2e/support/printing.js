@@ -1,4 +1,4 @@
-const { pressButton } = require('./locators');
+const { pickFile } = require('./locators');
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
 
@@ -9,12 +9,8 @@ function buildPdfFile(name, megabytes) {
   return { name, mimeType: 'application/pdf', buffer };
 }
 
-async function choosePrintFile(page, file, buttonText = 'Choose a file') {
-  const [fileChooser] = await Promise.all([
-    page.waitForEvent('filechooser'),
-    pressButton(page, new RegExp(buttonText)),
-  ]);
-  await fileChooser.setFiles(file);
+async function pickPrintFile(page, file, buttonText = 'Choose a file') {
+  await pickFile(page, new RegExp(buttonText), file);
 }
 
-module.exports = { buildPdfFile, choosePrintFile };
+module.exports = { buildPdfFile, pickPrintFile };

@@ -7,7 +7,7 @@ async function buildSlot(client, roomName, startTime, endTime, day = '2027-01-12
   };
 }
 
-async function buildBookingPath(...slotArguments) {
+async function buildReservationPath(...slotArguments) {
   return `/book?${new URLSearchParams(await buildSlot(...slotArguments))}`;
 }
 
@@ -21,4 +21,4 @@ async function sumUsedMinutes(client) {
   return items.reduce((sum, hourPackage) => sum + hourPackage.usedMinutes, 0);
 }
 
-module.exports = { bookRoom, buildBookingPath, sumUsedMinutes };
+module.exports = { bookRoom, buildReservationPath, sumUsedMinutes };
