@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { formatTaxId } from '../../shared/format';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
@@ -16,7 +17,6 @@ import {
   WriteFeedback,
 } from '../../shared/ui';
 import { useCreateCompanyMutation, useListCompaniesQuery } from './api';
-import { formatTaxId } from './taxId';
 
 function CompanySheet({ selectedCompany, onChange, onClose }) {
   const { t } = useTranslation();

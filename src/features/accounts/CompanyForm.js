@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
+import { formatTaxId } from '../../shared/format';
+import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   Button,
@@ -11,7 +13,6 @@ import {
   Text,
 } from '../../shared/ui';
 import { ConfirmedAction } from '../management/ConfirmedAction';
-import { buildSaveArgs, discardEdits, useRecordForm } from '../management/recordForm';
 import { useMemberPages } from '../members/api';
 import { AccountRow } from './AccountRow';
 import {
@@ -19,7 +20,6 @@ import {
   useDeleteCompanyMutation,
   useUpdateCompanyMutation,
 } from './api';
-import { formatTaxId } from './taxId';
 import { TaxIdField } from './TaxIdField';
 
 const LIMITS = inputLimits.CompanyCreate;

@@ -1,6 +1,8 @@
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
+import { formatTaxId } from '../../shared/format';
+import { buildSaveArgs, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { LANGUAGES } from '../../shared/i18n';
 import {
@@ -11,12 +13,10 @@ import {
   PhoneField,
   SelectField,
 } from '../../shared/ui';
-import { buildSaveArgs, useRecordForm } from '../management/recordForm';
 import { AccountActions } from './AccountActions';
 import { AccountStatus } from './AccountStatus';
 import { useInviteMemberMutation, useUpdateMemberMutation } from './api';
 import { CompanyField } from './CompanyField';
-import { formatTaxId } from './taxId';
 import { TaxIdField } from './TaxIdField';
 
 const LIMITS = inputLimits.MemberCreate;

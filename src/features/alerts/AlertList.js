@@ -47,7 +47,6 @@ export function AlertList({ query, header }) {
           title: t('alerts.empty.title'),
           message: t('alerts.empty.message'),
           action: {
-            variant: 'tonal',
             label: t('visitors.add'),
             onPress: () => navigation.navigate('VisitorForm'),
           },

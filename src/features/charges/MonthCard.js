@@ -1,9 +1,8 @@
 import { StyleSheet } from 'react-native';
-import { formatCents } from '../../shared/format';
+import { formatCents, getMonth } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { spacing } from '../../shared/theme';
 import { Card, Column, MonthStepper, Text } from '../../shared/ui';
-import { getMonth } from './months';
 
 /** A month picker above that month's total. `totalCents` is undefined while it is unknown. */
 export function MonthCard({ month, totalCents, onMonthChange, children }) {

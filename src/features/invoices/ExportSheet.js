@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShareDownloadMutation } from '../../shared/api/download';
+import { getMonth, getPreviousMonth } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ConfirmSheet, MonthStepper } from '../../shared/ui';
-import { getMonth, getPreviousMonth } from '../charges/months';
 
 export function ExportSheet({ initialMonth, onClose }) {
   const { t } = useTranslation();

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../shared/format';
+import { buildMonthOptions, formatDate } from '../../shared/format';
 import { OptionSheet, SectionHeader } from '../../shared/ui';
-import { buildMonthOptions } from '../charges/months';
 
 const ALL_MONTHS = 'all';
 

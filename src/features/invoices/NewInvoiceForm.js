@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { buildMonthOptions, getMonth } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { QueryContent, SectionHeader, SelectField, Text } from '../../shared/ui';
-import { MemberField } from '../charges/MemberField';
-import { buildMonthOptions, getMonth } from '../charges/months';
+import { MemberField } from '../members/MemberField';
 import { useTargetMember } from '../members/useTargetMember';
 import { useCreateInvoiceMutation, usePreviewInvoiceQuery } from './api';
 import { getDefaultDueDate } from './dueDates';

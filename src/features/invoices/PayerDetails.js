@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '../../shared/format';
+import { formatDate, formatTaxId } from '../../shared/format';
 import { ListRow, RowGroup, SectionHeader, Text } from '../../shared/ui';
-import { formatTaxId } from '../accounts/taxId';
 
 export function PayerDetails({ invoice }) {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
-import { formatCents, formatDate, joinDetails } from '../../shared/format';
+import { formatCents, formatDate, formatTaxId, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   FieldFrame,
@@ -11,10 +11,9 @@ import {
   ListRow,
   RowGroup,
 } from '../../shared/ui';
-import { formatTaxId } from '../accounts/taxId';
-import { FileRow } from '../printing/FileRow';
-import { findFileType, formatFileSize } from '../printing/printFiles';
-import { useFilePicker } from '../printing/useFilePicker';
+import { FileRow } from '../files/FileRow';
+import { findFileType, formatFileSize } from '../files/fileTypes';
+import { useFilePicker } from '../files/useFilePicker';
 import { useAttachSlipMutation } from './api';
 
 const SLIP_FILE_TYPES = ['pdf', 'jpg', 'png'];

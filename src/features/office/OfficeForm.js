@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatAmount, parseAmountToCents } from '../../shared/format';
+import { selectChanges, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { FormScreen } from '../../shared/ui';
-import { selectChanges, useRecordForm } from '../management/recordForm';
 import { useUpdateOfficeMutation } from './api';
 import { PRICE_FIELD_NAMES } from './settingsFields';
 

@@ -38,7 +38,6 @@ export function NoPackageMessage() {
       onPress: () => navigation.navigate('PackageForm', params),
     },
     member: Boolean(receptionPhone) && {
-      variant: 'tonal',
       icon: 'phone-outline',
       label: t('packages.none.action'),
       onPress: () => openUrl(buildPhoneUrl(receptionPhone)),

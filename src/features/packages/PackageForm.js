@@ -5,7 +5,7 @@ import { addDays, formatAmount, formatDuration, parseAmountToCents } from '../..
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, DateField, FormField, FormScreen, MoneyField } from '../../shared/ui';
-import { MemberPicker } from '../members/MemberPicker';
+import { MemberField } from '../members/MemberField';
 import { useCreatePackageMutation, useUpdatePackageMutation } from './api';
 import { formatHours, parseHoursToMinutes } from './hoursInput';
 
@@ -111,19 +111,7 @@ export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
       onSubmit={savePackage}
     >
       {!memberId && (
-        <Controller
-          control={form.control}
-          name="member"
-          rules={{ required: t('packages.form.memberRequired') }}
-          render={({ field, fieldState }) => (
-            <MemberPicker
-              label={t('members.member')}
-              value={field.value}
-              errorMessage={fieldState.error?.message}
-              onChange={field.onChange}
-            />
-          )}
-        />
+        <MemberField control={form.control} requiredMessage={t('packages.form.memberRequired')} />
       )}
       <HoursField
         control={form.control}

@@ -13,10 +13,10 @@ import {
   WriteButton,
   WriteFeedback,
 } from '../../shared/ui';
+import { useFilePicker } from '../files/useFilePicker';
 import { useGetOfficeQuery } from '../office/api';
 import { useCreatePrintJobMutation } from './api';
 import { PrintOptions } from './PrintOptions';
-import { useFilePicker } from './useFilePicker';
 
 const DEFAULT_OPTIONS = { copies: 1, color: false, duplex: false };
 

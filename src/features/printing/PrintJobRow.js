@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, formatDay, joinDetails } from '../../shared/format';
-import { FileRow } from './FileRow';
+import { FileRow } from '../files/FileRow';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
 
 /** A print job in a member's list. */

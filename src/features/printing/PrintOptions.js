@@ -12,8 +12,8 @@ import {
   SwitchRow,
   Text,
 } from '../../shared/ui';
-import { FileRow } from './FileRow';
-import { findFileType, formatFileSize, MAX_FILE_MEGABYTES } from './printFiles';
+import { FileRow } from '../files/FileRow';
+import { findFileType, formatFileSize, MAX_FILE_MEGABYTES } from '../files/fileTypes';
 
 function FileChooser({ file, ...rowProps }) {
   const { t } = useTranslation();

@@ -5,11 +5,11 @@ import { formatCents, getFirstName, joinDetails } from '../../shared/format';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useTheme } from '../../shared/theme';
 import { Icon, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
+import { FileRow } from '../files/FileRow';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
 import { QuotedNote } from '../queues/QuotedNote';
 import { useUpdatePrintJobMutation } from './api';
-import { FileRow } from './FileRow';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
 
 const NEXT_STEPS = {

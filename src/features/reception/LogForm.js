@@ -1,9 +1,9 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { getFirstName } from '../../shared/format';
 import { FormField, PhoneField, WriteButton, WriteFeedback } from '../../shared/ui';
-import { MemberPicker } from '../members/MemberPicker';
+import { MemberField } from '../members/MemberField';
 import { EntryTypeSelector } from './EntryTypeSelector';
 import { PhotoField } from './PhotoField';
 
@@ -13,24 +13,19 @@ export function LogForm({ form, write, submitEntry }) {
   const { control } = form;
   const { field: entryType } = useController({ control, name: 'entryType' });
   const { field: photo } = useController({ control, name: 'photo' });
-  const { field: member, fieldState: memberState } = useController({
-    control,
-    name: 'member',
-    rules: { required: t('reception.form.memberRequired') },
-  });
+  const member = useWatch({ control, name: 'member' });
   const isMessage = entryType.value === 'message';
-  const submitLabel = member.value
-    ? t('reception.form.submitFor', { name: getFirstName(member.value.name) })
+  const submitLabel = member
+    ? t('reception.form.submitFor', { name: getFirstName(member.name) })
     : t('reception.form.submit');
 
   return (
     <>
       <EntryTypeSelector value={entryType.value} onChange={entryType.onChange} />
-      <MemberPicker
+      <MemberField
+        control={control}
         label={t('reception.form.member')}
-        value={member.value}
-        errorMessage={memberState.error?.message}
-        onChange={member.onChange}
+        requiredMessage={t('reception.form.memberRequired')}
       />
       <FormField
         control={control}

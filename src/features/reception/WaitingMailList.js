@@ -23,7 +23,7 @@ export function WaitingMailList({ query, today, onOpen }) {
           }
         >
           {entry.detail !== '' && <Text>{entry.detail}</Text>}
-          <CollectMailButton alertId={entry.id} variant="tonal" isCompact />
+          <CollectMailButton alertId={entry.id} isCompact />
         </RowCard>
       )}
       empty={{

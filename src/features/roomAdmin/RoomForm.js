@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { formatAmount, parseAmountToCents } from '../../shared/format';
+import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   ChipGroup,
@@ -18,7 +19,6 @@ import {
   SwitchRow,
 } from '../../shared/ui';
 import { ConfirmedAction } from '../management/ConfirmedAction';
-import { buildSaveArgs, discardEdits, useRecordForm } from '../management/recordForm';
 import { useCreateRoomMutation, useDeleteRoomMutation, useUpdateRoomMutation } from './api';
 import { EquipmentField } from './EquipmentField';
 

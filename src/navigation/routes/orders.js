@@ -1,4 +1,4 @@
-import { useOpenOrderCount } from '../../features/queues/useQueueCounts';
+import { useOpenOrderCount } from '../../features/queues/hooks';
 import { AdminItemsScreen } from '../../screens/items/AdminItemsScreen';
 import { ItemFormScreen } from '../../screens/items/ItemFormScreen';
 import { OrderQueueScreen } from '../../screens/orders/OrderQueueScreen';

@@ -1,4 +1,4 @@
-import { usePendingPrintJobCount } from '../../features/queues/useQueueCounts';
+import { usePendingPrintJobCount } from '../../features/queues/hooks';
 import { PrintQueueScreen } from '../../screens/printing/PrintQueueScreen';
 import { PrintScreen } from '../../screens/printing/PrintScreen';
 import { ALL_ROLES, STAFF_ROLES } from '../roles';

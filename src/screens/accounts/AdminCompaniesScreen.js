@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanyPages } from '../../features/accounts/api';
-import { formatTaxId } from '../../features/accounts/taxId';
-import { joinDetails } from '../../shared/format';
+import { formatTaxId, joinDetails } from '../../shared/format';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { ActionBar, ListRow, QueryList, Screen, SearchField, WriteButton } from '../../shared/ui';
 

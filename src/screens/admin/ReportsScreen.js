@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { MonthCard } from '../../features/charges/MonthCard';
-import { getMonth } from '../../features/charges/months';
 import { useMonthParam } from '../../features/charges/useMonthParam';
 import { useGetReportQuery } from '../../features/reports/api';
 import {
@@ -10,6 +9,7 @@ import {
   RoomOccupancyChart,
 } from '../../features/reports/ReportCharts';
 import { CategoryTotals } from '../../features/statement/CategoryTotals';
+import { getMonth } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
 

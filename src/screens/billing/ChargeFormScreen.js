@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateChargeMutation } from '../../features/charges/api';
 import { ManualLineFields } from '../../features/charges/ManualLineFields';
 import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
-import { MemberField } from '../../features/charges/MemberField';
+import { MemberField } from '../../features/members/MemberField';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { buildTextOptions, formatCents } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';

@@ -1,14 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthCard } from '../../features/charges/MonthCard';
-import { getMonth, getPreviousMonth } from '../../features/charges/months';
 import { useMonthParam } from '../../features/charges/useMonthParam';
 import { useBillingPreviewPages } from '../../features/invoices/api';
 import { getDefaultDueDate } from '../../features/invoices/dueDates';
 import { MemberTotalRow } from '../../features/invoices/MemberTotalRow';
 import { MonthCloseSheet } from '../../features/invoices/MonthCloseSheet';
 import { MonthCloseWarnings } from '../../features/invoices/MonthCloseWarnings';
-import { formatCents } from '../../shared/format';
+import { formatCents, getMonth, getPreviousMonth } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ActionBar, DateField, QueryList, Screen, WriteButton } from '../../shared/ui';
 

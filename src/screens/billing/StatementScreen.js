@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { MonthCard } from '../../features/charges/MonthCard';
-import { getMonth } from '../../features/charges/months';
 import { useMonthParam } from '../../features/charges/useMonthParam';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useGetStatementQuery } from '../../features/statement/api';
 import { CategoryTotals } from '../../features/statement/CategoryTotals';
 import { ShareStatementButton } from '../../features/statement/ShareStatementButton';
 import { StatementRow } from '../../features/statement/StatementRow';
-import { formatDayHeading } from '../../shared/format';
+import { formatDayHeading, getMonth } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { QueryList, Screen } from '../../shared/ui';
 

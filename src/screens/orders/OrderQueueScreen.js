@@ -4,8 +4,8 @@ import { ITEM_ICONS } from '../../features/items/itemIcons';
 import { useOrderPages } from '../../features/orders/api';
 import { CancelOrderSheet } from '../../features/orders/CancelOrderSheet';
 import { OrderQueueCard } from '../../features/orders/OrderQueueCard';
+import { useOpenOrderCount } from '../../features/queues/hooks';
 import { QueueScreen } from '../../features/queues/QueueScreen';
-import { useOpenOrderCount } from '../../features/queues/useQueueCounts';
 
 export function OrderQueueScreen() {
   const { t } = useTranslation();

@@ -4,8 +4,8 @@ import { usePrintJobPages } from '../../features/printing/api';
 import { PageCountSheet } from '../../features/printing/PageCountSheet';
 import { PrintQueueCard } from '../../features/printing/PrintQueueCard';
 import { RejectionSheet } from '../../features/printing/RejectionSheet';
+import { useQueueCounts } from '../../features/queues/hooks';
 import { QueueScreen } from '../../features/queues/QueueScreen';
-import { useQueueCounts } from '../../features/queues/useQueueCounts';
 
 export function PrintQueueScreen() {
   const { t } = useTranslation();

@@ -3,15 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { MemberPicker } from '../members/MemberPicker';
 
 /** A required MemberPicker for the form value `member`. */
-export function MemberField({ control }) {
+export function MemberField({ control, label, requiredMessage }) {
   const { t } = useTranslation();
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ control, name: 'member', rules: { required: t('charges.memberRequired') } });
+  } = useController({
+    control,
+    name: 'member',
+    rules: { required: requiredMessage ?? t('charges.memberRequired') },
+  });
   return (
     <MemberPicker
-      label={t('charges.member')}
+      label={label ?? t('charges.member')}
       value={value}
       errorMessage={error?.message}
       onChange={onChange}

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/config/services';
-import { FILE_TYPES, findFileError } from './printFiles';
+import { FILE_TYPES, findFileError } from './fileTypes';
 
 /** Holds either a picked `file` of one of `fileTypes`, or the `errorMessage` that refuses it. */
 export function useFilePicker(fileTypes = Object.keys(FILE_TYPES)) {

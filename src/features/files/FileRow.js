@@ -1,5 +1,5 @@
 import { ListRow } from '../../shared/ui';
-import { FILE_TYPES } from './printFiles';
+import { FILE_TYPES } from './fileTypes';
 
 /** A ListRow with the icon of `fileType`. */
 export function FileRow({ fileType, ...rowProps }) {
