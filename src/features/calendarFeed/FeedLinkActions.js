@@ -43,6 +43,7 @@ export function FeedLinkActions({ url }) {
         label={t('calendarFeed.revoke.action')}
         title={t('calendarFeed.revoke.title')}
         consequence={t('calendarFeed.revoke.message')}
+        dismissLabel={t('calendarFeed.revoke.dismiss')}
         successMessage={t('calendarFeed.revoke.success')}
       />
     </>

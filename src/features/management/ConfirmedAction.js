@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { ConfirmSheet, Text, WriteButton } from '../../shared/ui';
+import { ConfirmSheet, InlineBanner, WriteButton } from '../../shared/ui';
 
 /** A destructive button that names its `consequence` in a sheet, then sends `mutation(args)`. */
 export function ConfirmedAction({
@@ -9,6 +9,7 @@ export function ConfirmedAction({
   label,
   title,
   consequence,
+  dismissLabel,
   successMessage,
   onSuccess,
 }) {
@@ -34,10 +35,11 @@ export function ConfirmedAction({
           title={title}
           write={write}
           confirmLabel={label}
+          dismissLabel={dismissLabel}
           onConfirm={() => write.submit(args)}
           onClose={() => setIsConfirming(false)}
         >
-          <Text color="textSecondary">{consequence}</Text>
+          <InlineBanner tone="orange" message={consequence} />
         </ConfirmSheet>
       )}
     </>

@@ -1,4 +1,4 @@
-import { formatLongDay, formatTimeAgo, getTimeOfDay, joinDetails } from '../../shared/format';
+import { formatLongDay, formatShortDate, getTimeOfDay, joinDetails } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 
 /** The time of day of an `eventAt` that is only a date. */
@@ -17,7 +17,8 @@ export function formatCategory(category) {
 }
 
 export function formatNoticeSubtitle(notice, now) {
-  return joinDetails(formatCategory(notice.category), formatTimeAgo(notice.createdAt, now));
+  const date = formatShortDate(notice.createdAt, now);
+  return joinDetails(formatCategory(notice.category), i18n.t('notices.postedOn', { date }));
 }
 
 export function formatEventTime(eventAt, today) {

@@ -6,9 +6,9 @@ import { RowGroup, SectionHeader, SwitchRow, WriteFeedback } from '../../shared/
 import { NotificationsOffBanner } from '../push/NotificationsOffBanner';
 import { useUpdateProfileMutation } from './api';
 
-const CATEGORIES = [
-  'frontDesk',
-  'notices',
+const STAFF_CATEGORIES = ['frontDesk', 'notices'];
+const MEMBER_CATEGORIES = [
+  ...STAFF_CATEGORIES,
   'bookingStart',
   'cancellationDeadline',
   'packageBalance',
@@ -34,12 +34,13 @@ function NotificationSwitch({ category }) {
 
 export function NotificationSettings() {
   const { t } = useTranslation();
+  const categories = useCurrentMember().role === 'member' ? MEMBER_CATEGORIES : STAFF_CATEGORIES;
   return (
     <>
       <SectionHeader title={t('profile.sections.notifications')} />
       <NotificationsOffBanner />
       <RowGroup>
-        {CATEGORIES.map((category) => (
+        {categories.map((category) => (
           <NotificationSwitch key={category} category={category} />
         ))}
       </RowGroup>
