@@ -13,6 +13,7 @@ from mezanino.charges.schemas import (
 )
 from mezanino.core.i18n import LanguageDep, LocalizedText
 from mezanino.core.spreadsheets import CsvResponse, build_csv_response
+from mezanino.office.calendar import get_month
 from mezanino.office.context import ContextDep
 
 STATEMENT_FILE_NAME = LocalizedText(en="statement-{month}.csv", pt="extrato-{month}.csv")
@@ -31,7 +32,7 @@ async def get_statement(
     return await statement.get_statement(
         context,
         member_id=actor.resolve_member_id(query.member_id),
-        month=query.month or f"{context.today:%Y-%m}",
+        month=query.month or get_month(context.today),
         language=language,
     )
 

@@ -9,7 +9,8 @@ from mezanino.charges.labels import build_charge_read
 from mezanino.charges.models import CATEGORIES_BY_KIND, Charge, ChargeCategory, ChargeKind
 from mezanino.charges.schemas import CategoryTotalRead, StatementRead
 from mezanino.core.i18n import Language, LocalizedText
-from mezanino.core.spreadsheets import Cell, convert_cents_to_reais
+from mezanino.core.money import convert_cents_to_reais
+from mezanino.core.spreadsheets import Cell
 from mezanino.office.calendar import get_month_interval
 from mezanino.office.context import ServiceContext
 

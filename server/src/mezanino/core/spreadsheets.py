@@ -13,10 +13,6 @@ FORMULA_PREFIXES = ("=", "+", "-", "@")
 Cell = str | Decimal | date | None
 
 
-def convert_cents_to_reais(amount_cents: int) -> Decimal:
-    return Decimal(amount_cents).scaleb(-2)
-
-
 def format_cell(cell: Cell) -> str:
     match cell:
         case None:

@@ -31,6 +31,12 @@ def unmask_tax_id(text: str) -> str:
     return re.sub(r"[\s./-]", "", text).upper()
 
 
+def format_tax_id(tax_id: str) -> str:
+    if not tax_id:
+        return ""
+    return (CPF() if len(tax_id) == CPF_LENGTH else CNPJ()).mask(tax_id)
+
+
 def is_cpf(tax_id: str) -> bool:
     # validate-docbr pads a short CPF with zeros, which could accept one with a missing digit.
     return tax_id.isascii() and len(tax_id) == CPF_LENGTH and CPF().validate(tax_id)

@@ -1,16 +1,16 @@
 """A month's invoices as spreadsheet rows, for the accountant."""
 
 from sqlalchemy import select
-from validate_docbr import CNPJ, CPF
 
 from mezanino.core.i18n import Language, LocalizedText
-from mezanino.core.spreadsheets import Cell, convert_cents_to_reais
+from mezanino.core.money import convert_cents_to_reais
+from mezanino.core.spreadsheets import Cell
+from mezanino.core.tax_ids import format_tax_id
 from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.invoices.queries import SUMMARY_ROW, build_invoice_summary
 from mezanino.invoices.schemas import InvoiceSummaryRead
 from mezanino.office.context import ServiceContext
 
-CPF_LENGTH = 11
 COLUMN_TITLES = (
     LocalizedText(en="Invoice", pt="Fatura"),
     LocalizedText(en="Member", pt="Membro"),
@@ -31,13 +31,6 @@ STATE_LABELS = {
 }
 
 
-def format_tax_id(tax_id: str) -> str:
-    """Add the punctuation, without which a spreadsheet reads a number and drops leading zeros."""
-    if not tax_id:
-        return ""
-    return (CPF() if len(tax_id) == CPF_LENGTH else CNPJ()).mask(tax_id)
-
-
 def build_invoice_row(invoice: InvoiceSummaryRead, language: Language) -> list[Cell]:
     """A void invoice's total has its own column, so the amount column sums to what is billed."""
     total = convert_cents_to_reais(invoice.total_cents)
@@ -46,6 +39,7 @@ def build_invoice_row(invoice: InvoiceSummaryRead, language: Language) -> list[C
         invoice.number,
         invoice.member_name,
         invoice.payer_name,
+        # Without punctuation, a spreadsheet reads a number and drops leading zeros.
         format_tax_id(invoice.payer_tax_id),
         invoice.issued_at.date(),
         invoice.due_date,

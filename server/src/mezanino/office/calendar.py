@@ -45,6 +45,10 @@ def get_first_day(month: str) -> date:
     return date.fromisoformat(f"{month}-01")
 
 
+def get_previous_month(month: str) -> str:
+    return get_month(get_first_day(month) - timedelta(days=1))
+
+
 def get_month_interval(office: OfficeSettings, month: str) -> Interval:
     """Return the interval of `month`, given as YYYY-MM."""
     first_day = get_first_day(month)

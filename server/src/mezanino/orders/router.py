@@ -8,11 +8,11 @@ from mezanino.core.pagination import Page
 from mezanino.office.context import ContextDep
 from mezanino.orders import service
 from mezanino.orders.schemas import (
+    MemberOrderRead,
     OrderCreate,
     OrderQuery,
     OrderRead,
     OrderUpdate,
-    OrderWithMemberRead,
 )
 
 router = APIRouter(prefix="/orders", tags=["orders"])
@@ -21,7 +21,7 @@ router = APIRouter(prefix="/orders", tags=["orders"])
 @router.get("")
 async def list_orders(
     query: Annotated[OrderQuery, Query()], context: ContextDep, actor: ActorDep
-) -> Page[OrderWithMemberRead]:
+) -> Page[MemberOrderRead]:
     """List a member's orders. Staff who pass no `memberId` get those of every member."""
     return await service.list_orders(context, actor=actor, query=query)
 

@@ -92,5 +92,5 @@ class OrderRead(QueueEntryRead):
     total_cents: int
 
 
-class OrderWithMemberRead(OrderRead):
+class MemberOrderRead(OrderRead):
     member_name: str

@@ -19,13 +19,13 @@ from mezanino.orders import errors
 from mezanino.orders.models import IS_OPEN_ORDER, Item, Order, OrderState
 from mezanino.orders.queue import list_entries, lock_entry
 from mezanino.orders.schemas import (
+    MemberOrderRead,
     OrderCreate,
     OrderLineCreate,
     OrderLineRead,
     OrderQuery,
     OrderRead,
     OrderView,
-    OrderWithMemberRead,
 )
 
 NEXT_STATES = {
@@ -65,7 +65,7 @@ def audit_order(
 
 async def list_orders(
     context: ServiceContext, *, actor: Actor, query: OrderQuery
-) -> Page[OrderWithMemberRead]:
+) -> Page[MemberOrderRead]:
     return await list_entries(
         context,
         Order,
@@ -73,7 +73,7 @@ async def list_orders(
         query=query,
         state_condition=VIEW_CONDITIONS[query.view] if query.view else None,
         is_done_today=query.view is OrderView.DONE_TODAY,
-        build_item=OrderWithMemberRead.model_validate,
+        build_item=MemberOrderRead.model_validate,
     )
 
 

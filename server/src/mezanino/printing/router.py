@@ -14,11 +14,11 @@ from mezanino.printing import queue_counts, service
 from mezanino.printing.errors import PrintFileDeletedError
 from mezanino.printing.models import PrintJob
 from mezanino.printing.schemas import (
+    MemberPrintJobRead,
     PrintJobCreate,
     PrintJobQuery,
     PrintJobRead,
     PrintJobUpdate,
-    PrintJobWithMemberRead,
     QueueCountsRead,
 )
 from mezanino.printing.upload import PrintUpload, inspect_upload
@@ -43,7 +43,7 @@ async def get_queue_counts(context: ContextDep, _actor: StaffDep) -> QueueCounts
 @router.get("/print-jobs")
 async def list_print_jobs(
     query: Annotated[PrintJobQuery, Query()], context: ContextDep, actor: ActorDep
-) -> Page[PrintJobWithMemberRead]:
+) -> Page[MemberPrintJobRead]:
     """List a member's print jobs. Staff who pass no `memberId` get those of every member."""
     return await service.list_print_jobs(context, actor=actor, query=query)
 

@@ -77,7 +77,7 @@ class PrintJobRead(QueueEntryRead):
         return self
 
 
-class PrintJobWithMemberRead(PrintJobRead):
+class MemberPrintJobRead(PrintJobRead):
     member_name: str
 
 

@@ -22,11 +22,11 @@ from mezanino.printing.models import (
 )
 from mezanino.printing.pushes import enqueue_state_push
 from mezanino.printing.schemas import (
+    MemberPrintJobRead,
     PrintJobQuery,
     PrintJobRead,
     PrintJobUpdate,
     PrintJobView,
-    PrintJobWithMemberRead,
 )
 from mezanino.printing.upload import PrintUpload
 
@@ -45,7 +45,7 @@ VIEW_CONDITIONS = {
 
 async def list_print_jobs(
     context: ServiceContext, *, actor: Actor, query: PrintJobQuery
-) -> Page[PrintJobWithMemberRead]:
+) -> Page[MemberPrintJobRead]:
     return await list_entries(
         context,
         PrintJob,
@@ -53,7 +53,7 @@ async def list_print_jobs(
         query=query,
         state_condition=VIEW_CONDITIONS[query.view] if query.view else None,
         is_done_today=query.view is PrintJobView.DONE_TODAY,
-        build_item=PrintJobWithMemberRead.model_validate,
+        build_item=MemberPrintJobRead.model_validate,
     )
 
 

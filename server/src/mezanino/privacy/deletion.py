@@ -6,10 +6,9 @@ from sqlalchemy import delete, select, union_all
 
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.auth.service import revoke_member_auth_sessions
-from mezanino.core.errors import ConflictError
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.file_storage import delete_file_after_commit
-from mezanino.core.i18n import Language, LocalizedText
+from mezanino.core.i18n import Language
 from mezanino.core.idempotency import IdempotencyRecord
 from mezanino.front_desk.models import Alert
 from mezanino.invoices.slips import delete_member_slips
@@ -20,28 +19,13 @@ from mezanino.members.service import get_member, lock_member
 from mezanino.office.context import ServiceContext
 from mezanino.printing.models import PrintJob
 from mezanino.privacy.blockers import list_deletion_blockers
-from mezanino.privacy.schemas import DeletionBlockerRead
+from mezanino.privacy.errors import DeletionBlockedError
 
 MEMBER_DELETED = AuditAction(
     code="member.deleted",
     en="Deleted an account and its personal data",
     pt="Excluiu uma conta e seus dados pessoais",
 )
-
-
-class DeletionBlockedError(ConflictError):
-    code = "deletion_blocked"
-    message = LocalizedText(
-        en="Settle these before deleting the account: {summary}.",
-        pt="Resolva estas pendências antes de excluir a conta: {summary}.",
-    )
-
-    def __init__(self, blockers: list[DeletionBlockerRead]) -> None:
-        super().__init__(summary="; ".join(blocker.message for blocker in blockers))
-        self.blockers = blockers
-
-    def build_extra_body(self) -> dict[str, object]:
-        return {"blockers": [blocker.model_dump(mode="json") for blocker in self.blockers]}
 
 
 async def delete_member_files(context: ServiceContext, *, member_id: UUID) -> None:

@@ -1,7 +1,5 @@
 """Sums of charges. A charge counts in its statement month, invoiced and paid or not."""
 
-from datetime import date, timedelta
-
 from sqlalchemy import (
     BigInteger,
     DateTime,
@@ -17,7 +15,7 @@ from mezanino.charges.models import Charge
 from mezanino.charges.statement import sum_by_category
 from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.members.models import Company, Member
-from mezanino.office.calendar import get_month_interval
+from mezanino.office.calendar import get_month_interval, get_previous_month
 from mezanino.office.context import ServiceContext
 from mezanino.reports.schemas import CompanyConsumptionRead, MonthRevenueRead
 
@@ -31,10 +29,6 @@ INVOICE_LINES = (
     )
     .render_derived(with_types=True)
 )
-
-
-def get_previous_month(month: str) -> str:
-    return f"{date.fromisoformat(f'{month}-01') - timedelta(days=1):%Y-%m}"
 
 
 def select_month_charges(context: ServiceContext, month: str) -> Subquery:

@@ -6,7 +6,13 @@ from mezanino.invoices.models import IS_UNPAID, Invoice
 from mezanino.invoices.queries import summarize_overdue
 from mezanino.invoices.uninvoiced import summarize_uninvoiced
 from mezanino.members.models import Company, Member, Role
-from mezanino.office.calendar import Interval, get_day_interval, get_month, get_month_interval
+from mezanino.office.calendar import (
+    Interval,
+    get_day_interval,
+    get_month,
+    get_month_interval,
+    get_previous_month,
+)
 from mezanino.office.context import ServiceContext
 from mezanino.orders.models import Item
 from mezanino.packages.directory import match_package_filter
@@ -34,7 +40,7 @@ async def count_office_records(context: ServiceContext) -> OfficeCountsRead:
 
 async def get_overview(context: ServiceContext) -> OverviewRead:
     month = get_month(context.today)
-    closing_month = revenue.get_previous_month(month)
+    closing_month = get_previous_month(month)
     month_revenue = await revenue.get_month_revenue(context, month=month)
     occupancy = await get_occupancy(context, period=get_day_interval(context.office, context.today))
     session_counts = await count_sessions(context)

@@ -24,7 +24,7 @@ RESERVATION_CANCELLED = AuditAction(
 )
 
 
-def audit_staff_action(
+def audit_reservation_change(
     context: ServiceContext,
     action: AuditAction,
     *,

@@ -58,7 +58,7 @@ class ReservationUpdate(UpdateModel):
 
 
 class QuoteRead(ResponseModel):
-    """`packageRemainingMinutes` is the package's balance after the booking."""
+    """`packageRemainingMinutes` is the package's balance after the reservation."""
 
     minutes: int
     price_cents: int

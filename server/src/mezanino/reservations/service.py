@@ -137,7 +137,7 @@ def save_reservation(
 ) -> ReservationRead:
     reservation.updated_at = context.now
     context.db_session.add(reservation)
-    audit.audit_staff_action(context, action, actor=actor, reservation=reservation, room=room)
+    audit.audit_reservation_change(context, action, actor=actor, reservation=reservation, room=room)
     publish_event(context.db_session, Topic.RESERVATIONS, member_id=reservation.member_id)
     publish_event(context.db_session, Topic.AVAILABILITY, member_id=None)
     return build_reservation_read(reservation, room_name=room.name, room_type=room.type)
