@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
-import { ConfirmedAction } from '../management/ConfirmedAction';
+import { ConfirmedAction, ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { useUpdateMemberMutation } from './api';
 
 export function AccountActions({ member }) {

@@ -5,6 +5,7 @@ import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/u
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   Button,
+  ConfirmedAction,
   FormField,
   FormScreen,
   QueryContent,
@@ -12,7 +13,6 @@ import {
   SectionHeader,
   Text,
 } from '../../shared/ui';
-import { ConfirmedAction } from '../management/ConfirmedAction';
 import { useMemberPages } from '../members/api';
 import { AccountRow } from './AccountRow';
 import {

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/config/services';
 import { useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { useShowSnackbar } from '../../shared/state/snackbar';
-import { Button, Card, Column, Text } from '../../shared/ui';
-import { ConfirmedAction } from '../management/ConfirmedAction';
+import { Button, Card, Column, ConfirmedAction, Text } from '../../shared/ui';
 import { useRevokeCalendarFeedMutation } from './api';
 
 export function FeedLinkActions({ url }) {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../management/RecordLoader';
+import { RecordLoader } from '../../shared/ui';
 import { useGetInvoiceQuery } from './api';
 
 /** Renders the screen `children(invoice)`, or a screen named `title` until the invoice loads. */

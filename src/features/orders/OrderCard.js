@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, getTimeOfDay, joinDetails } from '../../shared/format';
-import { Button, Card, CardHeader, IconCircle, StatusBadge } from '../../shared/ui';
+import { Button, Card, CardHeader, IconCircle, QuotedNote, StatusBadge } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
-import { QuotedNote } from '../queues/QuotedNote';
 import { buildOrderBadge, formatOrderLines } from './orderLabels';
 
 /** An order in a member's history. */

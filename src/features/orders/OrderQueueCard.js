@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, getFirstName } from '../../shared/format';
-import { Column, Row, Text, WriteButton } from '../../shared/ui';
+import { Column, QuotedNote, Row, Text, WriteButton } from '../../shared/ui';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
-import { QuotedNote } from '../queues/QuotedNote';
 import { useUpdateOrderMutation } from './api';
 import { buildOrderBadge, formatOrderLines } from './orderLabels';
 

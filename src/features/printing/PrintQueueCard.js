@@ -4,11 +4,10 @@ import { useShareDownloadMutation } from '../../shared/api/download';
 import { formatCents, getFirstName, joinDetails } from '../../shared/format';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useTheme } from '../../shared/theme';
-import { Icon, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
+import { Icon, QuotedNote, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
 import { FileRow } from '../files/FileRow';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
-import { QuotedNote } from '../queues/QuotedNote';
 import { useUpdatePrintJobMutation } from './api';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
 

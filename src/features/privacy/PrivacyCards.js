@@ -5,6 +5,7 @@ import { useCurrentMember } from '../../shared/state/session';
 import {
   Card,
   Column,
+  ConfirmedAction,
   Icon,
   IconCircle,
   InlineBanner,
@@ -13,7 +14,6 @@ import {
   WriteButton,
   WriteFeedback,
 } from '../../shared/ui';
-import { ConfirmedAction } from '../management/ConfirmedAction';
 import { useRequestDeletionMutation, useWithdrawDeletionRequestMutation } from './api';
 
 const DELETION_STEPS = ['settle', 'erase', 'retain'];

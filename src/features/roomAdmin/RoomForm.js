@@ -8,6 +8,7 @@ import { useWrite } from '../../shared/hooks/useWrite';
 import {
   ChipGroup,
   Column,
+  ConfirmedAction,
   FieldFrame,
   FormField,
   FormScreen,
@@ -18,7 +19,6 @@ import {
   RowGroup,
   SwitchRow,
 } from '../../shared/ui';
-import { ConfirmedAction } from '../management/ConfirmedAction';
 import { useCreateRoomMutation, useDeleteRoomMutation, useUpdateRoomMutation } from './api';
 import { EquipmentField } from './EquipmentField';
 

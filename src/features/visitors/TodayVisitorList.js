@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { ListRow, QueryList, RowCard, WriteButton, WriteFeedback } from '../../shared/ui';
+import {
+  ListRow,
+  QueryList,
+  QuotedNote,
+  RowCard,
+  WriteButton,
+  WriteFeedback,
+} from '../../shared/ui';
 import { buildReplyBadge, ENTRY_ICONS } from '../alerts/alertLabels';
-import { QuotedNote } from '../queues/QuotedNote';
 import { useRecordVisitorArrivalMutation } from './api';
 
 const isPending = (visitor) => visitor.arrivedAt === null;

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetCompanyQuery } from '../../features/accounts/api';
 import { CompanyForm } from '../../features/accounts/CompanyForm';
-import { RecordLoader } from '../../features/management/RecordLoader';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `companyId` to edit a company, or no parameter to add one. */
 export function CompanyFormScreen({ navigation, route }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { MemberForm } from '../../features/accounts/MemberForm';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetMemberQuery } from '../../features/members/api';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `memberId` to edit a member, or no parameter to invite one. */
 export function MemberFormScreen({ navigation, route }) {

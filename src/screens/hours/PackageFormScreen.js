@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetPackageQuery } from '../../features/packages/api';
 import { PackageForm } from '../../features/packages/PackageForm';
+import { RecordLoader } from '../../shared/ui';
 
 /** Edits the package `packageId`, or adds one, for the target member if there is one. */
 export function PackageFormScreen({ navigation, route: { params = {} } }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useGetItemQuery } from '../../features/items/api';
 import { ItemForm } from '../../features/items/ItemForm';
-import { RecordLoader } from '../../features/management/RecordLoader';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `itemId` to edit an item, or no parameter to create one. */
 export function ItemFormScreen({ navigation, route }) {

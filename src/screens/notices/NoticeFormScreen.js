@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetNoticeQuery } from '../../features/notices/api';
 import { NoticeForm } from '../../features/notices/NoticeForm';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `noticeId` to edit a notice. */
 export function NoticeFormScreen({ navigation, route }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetOfficeQuery } from '../../features/office/api';
 import { OfficeForm } from '../../features/office/OfficeForm';
 import { SETTINGS_SECTIONS } from '../../features/office/settingsSections';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `section`, the name of one of SETTINGS_SECTIONS. */
 export function OfficeFormScreen({ route }) {

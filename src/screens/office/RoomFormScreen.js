@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useGetRoomQuery } from '../../features/roomAdmin/api';
 import { RoomForm } from '../../features/roomAdmin/RoomForm';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `roomId` to edit a room, or no parameter to add one. */
 export function RoomFormScreen({ navigation, route }) {

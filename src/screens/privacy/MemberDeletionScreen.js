@@ -1,9 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmedAction } from '../../features/management/ConfirmedAction';
 import { MemberRow } from '../../features/members/MemberRow';
 import { useDeleteMemberMutation, useGetDeletionStatusQuery } from '../../features/privacy/api';
 import { DeletionBlockers } from '../../features/privacy/DeletionBlockers';
-import { InlineBanner, QueryContent, RowGroup, Screen, ScrollBody, Text } from '../../shared/ui';
+import {
+  ConfirmedAction,
+  InlineBanner,
+  QueryContent,
+  RowGroup,
+  Screen,
+  ScrollBody,
+  Text,
+} from '../../shared/ui';
 
 export function MemberDeletionScreen({ navigation, route }) {
   const { t } = useTranslation();

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useGetReservationQuery } from '../../features/reservations/api';
 import { ReservationForm } from '../../features/reservations/ReservationForm';
 import { getDurationMinutes } from '../../features/reservations/reservationLabels';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
-import { Screen, StateMessage } from '../../shared/ui';
+import { RecordLoader, Screen, StateMessage } from '../../shared/ui';
 
 /** Takes `reservationId` to change a booking, or `roomId`, `start` and `end` to make one. */
 export function ReservationFormScreen({ navigation, route }) {

@@ -1,10 +1,10 @@
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
-import { RecordLoader } from '../../features/management/RecordLoader';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useGetVisitorQuery } from '../../features/visitors/api';
 import { VisitorForm } from '../../features/visitors/VisitorForm';
+import { RecordLoader } from '../../shared/ui';
 
 /** Takes `visitorId` to change a visit, or `expectedAt` (a booking's start) to prefill a new one. */
 export function VisitorFormScreen({ navigation, route }) {

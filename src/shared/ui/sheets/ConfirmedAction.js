@@ -1,6 +1,8 @@
 import { useState } from 'react';
-import { useWrite } from '../../shared/hooks/useWrite';
-import { ConfirmSheet, InlineBanner, WriteButton } from '../../shared/ui';
+import { useWrite } from '../../hooks/useWrite';
+import { WriteButton } from '../controls/WriteButton';
+import { InlineBanner } from '../display/InlineBanner';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** A destructive button that names its `consequence` in a sheet, then sends `mutation(args)`. */
 export function ConfirmedAction({

@@ -1,4 +1,6 @@
-import { QueryContent, Screen, ScrollBody } from '../../shared/ui';
+import { Screen } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { QueryContent } from './QueryContent';
 
 /**
  * Renders the form screen `children(record)` once `query` has data, and the query's state before.

@@ -1,4 +1,4 @@
-import { Text } from '../../shared/ui';
+import { Text } from './Text';
 
 export function QuotedNote({ note }) {
   return note ? <Text variant="secondary">“{note}”</Text> : null;
