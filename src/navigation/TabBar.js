@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../shared/hooks/useIsNarrowWindow';
 import { createStyleHook, radius, spacing } from '../shared/theme';
 import { Icon, Text, Touchable } from '../shared/ui';
 
@@ -18,6 +19,8 @@ function TabButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const badgeCount = useBadgeCount();
+  const isNarrow = useIsNarrowWindow();
+  const regularVariant = isActive ? 'badge' : 'caption';
   const label = t(labelKey);
   const color = isActive ? 'primary' : 'textSecondary';
   return (
@@ -39,7 +42,7 @@ function TabButton({
         )}
       </View>
       <Text
-        variant={isActive ? 'badge' : 'caption'}
+        variant={isNarrow ? 'narrowTab' : regularVariant}
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
@@ -75,7 +78,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
   indicator: {
     width: 56,
     height: 30,

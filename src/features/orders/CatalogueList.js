@@ -1,17 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { inputLimits } from '../../shared/api';
 import { formatCents } from '../../shared/format';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { InlineBanner, ListRow, QuantityStepper, RowGroup } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
 
-// On a narrower screen, an icon and an open stepper leave no room for the item's name.
-const MIN_WIDTH_FOR_ICON_AND_STEPPER = 360;
-
 export function CatalogueList({ items, cart }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_ICON_AND_STEPPER;
+  // In a narrow window, an icon and an open stepper leave no room for the item's name.
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       {cart.hasUnavailableItems && (

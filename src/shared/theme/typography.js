@@ -21,5 +21,6 @@ export const textVariants = {
   secondary: { fontFamily: 'Inter-Regular', fontSize: 13, lineHeight: 18 },
   label: { fontFamily: 'Inter-SemiBold', fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: 'Inter-Regular', fontSize: 12, lineHeight: 16 },
+  narrowTab: { fontFamily: 'Inter-SemiBold', fontSize: 11, lineHeight: 16, letterSpacing: -0.2 },
   badge: { fontFamily: 'Inter-SemiBold', fontSize: 12, lineHeight: 16 },
 };

@@ -1,19 +1,21 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Stack';
 import { Touchable } from './Touchable';
 
-export function Chip({ label, isSelected, role = 'radio', onPress }) {
+const MIN_GRID_COLUMN_WIDTH = 72;
+
+export function Chip({ label, isSelected, role = 'radio', style, onPress }) {
   const styles = useStyles();
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected]}
+      style={[styles.chip, isSelected && styles.selected, style]}
     >
-      <Text variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
+      <Text variant="bodyStrong" align="center" color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </Text>
     </Touchable>
@@ -49,9 +51,34 @@ export function ChipGroup({ label, options, value, onChange, isWrapping }) {
   );
 }
 
+/** A single choice among `options` with labels as short as a time, in columns of equal width. */
+export function ChipGrid({ label, options, value, onChange }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = Math.floor((width - 2 * spacing.lg) / (MIN_GRID_COLUMN_WIDTH * fontScale));
+  const cellWidth = `${Math.floor(100 / columnCount)}%`;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map((option) => (
+        <View key={option.value} style={[styles.gridCell, { width: cellWidth }]}>
+          <Chip
+            label={option.label}
+            isSelected={option.value === value}
+            style={styles.gridChip}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
   scrollerContent: { paddingHorizontal: spacing.lg },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  gridCell: { padding: spacing.xs },
+  gridChip: { paddingHorizontal: 0, borderRadius: radius.control },
   chip: {
     minWidth: 52,
     minHeight: MIN_TOUCH_SIZE,

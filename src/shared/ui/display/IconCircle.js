@@ -1,11 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../../format';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radius, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 const AVATAR_TONES = ['blue', 'green', 'orange', 'purple', 'pink'];
-const DEFAULT_SIZE = 40;
+
+function useDiameter(size) {
+  const defaultSize = useIsNarrowWindow() ? 34 : 40;
+  return size ?? defaultSize;
+}
 
 function Circle({ size, fill, children }) {
   return (
@@ -15,22 +20,24 @@ function Circle({ size, fill, children }) {
   );
 }
 
-export function IconCircle({ icon, tone = 'blue', size = DEFAULT_SIZE }) {
+export function IconCircle({ icon, tone = 'blue', size }) {
+  const diameter = useDiameter(size);
   const { fill, text } = useTheme().tones[tone];
   return (
-    <Circle size={size} fill={fill}>
-      <Icon name={icon} size={size / 2} color={text} />
+    <Circle size={diameter} fill={fill}>
+      <Icon name={icon} size={diameter / 2} color={text} />
     </Circle>
   );
 }
 
 /** A person's initials, in a tone that is stable for the name. */
-export function Avatar({ name, size = DEFAULT_SIZE }) {
+export function Avatar({ name, size }) {
+  const diameter = useDiameter(size);
   const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
   const { fill, text } = useTheme().tones[AVATAR_TONES[checksum % AVATAR_TONES.length]];
   return (
-    <Circle size={size} fill={fill}>
-      <Text variant={size > 48 ? 'title' : 'bodyStrong'} color={text} allowFontScaling={false}>
+    <Circle size={diameter} fill={fill}>
+      <Text variant={diameter > 48 ? 'title' : 'bodyStrong'} color={text} allowFontScaling={false}>
         {getInitials(name)}
       </Text>
     </Circle>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
@@ -22,9 +23,10 @@ export function ListRow({
   onPress,
   ...pressableProps
 }) {
+  const isNarrow = useIsNarrowWindow();
   const hasSummary = Boolean(value || badge);
   const content = (
-    <View style={styles.row}>
+    <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={3}>
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: 11,
   },
+  narrowRow: { gap: spacing.sm },
   texts: { flex: 1 },
   summary: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
 });

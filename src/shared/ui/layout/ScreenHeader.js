@@ -2,21 +2,20 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { StatusBar } from 'expo-status-bar';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radius, spacing, useTheme } from '../../theme';
 import { IconButton } from '../controls/IconButton';
 import { Text } from '../display/Text';
 import { Column, Row } from './Stack';
-
-const NARROW_WINDOW_WIDTH = 360;
 
 /** A tab has a large title; a stack screen has a Back button. */
 function TitleBar({ title, subtitle, actions, color = 'text' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isTab = navigation.getState().type === 'tab';
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   return (
     <Row gap="sm" style={styles.titleBar}>
       {!isTab && (

@@ -1,4 +1,4 @@
-import { ChipGroup } from '../controls/ChipGroup';
+import { ChipGrid } from '../controls/ChipGroup';
 import { Icon } from '../display/Icon';
 import { ListRow } from '../display/ListRow';
 import { Text } from '../display/Text';
@@ -27,10 +27,10 @@ function OptionRows({ label, options, value, onChange }) {
 
 /**
  * Picks one of `options` ({ value, label, description, icon, tone }), then closes.
- * `isCompact` shows short labels, such as times, as chips.
+ * `isCompact` shows short labels, such as times, as a grid of chips.
  */
 export function OptionSheet({ title, options, value, emptyMessage, isCompact, onChange, onClose }) {
-  const Options = isCompact ? ChipGroup : OptionRows;
+  const Options = isCompact ? ChipGrid : OptionRows;
 
   function selectOption(selectedValue) {
     onClose();
@@ -42,7 +42,7 @@ export function OptionSheet({ title, options, value, emptyMessage, isCompact, on
       {options.length === 0 ? (
         <Text color="textSecondary">{emptyMessage}</Text>
       ) : (
-        <Options isWrapping label={title} options={options} value={value} onChange={selectOption} />
+        <Options label={title} options={options} value={value} onChange={selectOption} />
       )}
     </BottomSheet>
   );
