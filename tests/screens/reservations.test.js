@@ -31,6 +31,17 @@ describe('RoomsScreen', () => {
     ]);
   });
 
+  it("opens the details of the member's own booking", async () => {
+    const ownSlot = { ...buildInterval('14:00', '15:00'), reservationId: 'reservation-1' };
+    const { getNavigations } = await renderRooms([buildRoom({ ownSlots: [ownSlot] })]);
+
+    await pressControl('Ipê, 14:00, Yours');
+
+    expect(getNavigations()).toEqual([
+      { name: 'Reservations', params: { reservationId: 'reservation-1' } },
+    ]);
+  });
+
   it('offers no slot that has started', async () => {
     await renderRooms();
 

@@ -1,10 +1,12 @@
 import {
   addMinutes,
   formatCents,
+  formatDate,
   formatDuration,
   formatTimeAgo,
   parseAmountToCents,
 } from '../../src/shared/format';
+import { i18n } from '../../src/shared/i18n';
 import { NOW } from '../factories/account';
 
 describe('parseAmountToCents', () => {
@@ -33,6 +35,15 @@ it.each([
   [-550, '−R$\u00a05,50'],
 ])('formatCents writes %i as %p', (cents, expectedText) => {
   expect(formatCents(cents)).toBe(expectedText);
+});
+
+describe('formatDate in Portuguese', () => {
+  beforeEach(() => i18n.changeLanguage('pt'));
+  afterEach(() => i18n.changeLanguage('en'));
+
+  it('keeps the accent in the abbreviation of Saturday', () => {
+    expect(formatDate('2027-01-16', 'shortWeekday')).toBe('Sáb');
+  });
 });
 
 it.each([

@@ -19,7 +19,11 @@ export function HomeCheckInPanel({ session }) {
     <Row gap="sm" style={styles.panel}>
       <View style={[styles.dot, isCheckedIn && styles.activeDot]} />
       <Column isFlexible>
-        <Text variant={isCheckedIn ? 'header' : 'bodyStrong'} color="onHeader" isTabular>
+        <Text
+          variant={isCheckedIn ? 'header' : 'bodyStrong'}
+          color="onHeader"
+          isTabular={isCheckedIn}
+        >
           {isCheckedIn ? formatElapsedTime(session, now) : t('checkins.notCheckedIn')}
         </Text>
         <Text variant="secondary" color="onHeader">

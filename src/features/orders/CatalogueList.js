@@ -1,14 +1,17 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { inputLimits } from '../../shared/api';
 import { formatCents } from '../../shared/format';
-import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { InlineBanner, ListRow, QuantityStepper, RowGroup } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
 
+// With less room, an icon and an open stepper would break the words of the item's name.
+const MIN_WIDTH_FOR_ICONS = 320;
+
 export function CatalogueList({ items, cart }) {
   const { t } = useTranslation();
-  // In a narrow window, an icon and an open stepper leave no room for the item's name.
-  const isNarrow = useIsNarrowWindow();
+  const { width, fontScale } = useWindowDimensions();
+  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
   return (
     <>
       {cart.hasUnavailableItems && (
@@ -18,7 +21,7 @@ export function CatalogueList({ items, cart }) {
         {items.map((item) => (
           <ListRow
             key={item.id}
-            {...(isNarrow && cart.getQuantity(item) > 0 ? {} : ITEM_ICONS[item.icon])}
+            {...(showsIcons && ITEM_ICONS[item.icon])}
             title={item.name}
             subtitle={formatCents(item.priceCents)}
             trailing={

@@ -25,6 +25,7 @@ export function VisitorSheet({ visitor, today, onEdit, onClose }) {
         <ConfirmActions
           write={cancellation}
           confirmLabel={t('visitors.cancel.action')}
+          dismissLabel={t('visitors.cancel.dismiss')}
           onConfirm={() => cancellation.submit({ id })}
           onClose={onClose}
         />

@@ -8,7 +8,7 @@ export const noticeRoutes = [
     component: NoticesScreen,
     path: 'notices',
     roles: STAFF_ROLES,
-    tab: { index: 4, labelKey: 'notices.title', icon: 'bullhorn-outline', activeIcon: 'bullhorn' },
+    tab: { index: 4, labelKey: 'notices.tab', icon: 'bullhorn-outline', activeIcon: 'bullhorn' },
   },
   { name: 'NoticeForm', component: NoticeFormScreen, path: 'notices/form', roles: STAFF_ROLES },
 ];

@@ -29,7 +29,11 @@ export function InvoicesScreen({ title, toolbar }) {
   const emptyAction =
     filter === 'all'
       ? { label: t('invoices.empty.openStatement'), onPress: openStatement }
-      : { label: t('invoices.empty.showAll'), onPress: () => chipGroupProps.onChange('all') };
+      : {
+          variant: 'tonal',
+          label: t('invoices.empty.showAll'),
+          onPress: () => chipGroupProps.onChange('all'),
+        };
   return (
     <Screen
       title={title ?? t('invoices.sections.invoices')}
@@ -61,7 +65,7 @@ export function InvoicesScreen({ title, toolbar }) {
           icon: 'receipt-text-outline',
           title: t(`invoices.empty.titles.${filter}`),
           message: filter === 'all' && t('invoices.empty.message'),
-          action: { ...emptyAction, variant: 'tonal' },
+          action: emptyAction,
         }}
         errorTitle={t('invoices.error')}
       />

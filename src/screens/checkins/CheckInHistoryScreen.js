@@ -14,7 +14,6 @@ export function CheckInHistoryScreen({ navigation }) {
   const query = useSessionPages({ memberId });
   const [selectedSession, setSelectedSession] = useState(null);
   const checkInAction = {
-    variant: 'tonal',
     label: t('checkins.history.emptyAction'),
     onPress: () => navigation.popTo('CheckIn'),
   };

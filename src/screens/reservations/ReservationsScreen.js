@@ -36,6 +36,8 @@ export function ReservationsScreen({ navigation, route }) {
   const waitlistQuery = useListWaitlistEntriesQuery({ memberId });
   const entries = (period === 'upcoming' && waitlistQuery.currentData?.items) || [];
   const refetchLists = () => Promise.all([query.refetch(), waitlistQuery.refetch()]);
+  const items = query.items && addWaitlistEntries(query.items, entries);
+  const isEmpty = items?.length === 0;
   const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
   const selectReservation = (reservationId) => navigation.setParams({ reservationId });
 
@@ -52,9 +54,11 @@ export function ReservationsScreen({ navigation, route }) {
         />
       }
       footer={
-        <ActionBar offlineMessage={t('reservations.offline')}>
-          <WriteButton icon="plus" label={t('reservations.book')} onPress={openRooms} />
-        </ActionBar>
+        !isEmpty && (
+          <ActionBar offlineMessage={t('reservations.offline')}>
+            <WriteButton icon="plus" label={t('reservations.book')} onPress={openRooms} />
+          </ActionBar>
+        )
       }
     >
       <QueryList
@@ -63,7 +67,7 @@ export function ReservationsScreen({ navigation, route }) {
         header={
           period === 'upcoming' && !query.isError && <RefreshErrorBanner query={waitlistQuery} />
         }
-        items={query.items && addWaitlistEntries(query.items, entries)}
+        items={items}
         getSectionTitle={(item) => entries.includes(item) && t('waitlist.title')}
         renderItem={(item) =>
           entries.includes(item) ? (
@@ -76,7 +80,7 @@ export function ReservationsScreen({ navigation, route }) {
           icon: 'calendar-blank-outline',
           title: t(`reservations.empty.${period}`),
           message: t('reservations.empty.message'),
-          action: { variant: 'tonal', label: t('reservations.empty.action'), onPress: openRooms },
+          action: { label: t('reservations.empty.action'), onPress: openRooms },
         }}
         errorTitle={t('reservations.error')}
       />

@@ -56,13 +56,17 @@ export function RoomsScreen({ navigation }) {
     if (slot.state === 'taken') {
       const entry = findWaitlistEntry(waitlistEntries, { room, slot });
       setTakenSelection({ entry, room, slots: slots.slice(slots.indexOf(slot)) });
-      return;
+    } else if (slot.state === 'own') {
+      navigation.navigate('Reservations', { ...params, reservationId: slot.reservationId });
+    } else {
+      const end = chooseDefaultEnd(slots, slot.start);
+      navigation.navigate('ReservationForm', {
+        ...params,
+        roomId: room.id,
+        start: slot.start,
+        end,
+      });
     }
-    const slotParams =
-      slot.state === 'own'
-        ? { reservationId: slot.reservationId }
-        : { roomId: room.id, start: slot.start, end: chooseDefaultEnd(slots, slot.start) };
-    navigation.navigate('ReservationForm', { ...params, ...slotParams });
   }
 
   function buildEmptyState() {
@@ -79,7 +83,11 @@ export function RoomsScreen({ navigation }) {
     return {
       icon: 'filter-outline',
       title: t('rooms.noMatch.title'),
-      action: { label: t('rooms.noMatch.action'), onPress: () => setFilter('all') },
+      action: {
+        variant: 'tonal',
+        label: t('rooms.noMatch.action'),
+        onPress: () => setFilter('all'),
+      },
     };
   }
 

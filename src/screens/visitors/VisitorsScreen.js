@@ -20,15 +20,19 @@ export function VisitorsScreen({ navigation }) {
     navigation.navigate('VisitorForm', { ...params, ...formParams });
   }
 
+  const addAction = { icon: 'plus', label: t('visitors.add'), onPress: openForm };
+  const isEmpty = query.items?.length === 0;
   return (
     <Screen
       title={t('visitors.title')}
       subtitle={subtitle}
       query={query}
       footer={
-        <ActionBar>
-          <WriteButton icon="plus" label={t('visitors.add')} onPress={openForm} />
-        </ActionBar>
+        !isEmpty && (
+          <ActionBar>
+            <WriteButton {...addAction} />
+          </ActionBar>
+        )
       }
     >
       <QueryList
@@ -48,6 +52,7 @@ export function VisitorsScreen({ navigation }) {
           tone: 'green',
           title: t('visitors.empty.title'),
           message: t('visitors.empty.message'),
+          action: addAction,
         }}
         errorTitle={t('visitors.error')}
       />

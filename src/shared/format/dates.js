@@ -7,7 +7,12 @@ import { parseISO } from 'date-fns/parseISO';
 import { i18n } from '../i18n';
 import { getDay, getTimeOfDay } from './officeTime';
 
-const LOCALES = { en: enGB, pt: ptBR };
+// date-fns abbreviates "sábado" without its accent.
+const localizeWeekday = (...args) => ptBR.localize.day(...args).replace('sab', 'sáb');
+const LOCALES = {
+  en: enGB,
+  pt: { ...ptBR, localize: { ...ptBR.localize, day: localizeWeekday } },
+};
 const RELATIVE_DAY_KEYS = {
   '-1': 'common.days.yesterday',
   0: 'common.days.today',
