@@ -7,12 +7,12 @@ import { InvoiceLines } from '../../features/invoices/InvoiceLines';
 import { PayerDetails } from '../../features/invoices/PayerDetails';
 import { PaymentOptions } from '../../features/invoices/PaymentOptions';
 import { NoSlipBanner, SlipActionBar } from '../../features/invoices/SlipActionBar';
-import { useCurrentMember } from '../../shared/state/session';
+import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
 
 export function InvoiceScreen({ route }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentMember().role === 'admin';
+  const isAdmin = useIsAdmin();
   const query = useGetInvoiceQuery({ id: route.params.invoiceId });
   const invoice = query.currentData;
   const noSlipBanner = !isAdmin && !invoice?.slip && <NoSlipBanner />;

@@ -6,6 +6,7 @@ import { ReservationSheet } from '../../features/reservations/ReservationSheet';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
 import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
 import { WaitlistEntryRow } from '../../features/waitlist/WaitlistEntryRow';
+import { combineRefetch } from '../../shared/api/combineRefetch';
 import {
   ActionBar,
   QueryList,
@@ -35,7 +36,6 @@ export function ReservationsScreen({ navigation, route }) {
   const query = useReservationPages({ period, memberId });
   const waitlistQuery = useListWaitlistEntriesQuery({ memberId });
   const entries = (period === 'upcoming' && waitlistQuery.currentData?.items) || [];
-  const refetchLists = () => Promise.all([query.refetch(), waitlistQuery.refetch()]);
   const items = query.items && addWaitlistEntries(query.items, entries);
   const isEmpty = items?.length === 0;
   const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
@@ -63,7 +63,7 @@ export function ReservationsScreen({ navigation, route }) {
     >
       <QueryList
         key={period}
-        query={{ ...query, refetch: refetchLists }}
+        query={combineRefetch(query, waitlistQuery)}
         header={
           period === 'upcoming' && !query.isError && <RefreshErrorBanner query={waitlistQuery} />
         }
