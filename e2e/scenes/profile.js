@@ -1,4 +1,4 @@
-const { getButton, pressButton } = require('../support/locators');
+const { fillField, getButton, pressButton } = require('../support/locators');
 
 module.exports = [
   { name: 'profile', account: 'member', path: '/profile' },
@@ -17,5 +17,20 @@ module.exports = [
     prepare: ({ page, t }) => pressButton(page, new RegExp(`^${t('profile.theme.title')}`)),
   },
   { name: 'profile-form', account: 'member', path: '/profile/edit' },
+  {
+    name: 'profile-form-discard',
+    account: 'member',
+    path: '/profile/edit',
+    async prepare({ page, t }) {
+      await fillField(page, t('common.name'), 'Ana Souza Lima');
+      await pressButton(page, t('common.back'));
+    },
+  },
+  {
+    name: 'profile-sign-out',
+    account: 'member',
+    path: '/profile',
+    prepare: ({ page, t }) => pressButton(page, t('auth.signOut.action')),
+  },
   { name: 'profile-password', account: 'member', path: '/profile/password' },
 ];

@@ -142,6 +142,12 @@ describe('ReservationFormScreen', () => {
     expect(new Set(listIdempotencyKeys(server)).size).toBe(2);
   });
 
+  it('says beside the Confirm button that cancellation is not free', async () => {
+    await renderForm({ 'GET /reservations/quote': buildQuote({ isCancellationFree: false }) });
+
+    expect(await screen.findByText(/No free cancellation/)).toBeVisible();
+  });
+
   it('warns before a late change', async () => {
     const quote = buildQuote({ isCancellationFree: false, isLateChange: true });
     await renderForm(

@@ -1,19 +1,24 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatTimeRange, getTimeOfDay, joinDetails } from '../../shared/format';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { createStyleHook, radius } from '../../shared/theme';
 import { Column, DateTile, ListRow, Row, Text } from '../../shared/ui';
 import { formatRoomTitle } from '../rooms/roomLabels';
 import { buildReservationBadge } from './reservationLabels';
 
+const ORDINARY_STATES = ['booked', 'completed'];
+
 /** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function ReservationRow({ reservation, onPress }) {
+  // In a narrow window, the title needs the room more than a state that the list implies.
+  const showsBadge = !useIsNarrowWindow() || !ORDINARY_STATES.includes(reservation.state);
   return (
     <ListRow
       leading={<DateTile day={reservation.start} />}
       title={reservation.title}
       subtitle={joinDetails(formatTimeRange(reservation), reservation.roomName)}
-      badge={buildReservationBadge(reservation)}
+      badge={showsBadge && buildReservationBadge(reservation)}
       onPress={onPress}
     />
   );

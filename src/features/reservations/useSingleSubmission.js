@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
@@ -43,6 +42,8 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
     return write.submit({ id: reservation?.id, body }, input);
   }
 
+  const schedule = formatSchedule(slot, today);
+  const staysDue = cost?.isCancellationFree === false;
   return {
     query,
     write,
@@ -50,10 +51,7 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
     canSubmit: Boolean(cost),
     costText: cost && formatCost(cost, getDurationMinutes(slot)),
     // On a small phone, the quote's own warning is below the visible part of the form.
-    scheduleText: joinDetails(
-      formatSchedule(slot, today),
-      cost?.isLateChange && t('reservations.quote.staysDue'),
-    ),
+    scheduleText: staysDue ? `${schedule}\n${t('reservations.quote.staysDue')}` : schedule,
     submitLabel: reservation ? t('common.saveChanges') : t('reservations.form.confirm'),
   };
 }

@@ -7,6 +7,7 @@ import { useOpenRooms } from '../../features/rooms/useOpenRooms';
 import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
 import { WaitlistEntryRow } from '../../features/waitlist/WaitlistEntryRow';
 import { combineRefetch } from '../../shared/api/combineRefetch';
+import { formatDate } from '../../shared/format';
 import {
   ActionBar,
   QueryList,
@@ -41,6 +42,11 @@ export function ReservationsScreen({ navigation, route }) {
   const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
   const selectReservation = (reservationId) => navigation.setParams({ reservationId });
 
+  function getSectionTitle(item) {
+    if (period === 'past') return formatDate(item.start, 'monthWithYear');
+    return entries.includes(item) && t('waitlist.title');
+  }
+
   return (
     <Screen
       title={memberId ? t('reservations.memberTitle') : t('reservations.title')}
@@ -68,7 +74,7 @@ export function ReservationsScreen({ navigation, route }) {
           period === 'upcoming' && !query.isError && <RefreshErrorBanner query={waitlistQuery} />
         }
         items={items}
-        getSectionTitle={(item) => entries.includes(item) && t('waitlist.title')}
+        getSectionTitle={getSectionTitle}
         renderItem={(item) =>
           entries.includes(item) ? (
             <WaitlistEntryRow key={item.id} entry={item} />
