@@ -2,10 +2,12 @@
 
 import hashlib
 from datetime import datetime, timedelta
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from mezanino.core.errors import UnauthorizedError
 from mezanino.core.settings import Settings
@@ -14,6 +16,7 @@ from mezanino.members.models import Role
 
 ACCESS_TOKEN_LIFETIME = timedelta(minutes=15)
 ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 
 def hash_token(token: str) -> str:
@@ -24,12 +27,12 @@ def encode_claims(settings: Settings, **claims: object) -> str:
     return jwt.encode(claims, settings.jwt_secret.get_secret_value(), ALGORITHM)
 
 
-def decode_claims(settings: Settings, token: str, *, audience: str) -> dict[str, Any]:
+def decode_claims(secret: SecretStr, token: str, *, audience: str) -> dict[str, Any]:
     try:
         # PyJWT compares `exp` with the system time; callers compare it with the injected Clock.
         return jwt.decode(
             token,
-            settings.jwt_secret.get_secret_value(),
+            secret.get_secret_value(),
             [ALGORITHM],
             audience=audience,
             options={"verify_exp": False},
@@ -49,11 +52,18 @@ def encode_access_token(settings: Settings, *, actor: Actor, now: datetime) -> s
     )
 
 
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_access_token(secret: SecretStr, token: str) -> tuple[Actor, int]:
+    """Return the actor and the `exp` claim. Expiry and revocation are checked on every request."""
+    claims = decode_claims(secret, token, audience="access")
+    return Actor(UUID(claims["sub"]), Role(claims["role"]), UUID(claims["sid"])), claims["exp"]
+
+
 def decode_access_token(settings: Settings, token: str, *, now: datetime) -> Actor:
-    claims = decode_claims(settings, token, audience="access")
-    if claims["exp"] <= now.timestamp():
-        raise UnauthorizedError(exp=claims["exp"], now=now)
-    return Actor(UUID(claims["sub"]), Role(claims["role"]), UUID(claims["sid"]))
+    actor, expiry_timestamp = verify_access_token(settings.jwt_secret, token)
+    if expiry_timestamp <= now.timestamp():
+        raise UnauthorizedError(exp=expiry_timestamp, now=now)
+    return actor
 
 
 def encode_refresh_token(
@@ -65,4 +75,4 @@ def encode_refresh_token(
 
 def decode_refresh_token(settings: Settings, token: str) -> UUID:
     """Return the id of the token's AuthSession."""
-    return UUID(decode_claims(settings, token, audience="refresh")["sid"])
+    return UUID(decode_claims(settings.jwt_secret, token, audience="refresh")["sid"])

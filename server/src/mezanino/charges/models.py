@@ -75,5 +75,5 @@ class Charge(Entity):
     quantity: Mapped[int] = mapped_column(default=0)
     is_covered_by_package: Mapped[bool] = mapped_column(default=False)
     amount_cents: Mapped[int]
-    occurred_at: Mapped[datetime]
+    occurred_at: Mapped[datetime] = mapped_column(index=True)
     invoice_id: Mapped[UUID | None] = mapped_column(ForeignKey("invoices.id"))

@@ -12,6 +12,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Mapped, mapped_column
 
 CONNECT_TIMEOUT_SECONDS = 5
+# Per connection. The default, 100, is fewer than the statements of the everyday routes.
+PREPARED_STATEMENT_CACHE_SIZE = 300
 
 
 class Base(DeclarativeBase):
@@ -56,7 +58,11 @@ def create_database_engine(database_url: str, **pool_options: object) -> AsyncEn
     """Create an engine. asyncpg parses `database_url`, so libpq options such as sslmode apply."""
     return create_async_engine(
         "postgresql+asyncpg://",
-        async_creator=lambda: connect_to_database(database_url),
+        connect_args={
+            "dsn": database_url,
+            "timeout": CONNECT_TIMEOUT_SECONDS,
+            "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+        },
         hide_parameters=True,
         **pool_options,
     )

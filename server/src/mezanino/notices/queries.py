@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, exists, select
+from sqlalchemy import Select, and_, bindparam, select
 from sqlalchemy.orm import Bundle
 
 from mezanino.core.errors import NotFoundError
@@ -21,9 +21,12 @@ IS_UNREAD = and_(
     Member.role == Role.MEMBER,
     Notice.created_at >= Member.created_at,
     Notice.created_at > bindparam("unread_after"),
-    ~exists()
+    # Not NOT EXISTS, for which the planner may hash the receipts of every member.
+    select(NoticeReceipt.notice_id)
     .where(NoticeReceipt.member_id == Member.id, NoticeReceipt.notice_id == Notice.id)
-    .correlate_except(NoticeReceipt),
+    .correlate_except(NoticeReceipt)
+    .scalar_subquery()
+    .is_(None),
 )
 NOTICE_ROW: Bundle[Any] = Bundle("notice", *Notice.__table__.columns, IS_UNREAD.label("is_unread"))
 NOTICE_ROWS_STATEMENT = select(NOTICE_ROW).join_from(

@@ -7,13 +7,13 @@ from datetime import date, datetime
 from typing import Annotated
 from zoneinfo import ZoneInfo
 
-from fastapi import BackgroundTasks, Depends
+from fastapi import BackgroundTasks, Depends, Request
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from mezanino.core.errors import UnavailableError
 from mezanino.core.i18n import LocalizedText
-from mezanino.core.runtime import Runtime, RuntimeDep, open_transaction
+from mezanino.core.runtime import Runtime, get_runtime, open_transaction
 from mezanino.core.schemas import response_time_zone
 from mezanino.core.settings import Settings
 from mezanino.office.calendar import get_office_date
@@ -54,9 +54,10 @@ async def open_context(
 
 
 async def provide_context(
-    runtime: RuntimeDep, background_tasks: BackgroundTasks
+    request: Request, background_tasks: BackgroundTasks
 ) -> AsyncIterator[ServiceContext]:
-    async with open_context(runtime, background_tasks) as context:
+    # Not a RuntimeDep parameter, which FastAPI would solve again for each use of ContextDep.
+    async with open_context(await get_runtime(request), background_tasks) as context:
         yield context
 
 

@@ -17,6 +17,12 @@ VALID_PACKAGES_STATEMENT = (
     )
     .order_by(HourPackage.created_at, HourPackage.sequence_number)
 )
+USAGES_STATEMENT = (
+    select(PackageUsage, HourPackage)
+    .join(HourPackage)
+    .where(PackageUsage.ref_id == bindparam("ref_id"))
+    .order_by(HourPackage.created_at.desc(), HourPackage.sequence_number.desc())
+)
 
 
 async def list_valid_packages(
@@ -51,12 +57,7 @@ def draw_minutes(
 
 async def release_minutes(context: ServiceContext, *, ref_id: UUID, minutes: int) -> None:
     """Return up to `minutes` of what `ref_id` drew, to the newest package first."""
-    rows = await context.db_session.execute(
-        select(PackageUsage, HourPackage)
-        .join(HourPackage)
-        .where(PackageUsage.ref_id == ref_id)
-        .order_by(HourPackage.created_at.desc(), HourPackage.sequence_number.desc())
-    )
+    rows = await context.db_session.execute(USAGES_STATEMENT, {"ref_id": ref_id})
     for usage, package in rows:
         released_minutes = min(minutes, usage.minutes)
         minutes -= released_minutes

@@ -13,22 +13,24 @@ from mezanino.members.models import Member
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ServiceContext
 
+ACTOR = aliased(Member)
+ENTRY_ROW: Bundle[Any] = Bundle(
+    "entry",
+    *AuditEntry.__table__.columns,
+    ACTOR.name.label("actor_name"),
+    Member.name.label("member_name"),
+)
+ENTRY_ROWS_STATEMENT = (
+    select(ENTRY_ROW)
+    .outerjoin_from(AuditEntry, ACTOR, ACTOR.id == AuditEntry.actor_id)
+    .outerjoin(Member, Member.id == AuditEntry.member_id)
+)
+
 
 async def list_audit_entries(
     context: ServiceContext, *, query: MemberPageQuery, language: Language
 ) -> Page[AuditEntryRead]:
-    actor = aliased(Member)
-    entry_row: Bundle[Any] = Bundle(
-        "entry",
-        *AuditEntry.__table__.columns,
-        actor.name.label("actor_name"),
-        Member.name.label("member_name"),
-    )
-    statement = (
-        select(entry_row)
-        .outerjoin_from(AuditEntry, actor, actor.id == AuditEntry.actor_id)
-        .outerjoin(Member, Member.id == AuditEntry.member_id)
-    )
+    statement = ENTRY_ROWS_STATEMENT
     if query.member_id:
         statement = statement.where(AuditEntry.member_id == query.member_id)
     return await fetch_page(
