@@ -734,6 +734,7 @@ def upgrade() -> None:
         ["member_id", "occurred_at"],
         unique=False,
     )
+    op.create_index(op.f("ix_charges_occurred_at"), "charges", ["occurred_at"], unique=False)
     op.create_index(
         "ix_charges_uninvoiced",
         "charges",
