@@ -5,8 +5,6 @@ import pytest
 from dev.sample.documents import build_docx
 from mezanino.audit.models import AuditEntry
 from mezanino.charges.models import Charge
-from mezanino.office.context import open_context
-from mezanino.printing.queue_counts import get_queue_counts
 from tests.support.charges import list_charge_amounts
 from tests.support.database import fetch_rows, update_office
 from tests.support.members import create_push_token
@@ -158,11 +156,10 @@ async def test_queue_counts_cover_the_office(other_member, staff, job, docx_job)
     }
 
 
-async def test_queue_counts_of_a_member_exclude_others(member, other_member, staff, job, runtime):
+async def test_queue_counts_of_a_member_exclude_others(member, other_member, staff, job):
     await create_order(other_member)
     await move_print_job(staff, job, "ready")
 
-    async with open_context(runtime) as context:
-        counts = await get_queue_counts(context, member_id=member.actor.id)
+    counts = (await member.get("/me/home")).json()["queueCounts"]
 
-    assert (counts.open_order_count, counts.ready_print_job_count) == (0, 1)
+    assert (counts["openOrderCount"], counts["readyPrintJobCount"]) == (0, 1)

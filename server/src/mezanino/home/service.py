@@ -1,29 +1,34 @@
-from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import func, select, true
 
 from mezanino.checkins.presence import find_current_session
-from mezanino.core.pagination import MAX_PAGE_SIZE
 from mezanino.front_desk.queries import list_latest_alerts
 from mezanino.home.schemas import HomeRead, HoursSummaryRead
-from mezanino.invoices.queries import summarize_overdue
+from mezanino.invoices.queries import MEMBER_OVERDUE_STATEMENT
+from mezanino.invoices.schemas import InvoiceTotalsRead
 from mezanino.office.calendar import Interval, get_opening_interval
 from mezanino.office.context import ServiceContext
 from mezanino.packages.service import is_low_on_hours
 from mezanino.packages.usage import list_valid_packages
-from mezanino.printing.queue_counts import get_queue_counts
+from mezanino.printing.queue_counts import MEMBER_QUEUE_COUNTS_STATEMENT
+from mezanino.printing.schemas import QueueCountsRead
 from mezanino.reservations.availability import OVERLAPS_INTERVAL, build_overlap_parameters
 from mezanino.reservations.extension import find_extension_offer
 from mezanino.reservations.models import Reservation
-from mezanino.reservations.queries import list_member_reservations
-from mezanino.reservations.rules import STEP_MINUTES
-from mezanino.reservations.schemas import Period, ReservationQuery
+from mezanino.reservations.queries import list_today_reservations
+from mezanino.reservations.rules import STEP
 from mezanino.rooms.models import Room
 
 FREE_ROOM_COUNT_STATEMENT = select(func.count()).where(
     Room.active, Room.id.not_in(select(Reservation.room_id).where(OVERLAPS_INTERVAL))
 )
+OVERDUE = MEMBER_OVERDUE_STATEMENT.subquery()
+QUEUE_COUNTS = MEMBER_QUEUE_COUNTS_STATEMENT.subquery()
+# Three results of one row each, in one round trip.
+COUNTS_STATEMENT = select(
+    OVERDUE, QUEUE_COUNTS, FREE_ROOM_COUNT_STATEMENT.label("free_room_count")
+).join_from(OVERDUE, QUEUE_COUNTS, true())
 
 
 async def summarize_hours(context: ServiceContext, *, member_id: UUID) -> HoursSummaryRead | None:
@@ -38,31 +43,30 @@ async def summarize_hours(context: ServiceContext, *, member_id: UUID) -> HoursS
     )
 
 
-async def count_free_rooms(context: ServiceContext) -> int:
-    """Count the rooms that are free in today's next bookable slot."""
+def find_next_slot(context: ServiceContext) -> Interval | None:
+    """Return today's next bookable slot."""
     opening = get_opening_interval(context.office, context.today)
     if opening is None:
-        return 0
-    step = timedelta(minutes=STEP_MINUTES)
-    slot_index = max(0, (context.now - opening.start) // step + 1)
-    start = opening.start + slot_index * step
-    if start >= opening.end:
-        return 0
-    parameters = build_overlap_parameters(Interval(start, start + step))
-    return (await context.db_session.scalars(FREE_ROOM_COUNT_STATEMENT, parameters)).one()
+        return None
+    slot_index = max(0, (context.now - opening.start) // STEP + 1)
+    start = opening.start + slot_index * STEP
+    return Interval(start, start + STEP) if start < opening.end else None
 
 
 async def get_home(context: ServiceContext, *, member_id: UUID) -> HomeRead:
-    query = ReservationQuery(period=Period.UPCOMING, date=context.today, limit=MAX_PAGE_SIZE)
-    reservations = await list_member_reservations(context, member_id=member_id, query=query)
+    next_slot = find_next_slot(context)
+    slot_parameters = build_overlap_parameters(next_slot or Interval(context.now, context.now))
+    parameters = {"member_id": member_id, "today": context.today, **slot_parameters}
+    counts = (await context.db_session.execute(COUNTS_STATEMENT, parameters)).one()
+    reservations = await list_today_reservations(context, member_id=member_id)
     return HomeRead(
         now=context.now,
         hours=await summarize_hours(context, member_id=member_id),
-        today_reservations=reservations.items,
-        free_room_count=await count_free_rooms(context),
-        extension_offer=await find_extension_offer(context, today_reservations=reservations.items),
+        today_reservations=reservations,
+        free_room_count=counts.free_room_count if next_slot else 0,
+        extension_offer=await find_extension_offer(context, today_reservations=reservations),
         session=await find_current_session(context, member_id=member_id),
-        overdue=await summarize_overdue(context, member_id=member_id),
-        queue_counts=await get_queue_counts(context, member_id=member_id),
+        overdue=InvoiceTotalsRead.model_validate(counts),
+        queue_counts=QueueCountsRead.model_validate(counts),
         latest_alerts=await list_latest_alerts(context, member_id=member_id),
     )

@@ -2,7 +2,6 @@
 
 from datetime import date
 from typing import Any
-from uuid import UUID
 
 from sqlalchemy import BindParameter, ColumnElement, Row, and_, bindparam, func, select
 from sqlalchemy.orm import Bundle, aliased
@@ -45,6 +44,7 @@ SUMMARY_ROW: Bundle[Any] = Bundle(
     *(getattr(Invoice, field_name) for field_name in InvoiceSummaryRead.model_fields),
 )
 SUMMARY_WITH_LINES_ROW: Bundle[Any] = Bundle("invoice", *SUMMARY_ROW.c, Invoice.lines)
+SEARCHED_INVOICE = aliased(Invoice)
 OVERDUE_STATEMENT = select(
     func.count().label("invoice_count"),
     func.coalesce(func.sum(Invoice.total_cents), 0).label("total_cents"),
@@ -63,21 +63,16 @@ def summarize_lines(row: Row[Any], language: Language) -> list[LineSummaryRead]:
     ]
 
 
-async def summarize_overdue(
-    context: ServiceContext, *, member_id: UUID | None
-) -> InvoiceTotalsRead:
-    """Count and sum the overdue invoices of a member or, if `member_id` is None, of the office."""
-    statement = MEMBER_OVERDUE_STATEMENT if member_id else OVERDUE_STATEMENT
-    parameters = {"today": context.today, "member_id": member_id}
-    rows = await context.db_session.execute(statement, parameters)
+async def summarize_overdue(context: ServiceContext) -> InvoiceTotalsRead:
+    """Count and sum the overdue invoices of the whole office."""
+    rows = await context.db_session.execute(OVERDUE_STATEMENT, {"today": context.today})
     return InvoiceTotalsRead.model_validate(rows.one())
 
 
 def match_invoice_search(search_query: str) -> ColumnElement[bool]:
     """Search in a subquery, which scans a narrow index instead of rows that hold every line."""
-    candidate = aliased(Invoice)
-    is_match = match_search_query(search_query, candidate.search_text)
-    return Invoice.sequence_number.in_(select(candidate.sequence_number).where(is_match))
+    is_match = match_search_query(search_query, SEARCHED_INVOICE.search_text)
+    return Invoice.sequence_number.in_(select(SEARCHED_INVOICE.sequence_number).where(is_match))
 
 
 def build_scope_conditions(actor: Actor, query: InvoiceQuery) -> list[ColumnElement[bool]]:

@@ -13,7 +13,7 @@ from mezanino.core.pagination import ItemT, Page, SortColumns, fetch_page
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
 from mezanino.members.schemas import MemberPageQuery
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_owner
 from mezanino.office.calendar import get_day_interval
 from mezanino.office.context import ServiceContext
 from mezanino.orders.models import QueueEntry
@@ -65,7 +65,7 @@ async def list_entries(
 async def get_entry(
     context: ServiceContext, model: type[EntryT], *, actor: Actor, entry_id: UUID
 ) -> EntryT:
-    entry = await context.db_session.get(model, entry_id)
+    entry = await context.db_session.get(model, entry_id, populate_existing=True)
     if entry is None or not actor.can_access(entry.member_id):
         raise NotFoundError(table=model.__tablename__, entry_id=entry_id)
     return entry
@@ -75,7 +75,5 @@ async def lock_entry(
     context: ServiceContext, model: type[EntryT], *, actor: Actor, entry_id: UUID
 ) -> EntryT:
     """Return an entry as read under its member's lock, so a race's loser sees the new state."""
-    entry = await get_entry(context, model, actor=actor, entry_id=entry_id)
-    await lock_member(context, member_id=entry.member_id)
-    await context.db_session.refresh(entry)
-    return entry
+    await lock_owner(context, model, record_id=entry_id)
+    return await get_entry(context, model, actor=actor, entry_id=entry_id)

@@ -61,10 +61,11 @@ async def release_minutes(context: ServiceContext, *, ref_id: UUID, minutes: int
     for usage, package in rows:
         released_minutes = min(minutes, usage.minutes)
         minutes -= released_minutes
-        package.used_minutes -= released_minutes
         if released_minutes == usage.minutes:
             await context.db_session.delete(usage)
+            # A later flush would insert a new usage of `ref_id` before it deletes this one.
+            await context.db_session.flush()
         else:
             usage.minutes -= released_minutes
+        package.used_minutes -= released_minutes
         publish_event(context.db_session, Topic.PACKAGES, member_id=package.member_id)
-    await context.db_session.flush()

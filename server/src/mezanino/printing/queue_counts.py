@@ -1,7 +1,5 @@
 """Counts what waits in the order and print queues, in one statement."""
 
-from uuid import UUID
-
 from sqlalchemy import bindparam, func, select
 
 from mezanino.office.context import ServiceContext
@@ -18,7 +16,7 @@ COUNT_STATEMENTS = {
     )
 }
 OFFICE_STATEMENT = select(*(count.label(name) for name, count in COUNT_STATEMENTS.items()))
-MEMBER_STATEMENT = select(
+MEMBER_QUEUE_COUNTS_STATEMENT = select(
     *(
         count.filter_by(member_id=bindparam("member_id")).label(name)
         for name, count in COUNT_STATEMENTS.items()
@@ -26,8 +24,7 @@ MEMBER_STATEMENT = select(
 )
 
 
-async def get_queue_counts(context: ServiceContext, *, member_id: UUID | None) -> QueueCountsRead:
-    """Return the counts of one member, or of the whole office if `member_id` is None."""
-    statement = MEMBER_STATEMENT if member_id else OFFICE_STATEMENT
-    result = await context.db_session.execute(statement, {"member_id": member_id})
+async def get_queue_counts(context: ServiceContext) -> QueueCountsRead:
+    """Return the counts of the whole office."""
+    result = await context.db_session.execute(OFFICE_STATEMENT)
     return QueueCountsRead.model_validate(result.one())

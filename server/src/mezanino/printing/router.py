@@ -37,7 +37,7 @@ async def receive_upload(
 
 @router.get("/queue-counts")
 async def get_queue_counts(context: ContextDep, _actor: StaffDep) -> QueueCountsRead:
-    return await queue_counts.get_queue_counts(context, member_id=None)
+    return await queue_counts.get_queue_counts(context)
 
 
 @router.get("/print-jobs")

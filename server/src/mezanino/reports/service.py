@@ -47,7 +47,7 @@ async def get_overview(context: ServiceContext) -> OverviewRead:
     return OverviewRead(
         now=context.now,
         consumption_cents=month_revenue.total_cents,
-        overdue=await summarize_overdue(context, member_id=None),
+        overdue=await summarize_overdue(context),
         room_use_percent=occupancy.percent,
         present_count=session_counts.present_count,
         flagged_session_count=session_counts.flagged_count,

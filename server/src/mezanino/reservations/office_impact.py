@@ -39,7 +39,7 @@ def is_within_opening_hours(office: OfficeSettings, interval: Interval) -> bool:
 async def list_reservations_outside_opening_hours(
     context: ServiceContext,
 ) -> list[AffectedReservationRead]:
-    statement = AFFECTED_ROWS_STATEMENT.where(match_upcoming(context))
+    statement = AFFECTED_ROWS_STATEMENT.where(match_upcoming(context.now))
     rows = await context.db_session.scalars(statement.order_by(Reservation.start, Reservation.id))
     return [
         AffectedReservationRead.model_validate(row)
@@ -53,7 +53,7 @@ async def list_upcoming_room_reservations(
 ) -> Page[AffectedReservationRead]:
     return await fetch_page(
         context.db_session,
-        AFFECTED_ROWS_STATEMENT.where(Reservation.room_id == room_id, match_upcoming(context)),
+        AFFECTED_ROWS_STATEMENT.where(Reservation.room_id == room_id, match_upcoming(context.now)),
         query=query,
         order_by=[Reservation.start, Reservation.id],
         build_item=AffectedReservationRead.model_validate,
@@ -62,6 +62,6 @@ async def list_upcoming_room_reservations(
 
 async def get_room_usage(context: ServiceContext, *, room_id: UUID) -> RoomUsage:
     is_in_room = Reservation.room_id == room_id
-    upcoming_count = select(func.count()).where(is_in_room, match_upcoming(context))
+    upcoming_count = select(func.count()).where(is_in_room, match_upcoming(context.now))
     statement = select(upcoming_count.scalar_subquery(), exists().where(is_in_room))
     return RoomUsage(*(await context.db_session.execute(statement)).one())

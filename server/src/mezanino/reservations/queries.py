@@ -1,10 +1,10 @@
 """Reads reservations as responses."""
 
-from datetime import date
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Row, and_, literal, not_, select
+from sqlalchemy import BindParameter, ColumnElement, Row, and_, bindparam, literal, not_, select
 from sqlalchemy.orm import Bundle
 
 from mezanino.core.errors import NotFoundError
@@ -12,7 +12,7 @@ from mezanino.core.pagination import Page, PageQuery, fetch_page
 from mezanino.members.access import Actor
 from mezanino.office.calendar import get_day_interval
 from mezanino.office.context import ServiceContext
-from mezanino.reservations.availability import match_overlap
+from mezanino.reservations.availability import TIMESTAMP, match_overlap
 from mezanino.reservations.models import Reservation, ReservationState
 from mezanino.reservations.rules import MAX_DURATION, get_free_cancellation_deadline
 from mezanino.reservations.schemas import Period, ReservationQuery, ReservationRead, TakenSlotRead
@@ -37,13 +37,30 @@ def match_day(context: ServiceContext, day: date) -> ColumnElement[bool]:
     return and_(Reservation.start >= day_start, Reservation.start < day_end)
 
 
-def match_upcoming(context: ServiceContext) -> ColumnElement[bool]:
+def match_upcoming(now: datetime | BindParameter[datetime]) -> ColumnElement[bool]:
     """Match reservations that are not cancelled and have not ended."""
     return and_(
         Reservation.state != ReservationState.CANCELLED,
-        Reservation.start > context.now - MAX_DURATION,
-        Reservation.end > context.now,
+        Reservation.start > now - MAX_DURATION,
+        Reservation.end > now,
     )
+
+
+TODAY_RESERVATIONS_STATEMENT = RESERVATION_ROWS_STATEMENT.where(
+    Reservation.member_id == bindparam("member_id"),
+    match_upcoming(bindparam("now", type_=TIMESTAMP)),
+    Reservation.start < bindparam("day_end"),
+).order_by(Reservation.start, Reservation.id)
+
+
+async def list_today_reservations(
+    context: ServiceContext, *, member_id: UUID
+) -> list[ReservationRead]:
+    """List the member's upcoming reservations up to the end of today."""
+    day_end = get_day_interval(context.office, context.today).end
+    parameters = {"member_id": member_id, "now": context.now, "day_end": day_end}
+    rows = await context.db_session.scalars(TODAY_RESERVATIONS_STATEMENT, parameters)
+    return [build_reservation_read(row) for row in rows]
 
 
 async def get_reservation_read(
@@ -62,9 +79,9 @@ async def list_member_reservations(
     """List one member's reservations. The past period includes every cancelled one."""
     statement = RESERVATION_ROWS_STATEMENT.where(Reservation.member_id == member_id)
     if query.period is Period.UPCOMING:
-        statement = statement.where(match_upcoming(context))
+        statement = statement.where(match_upcoming(context.now))
     if query.period is Period.PAST:
-        statement = statement.where(not_(match_upcoming(context)))
+        statement = statement.where(not_(match_upcoming(context.now)))
     if query.date:
         statement = statement.where(match_day(context, query.date))
     return await fetch_page(

@@ -11,7 +11,7 @@ from mezanino.charges.service import record_charge
 from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_member, lock_owner
 from mezanino.office.calendar import Interval
 from mezanino.office.context import ServiceContext
 from mezanino.packages.models import UsageKind
@@ -30,7 +30,7 @@ from mezanino.reservations.schemas import (
 )
 from mezanino.reservations.waitlist.service import announce_released_slot
 from mezanino.rooms.models import Room
-from mezanino.rooms.service import get_room
+from mezanino.rooms.service import get_room, lock_rooms
 
 RESERVATION_STATEMENT = (
     select(Reservation)
@@ -42,21 +42,14 @@ RESERVATION_STATEMENT = (
 async def get_reservation(
     context: ServiceContext, *, actor: Actor, reservation_id: UUID, lock: bool = False
 ) -> Reservation:
-    """Return a reservation. With `lock`, lock its member and read the row again under the lock."""
+    """Return a reservation. With `lock`, lock its member first."""
+    if lock:
+        await lock_owner(context, Reservation, record_id=reservation_id)
     parameters = {"reservation_id": reservation_id}
     reservation = await context.db_session.scalar(RESERVATION_STATEMENT, parameters)
     if reservation is None or not actor.can_access(reservation.member_id):
         raise NotFoundError(reservation_id=reservation_id)
-    if lock:
-        await lock_member(context, member_id=reservation.member_id)
-        return await get_reservation(context, actor=actor, reservation_id=reservation_id)
     return reservation
-
-
-async def lock_rooms(context: ServiceContext, room_ids: set[UUID]) -> dict[UUID, Room]:
-    return {
-        room_id: await get_room(context, room_id=room_id, lock=True) for room_id in sorted(room_ids)
-    }
 
 
 def require_not_started(context: ServiceContext, reservation: Reservation) -> None:
@@ -213,12 +206,8 @@ async def move_reservation(
         expected_price_cents=expected_price_cents,
         moved_reservation_id=reservation.id,
     )
-    previous_room_id, previous_interval = reservation.room_id, reservation.interval
     await release_package_minutes(context, reservation)
     assign_slot(context, reservation, slot)
-    await announce_released_slot(
-        context, room_id=previous_room_id, interval=previous_interval, former_member_id=member_id
-    )
 
 
 async def update_reservation(
@@ -230,12 +219,14 @@ async def update_reservation(
     if reservation.state is ReservationState.CANCELLED:
         raise errors.ReservationCancelledError(reservation_id=reservation_id)
     require_not_started(context, reservation)
+    previous_room_id, previous_interval = reservation.room_id, reservation.interval
     new_room_id = update.room_id or reservation.room_id
-    locked_rooms = await lock_rooms(context, {reservation.room_id, new_room_id})
+    locked_rooms = await lock_rooms(context, {previous_room_id, new_room_id})
     room = locked_rooms[new_room_id]
     interval = Interval(update.start or reservation.start, update.end or reservation.end)
     title = update.title or reservation.title
-    if room.id != reservation.room_id or interval != reservation.interval:
+    is_moved = room.id != previous_room_id or interval != previous_interval
+    if is_moved:
         if update.expect_no_late_change and not can_cancel_for_free(context, reservation):
             raise errors.LateChangeError(start=reservation.start, now=context.now)
         await move_reservation(
@@ -250,6 +241,14 @@ async def update_reservation(
     reservation.title = title
     reservation.state = ReservationState.CHANGED
     reservation.revision += 1
-    return save_reservation(
+    result = save_reservation(
         context, reservation, room=room, actor=actor, action=audit.RESERVATION_CHANGED
     )
+    if is_moved:
+        await announce_released_slot(
+            context,
+            room_id=previous_room_id,
+            interval=previous_interval,
+            former_member_id=reservation.member_id,
+        )
+    return result

@@ -1,7 +1,7 @@
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import any_, bindparam, select
 
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.core.errors import ConflictError, NotFoundError
@@ -17,6 +17,12 @@ from mezanino.rooms.schemas import RoomCreate, RoomQuery, RoomRead, RoomUpdate
 DEFAULT_EQUIPMENT = {RoomType.MEETING: ("tv", "projector", "conferencing"), RoomType.EXECUTIVE: ()}
 ROOM_STATEMENT = select(Room).where(Room.id == bindparam("room_id"))
 ROOM_LOCK_STATEMENT = ROOM_STATEMENT.with_for_update(key_share=True)
+ROOMS_LOCK_STATEMENT = (
+    select(Room)
+    .where(Room.id == any_(bindparam("room_ids")))
+    .order_by(Room.id)
+    .with_for_update(key_share=True)
+)
 
 ROOM_CREATED = AuditAction(
     code="room.created",
@@ -74,6 +80,14 @@ async def get_room(context: ServiceContext, *, room_id: UUID, lock: bool = False
     if room is None:
         raise RoomNotFoundError(room_id=room_id)
     return room
+
+
+async def lock_rooms(context: ServiceContext, room_ids: set[UUID]) -> dict[UUID, Room]:
+    rooms = await context.db_session.scalars(ROOMS_LOCK_STATEMENT, {"room_ids": list(room_ids)})
+    rooms_by_id = {room.id: room for room in rooms}
+    if missing_room_ids := room_ids - rooms_by_id.keys():
+        raise RoomNotFoundError(room_ids=missing_room_ids)
+    return rooms_by_id
 
 
 async def list_rooms(context: ServiceContext, *, actor: Actor, query: RoomQuery) -> Page[RoomRead]:

@@ -3,7 +3,7 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, func, select
+from sqlalchemy import ColumnElement, and_, bindparam, func, select
 from sqlalchemy.orm import Bundle
 
 from mezanino.core.errors import NotFoundError
@@ -28,13 +28,13 @@ VISITOR_ROWS_STATEMENT = (
     .join_from(ExpectedVisitor, Member)
     .outerjoin(Alert, Alert.id == ExpectedVisitor.alert_id)
 )
+VISITOR_STATEMENT = VISITOR_ROWS_STATEMENT.where(ExpectedVisitor.id == bindparam("visitor_id"))
 
 
 async def get_visitor_read(
     context: ServiceContext, *, actor: Actor, visitor_id: UUID
 ) -> VisitorRead:
-    statement = VISITOR_ROWS_STATEMENT.where(ExpectedVisitor.id == visitor_id)
-    row = await context.db_session.scalar(statement)
+    row = await context.db_session.scalar(VISITOR_STATEMENT, {"visitor_id": visitor_id})
     if row is None or not actor.can_access(row.member_id):
         raise NotFoundError(visitor_id=visitor_id)
     return VisitorRead.model_validate(row)

@@ -8,12 +8,11 @@ from mezanino.front_desk.models import Alert, AlertKind
 from mezanino.front_desk.schemas import AlertCreate
 from mezanino.front_desk.service import create_alert
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_member, lock_owner
 from mezanino.office.calendar import get_office_date
 from mezanino.office.context import ServiceContext
 from mezanino.visitors.errors import VisitInPastError, VisitorArrivedError
 from mezanino.visitors.models import ExpectedVisitor
-from mezanino.visitors.queries import get_visitor_read
 from mezanino.visitors.schemas import VisitorCreate, VisitorUpdate
 
 
@@ -39,10 +38,9 @@ async def lock_pending_visitor(
     context: ServiceContext, *, actor: Actor, visitor_id: UUID
 ) -> ExpectedVisitor:
     """Lock the visitor's member, and return the visitor unless they have arrived."""
-    member_id = (await get_visitor_read(context, actor=actor, visitor_id=visitor_id)).member_id
-    await lock_member(context, member_id=member_id)
+    await lock_owner(context, ExpectedVisitor, record_id=visitor_id)
     visitor = await context.db_session.get(ExpectedVisitor, visitor_id)
-    if visitor is None:
+    if visitor is None or not actor.can_access(visitor.member_id):
         raise NotFoundError(visitor_id=visitor_id)
     if visitor.alert_id:
         raise VisitorArrivedError(visitor_id=visitor_id, alert_id=visitor.alert_id)

@@ -13,7 +13,8 @@ from mezanino.reservations.models import IS_ACTIVE, Reservation
 from mezanino.reservations.pricing import can_cancel_for_free
 from mezanino.reservations.series.errors import NotInSeriesError
 from mezanino.reservations.series.schemas import CostTotalRead, SeriesCancellationRead
-from mezanino.reservations.service import get_reservation, lock_rooms, require_not_started
+from mezanino.reservations.service import get_reservation, require_not_started
+from mezanino.rooms.service import lock_rooms
 
 
 async def list_following_reservations(
