@@ -1,5 +1,5 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
 
 function buildQueryArgs(filter) {
   if (filter === 'all') return {};
@@ -9,9 +9,7 @@ function buildQueryArgs(filter) {
 /** Keeps one of `filters` in the route parameter `filter`, so that a link can select it. */
 export function useInvoiceFilter(filters) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { params } = useRoute();
-  const filter = filters.includes(params?.filter) ? params.filter : 'all';
+  const [filter, setFilter] = useEnumParam('filter', filters);
   return {
     filter,
     queryArgs: buildQueryArgs(filter),
@@ -19,7 +17,7 @@ export function useInvoiceFilter(filters) {
       label: t('common.filter'),
       options: filters.map((value) => ({ value, label: t(`invoices.filters.${value}`) })),
       value: filter,
-      onChange: (value) => navigation.setParams({ filter: value }),
+      onChange: setFilter,
     },
   };
 }

@@ -48,7 +48,9 @@ export function OverviewHeader({ overview }) {
             <Figure
               value={overview.presentCount}
               label={t('overview.present')}
-              onPress={() => navigation.popTo('Tabs', { screen: 'CheckIns' })}
+              onPress={() =>
+                navigation.popTo('Tabs', { screen: 'CheckIns', params: { group: 'present' } })
+              }
             />
           </Row>
         </>

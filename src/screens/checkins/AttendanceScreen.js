@@ -9,6 +9,7 @@ import { SessionSheet } from '../../features/checkins/SessionSheet';
 import { StaffHeaderActions } from '../../features/staff/StaffHeaderActions';
 import { combineRefetch } from '../../shared/api/combineRefetch';
 import { joinDetails } from '../../shared/format';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
 import {
   ActionBar,
   Avatar,
@@ -28,7 +29,7 @@ const EMPTY_ICONS = {
 
 export function AttendanceScreen() {
   const { t } = useTranslation();
-  const [group, setGroup] = useState('present');
+  const [group, setGroup] = useEnumParam('group', GROUPS);
   const [checkInSheetProps, setCheckInSheetProps] = useState(null);
   const [selectedSession, setSelectedSession] = useState(null);
   const countsQuery = useGetSessionCountsQuery();

@@ -6,10 +6,13 @@ import { PrintQueueCard } from '../../features/printing/PrintQueueCard';
 import { RejectionSheet } from '../../features/printing/RejectionSheet';
 import { useQueueCounts } from '../../features/queues/hooks';
 import { QueueScreen } from '../../features/queues/QueueScreen';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
+
+const VIEWS = ['pending', 'ready', 'done_today'];
 
 export function PrintQueueScreen() {
   const { t } = useTranslation();
-  const [view, setView] = useState('pending');
+  const [view, setView] = useEnumParam('view', VIEWS);
   const [pageCountProps, setPageCountProps] = useState(null);
   const [jobToReject, setJobToReject] = useState(null);
   const { pendingPrintJobCount, readyPrintJobCount } = useQueueCounts();
