@@ -63,7 +63,8 @@ test('an admin closes a month and marks one of its invoices as paid', async ({ o
 
   await pressButton(page, 'Close month');
   await pressButton(page, 'Issue invoices');
-  await pressButton(page, /Paula Araújo .* December 2026 Due 22 Jan/);
+  await page.getByRole('radio', { name: 'Open' }).click();
+  await pressButton(page, /Paula Araújo .* Dec 2026 Due 22 Jan/);
   await pressButton(page, 'Mark as paid');
   await pressButton(getSheet(page), 'Mark as paid');
 

@@ -50,6 +50,13 @@ module.exports = [
     prepare: ({ page, t }) => selectTab(page, t('checkins.groups.flagged.label')),
   },
   {
+    name: 'check-ins-review',
+    account: 'admin',
+    path: '/admin/check-outs',
+    queryPath: '/sessions/attendance',
+    emptyResponse,
+  },
+  {
     name: 'check-ins-member-in',
     ...attendanceScene,
     async prepare({ page, t }) {

@@ -13,7 +13,7 @@ const COMPANY = { id: 'company-1', name: 'Nuvem', taxId: '12ABC34501DE35', membe
 describe('AdminMembersScreen', () => {
   it.each([
     [{ isInvitationPending: true }, 'Pending'],
-    [{ active: false }, 'Inactive'],
+    [{ active: false }, 'Deactivated'],
     [{ role: 'staff' }, 'Reception'],
   ])('labels a member with %j as %s', async (values, expectedLabel) => {
     const responses = { 'GET /members': buildPage([buildMember(values)]) };
@@ -105,7 +105,7 @@ describe('AdminCompaniesScreen', () => {
 
     await renderScreen(AdminCompaniesScreen, { responses });
 
-    expect(screen.getByText('12.ABC.345/01DE-35 · 2 members')).toBeVisible();
+    expect(screen.getByText('2 members · 12.ABC.345/01DE-35')).toBeVisible();
   });
 });
 

@@ -68,6 +68,15 @@ describe('AdminInvoicesScreen', () => {
       'GET /invoices/export': () => [200, new ArrayBuffer(1), { 'content-type': 'text/csv' }],
     });
 
+  it('opens the slip form from a row of "No slip yet"', async () => {
+    const { getNavigations } = await renderList();
+    await pressControl('No slip yet', 'radio');
+
+    await pressControl(/Attach slip/);
+
+    expect(getNavigations()).toEqual([{ name: 'SlipForm', params: INVOICE_PARAMS }]);
+  });
+
   it('combines the search, the month and "No slip yet"', async () => {
     const { server } = await renderList();
 
@@ -87,7 +96,7 @@ describe('AdminInvoicesScreen', () => {
     const { services } = await renderList();
     await pressControl('Export for the accountant');
 
-    await pressControl('Share CSV');
+    await pressControl('Share spreadsheet');
 
     expect(services.files.shareFile.mock.lastCall[0].fileName).toBe('invoices-2026-12.csv');
   });
@@ -235,8 +244,25 @@ describe('MonthCloseScreen', () => {
   it('warns of flagged check-ins and uncollected prints', async () => {
     await renderMonthClose({ flaggedSessionCount: 2, uncollectedPrintCount: 1 });
 
-    expect(screen.getByText('2 flagged check-ins')).toBeVisible();
+    expect(screen.getByText('2 missed check-outs')).toBeVisible();
     expect(screen.getByText('1 uncollected print')).toBeVisible();
+  });
+
+  it.each([
+    [/missed check-outs/, { name: 'SessionReview' }],
+    [
+      /uncollected print/,
+      { name: 'Tabs', params: { screen: 'PrintQueue', params: { view: 'ready' } } },
+    ],
+  ])('links the warning %s to its list', async (label, expectedNavigation) => {
+    const { getNavigations } = await renderMonthClose({
+      flaggedSessionCount: 2,
+      uncollectedPrintCount: 1,
+    });
+
+    await pressControl(label);
+
+    expect(getNavigations()).toEqual([expectedNavigation]);
   });
 
   it('cannot close a month that has nothing to invoice', async () => {

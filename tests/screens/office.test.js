@@ -135,13 +135,17 @@ describe('OfficeFormScreen', () => {
 });
 
 describe('AffectedReservationsScreen', () => {
-  it("opens the member's reservations", async () => {
+  it("opens the reservation among its member's", async () => {
     const responses = { 'GET /office/affected-reservations': buildPage([AFFECTED_RESERVATION]) };
     const { getNavigations } = await renderScreen(AffectedReservationsScreen, { responses });
 
     await pressControl(/Ana Souza/);
 
-    const params = { memberId: 'member-1', memberName: 'Ana Souza' };
+    const params = {
+      memberId: 'member-1',
+      memberName: 'Ana Souza',
+      reservationId: AFFECTED_RESERVATION.id,
+    };
     expect(getNavigations()).toEqual([{ name: 'Reservations', params }]);
   });
 });

@@ -197,7 +197,7 @@ describe('item administration', () => {
 
     await renderScreen(AdminItemsScreen, { responses: { 'GET /items': buildPage(items) } });
 
-    expect(screen.root).toHaveTextContent(/On the menu.*Espresso.*Archived.*Chá/);
+    expect(screen.root).toHaveTextContent(/On the menu.*Espresso.*Off the menu.*Chá/);
   });
 
   it('creates an item with a typed price and a chosen icon', async () => {
@@ -221,7 +221,7 @@ describe('item administration', () => {
     const { server } = await renderEditForm();
     await pressControl('On the menu', 'switch');
 
-    await pressControl('Save');
+    await pressControl('Save changes');
 
     const [{ body }] = server.getRequests('PATCH /items/item-1');
     expect(body).toMatchObject({ active: false, priceCents: 600 });

@@ -7,25 +7,16 @@ export function AccountActions({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const updateMutation = useUpdateMemberMutation();
-  const params = { memberId: member.id };
   return (
     <>
       <SectionHeader title={t('accounts.actions.title')} />
       <RowGroup>
-        {member.role === 'member' && (
-          <ListRow
-            icon="history"
-            title={t('accounts.actions.activity')}
-            subtitle={t('accounts.actions.activityHint')}
-            onPress={() => navigation.navigate('Member', params)}
-          />
-        )}
         <ListRow
           icon="account-remove-outline"
           tone="red"
           title={t('accounts.actions.delete')}
           subtitle={t('accounts.actions.deleteHint')}
-          onPress={() => navigation.navigate('MemberDeletion', params)}
+          onPress={() => navigation.navigate('MemberDeletion', { memberId: member.id })}
         />
       </RowGroup>
       {member.active && (

@@ -37,7 +37,7 @@ function CompanyMembers({ companyId }) {
           ) : (
             <RowGroup>
               {query.items.map((member) => (
-                <AccountRow key={member.id} member={member} subtitle={member.email} />
+                <AccountRow key={member.id} member={member} subtitle={member.phone} />
               ))}
             </RowGroup>
           )
@@ -81,6 +81,7 @@ export function CompanyForm({ company, onDone }) {
       title={company?.name ?? t('accounts.companies.add')}
       form={form}
       write={save}
+      submitLabel={company && t('common.saveChanges')}
       onSubmit={(body) => save.submit(buildSaveArgs(company, body))}
     >
       <FormField

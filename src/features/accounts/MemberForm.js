@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
@@ -10,6 +11,7 @@ import {
   FormField,
   FormScreen,
   InlineBanner,
+  LinkButton,
   PhoneField,
   SelectField,
 } from '../../shared/ui';
@@ -46,6 +48,7 @@ function SignOutWarning({ control, member }) {
 /** Edits `member`, or invites a new one. */
 export function MemberForm({ member, onSaved }) {
   const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
   const { name, email, phone, taxId, company, role } = member ?? NEW_MEMBER;
   const language = member?.language ?? i18n.language;
   const form = useRecordForm({
@@ -74,6 +77,20 @@ export function MemberForm({ member, onSaved }) {
   return (
     <FormScreen
       title={member?.name ?? t('accounts.members.invite')}
+      actions={
+        member?.role === 'member' && (
+          <LinkButton
+            label={t('accounts.actions.activity')}
+            onPress={() =>
+              navigation.navigate(
+                'Member',
+                { memberId: member.id, memberName: name },
+                { pop: true },
+              )
+            }
+          />
+        )
+      }
       form={form}
       write={save}
       submitLabel={member ? t('common.saveChanges') : t('accounts.invitation.send')}

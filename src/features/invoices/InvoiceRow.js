@@ -1,22 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCents, formatDate, joinDetails } from '../../shared/format';
+import { useTranslation } from 'react-i18next';
+import { formatCents, formatDate } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
 import { buildInvoiceBadge, formatPaymentStatus, STATE_ICONS } from './invoiceLabels';
 
 /** `showsMember` is for a list of several members' invoices. */
-export function InvoiceRow({ invoice, today, showsMember }) {
+export function InvoiceRow({ invoice, today, showsMember, ...rowProps }) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
-  const month = formatDate(invoice.month, 'monthWithYear');
+  const reference = t('invoices.admin.reference', {
+    number: invoice.number,
+    month: formatDate(invoice.month, 'shortMonth'),
+    year: invoice.month.slice(0, 4),
+  });
   const status = formatPaymentStatus(invoice, today);
-  const rowProps = showsMember
-    ? { title: invoice.memberName, subtitle: `${joinDetails(invoice.number, month)}\n${status}` }
-    : { ...STATE_ICONS[invoice.state], title: month, subtitle: status };
+  const contentProps = showsMember
+    ? { title: invoice.memberName, subtitle: `${reference}\n${status}` }
+    : {
+        ...STATE_ICONS[invoice.state],
+        title: formatDate(invoice.month, 'monthWithYear'),
+        subtitle: status,
+      };
   return (
     <ListRow
-      {...rowProps}
+      {...contentProps}
       value={formatCents(invoice.totalCents)}
       badge={buildInvoiceBadge(invoice)}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+      {...rowProps}
     />
   );
 }

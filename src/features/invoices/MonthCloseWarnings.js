@@ -8,7 +8,6 @@ export function MonthCloseWarnings({ preview, isCurrentMonth }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { lastRun, flaggedSessionCount, uncollectedPrintCount } = preview;
-  const openTab = (screen) => navigation.popTo('Tabs', { screen });
   return (
     <>
       {lastRun && (
@@ -37,7 +36,7 @@ export function MonthCloseWarnings({ preview, isCurrentMonth }) {
           icon="flag-outline"
           title={t('invoices.close.flaggedSessions', { count: flaggedSessionCount })}
           message={t('invoices.close.flaggedSessionsHint')}
-          onPress={() => openTab('CheckIns')}
+          onPress={() => navigation.navigate('SessionReview')}
         />
       )}
       {uncollectedPrintCount > 0 && (
@@ -46,7 +45,9 @@ export function MonthCloseWarnings({ preview, isCurrentMonth }) {
           icon="printer-outline"
           title={t('invoices.close.uncollectedPrints', { count: uncollectedPrintCount })}
           message={t('invoices.close.uncollectedPrintsHint')}
-          onPress={() => openTab('PrintQueue')}
+          onPress={() =>
+            navigation.popTo('Tabs', { screen: 'PrintQueue', params: { view: 'ready' } })
+          }
         />
       )}
     </>

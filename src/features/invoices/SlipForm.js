@@ -1,7 +1,7 @@
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
-import { formatCents, formatDate, formatTaxId, joinDetails } from '../../shared/format';
+import { formatCents, formatDate, formatTaxId } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   FieldFrame,
@@ -72,10 +72,12 @@ export function SlipForm({ invoice, onSaved }) {
       <RowGroup>
         <ListRow
           title={invoice.payerName}
-          subtitle={joinDetails(
+          subtitle={[
             formatTaxId(invoice.payerTaxId),
             `${t('invoices.dueDate')}: ${formatDate(invoice.dueDate, 'shortWithYear')}`,
-          )}
+          ]
+            .filter(Boolean)
+            .join('\n')}
           value={formatCents(invoice.totalCents)}
         />
       </RowGroup>

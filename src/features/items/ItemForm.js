@@ -1,54 +1,20 @@
-import { useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { formatAmount, parseAmountToCents } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
-  ConfirmSheet,
+  ConfirmedAction,
   FormField,
   FormScreen,
   MoneyField,
   RowGroup,
   SwitchRow,
-  WriteButton,
 } from '../../shared/ui';
 import { useCreateItemMutation, useDeleteItemMutation, useUpdateItemMutation } from './api';
 import { IconPicker } from './IconPicker';
 
 const NEW_ITEM_VALUES = { name: '', priceCents: '', icon: 'coffee', active: true };
-
-function DeleteItemButton({ item, onDeleted }) {
-  const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-  const deletion = useWrite(useDeleteItemMutation(), {
-    successMessage: ({ isArchived }) =>
-      isArchived ? t('items.delete.archived') : t('items.delete.deleted'),
-    onSuccess() {
-      setIsConfirming(false);
-      onDeleted();
-    },
-  });
-  return (
-    <>
-      <WriteButton
-        variant="plainDanger"
-        label={t('items.delete.action')}
-        onPress={() => setIsConfirming(true)}
-      />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('items.delete.title', { name: item.name })}
-          subtitle={t('items.delete.message')}
-          write={deletion}
-          confirmLabel={t('items.delete.action')}
-          onConfirm={() => deletion.submit({ id: item.id })}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
-    </>
-  );
-}
 
 /** Edits `item`, or creates one. */
 export function ItemForm({ item, onDone }) {
@@ -58,6 +24,7 @@ export function ItemForm({ item, onDone }) {
   });
   const createMutation = useCreateItemMutation();
   const updateMutation = useUpdateItemMutation();
+  const deleteMutation = useDeleteItemMutation();
   const save = useWrite(item ? updateMutation : createMutation, {
     form,
     successMessage: t('items.form.saved'),
@@ -75,9 +42,10 @@ export function ItemForm({ item, onDone }) {
 
   return (
     <FormScreen
-      title={item ? t('items.form.editTitle') : t('items.create')}
+      title={item?.name ?? t('items.create')}
       form={form}
       write={save}
+      submitLabel={item && t('common.saveChanges')}
       onSubmit={saveItem}
     >
       <FormField
@@ -112,7 +80,19 @@ export function ItemForm({ item, onDone }) {
           </RowGroup>
         )}
       />
-      {item && <DeleteItemButton item={item} onDeleted={discardForm} />}
+      {item && (
+        <ConfirmedAction
+          mutation={deleteMutation}
+          args={{ id: item.id }}
+          label={t('items.delete.action')}
+          title={t('items.delete.title', { name: item.name })}
+          consequence={t('items.delete.message')}
+          successMessage={({ isArchived }) =>
+            isArchived ? t('items.delete.archived') : t('items.delete.deleted')
+          }
+          onSuccess={discardForm}
+        />
+      )}
     </FormScreen>
   );
 }

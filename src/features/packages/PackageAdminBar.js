@@ -26,6 +26,12 @@ function DeletionSheet({ hourPackage, onClose }) {
       navigation.goBack();
     },
   });
+
+  function openForm() {
+    onClose();
+    navigation.navigate('PackageForm', { packageId: id });
+  }
+
   if (usedMinutes > 0) {
     return (
       <BottomSheet
@@ -33,6 +39,11 @@ function DeletionSheet({ hourPackage, onClose }) {
         subtitle={t('packages.deletion.usedMessage', { duration: formatDuration(usedMinutes) })}
         onClose={onClose}
       >
+        <WriteButton
+          icon="pencil-outline"
+          label={t('packages.form.editTitle')}
+          onPress={openForm}
+        />
         <Button variant="tonal" label={t('packages.deletion.keep')} onPress={onClose} />
       </BottomSheet>
     );

@@ -2,24 +2,28 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 
-// Each blocker opens the screen that settles it.
+// Each blocker opens the screen that settles it. Settling one can add to those after it.
 const BLOCKER_ROWS = {
-  unpaid_invoices: { routeName: 'Invoices', icon: 'receipt-text-outline', tone: 'red' },
+  open_session: { routeName: 'Member', icon: 'login', tone: 'green' },
+  future_reservations: { routeName: 'Reservations', icon: 'calendar-clock-outline', tone: 'blue' },
   uninvoiced_amount: { routeName: 'InvoiceForm', icon: 'text-box-plus-outline', tone: 'orange' },
   uninvoiced_credit: { routeName: 'ChargeForm', icon: 'cash-refund', tone: 'orange' },
-  future_reservations: { routeName: 'Reservations', icon: 'calendar-clock-outline', tone: 'blue' },
-  open_session: { routeName: 'Member', icon: 'login', tone: 'green' },
+  unpaid_invoices: { routeName: 'Invoices', icon: 'receipt-text-outline', tone: 'red' },
 };
 
 export function DeletionBlockers({ member, blockers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const params = { memberId: member.id, memberName: member.name };
+  const kinds = Object.keys(BLOCKER_ROWS);
+  const sortedBlockers = kinds.flatMap((kind) =>
+    blockers.filter((blocker) => blocker.kind === kind),
+  );
   return (
     <>
       <SectionHeader title={t('privacy.deletion.blockersTitle')} />
       <RowGroup>
-        {blockers.map(({ kind, message }) => {
+        {sortedBlockers.map(({ kind, message }) => {
           const { routeName, ...appearance } = BLOCKER_ROWS[kind];
           return (
             <ListRow

@@ -26,11 +26,11 @@ export function AttentionList({ overview }) {
       onPress: () => navigation.navigate('DeletionRequests'),
     },
     flaggedSessionCount > 0 && {
-      icon: 'clock-alert-outline',
+      icon: 'flag-outline',
       tone: 'orange',
       title: t('overview.attention.flagged', { count: flaggedSessionCount }),
       subtitle: t('overview.attention.flaggedHint'),
-      onPress: () => navigation.popTo('Tabs', { screen: 'CheckIns' }),
+      onPress: () => navigation.navigate('SessionReview'),
     },
     counts.missingSlipCount > 0 && {
       icon: 'barcode',

@@ -108,6 +108,7 @@ export function RoomForm({ room, onDone }) {
       title={room?.name ?? t('roomAdmin.add')}
       form={form}
       write={save}
+      submitLabel={room && t('common.saveChanges')}
       onSubmit={submitRoom}
     >
       <FormField

@@ -3,7 +3,8 @@ import { AttendanceScreen } from '../../screens/checkins/AttendanceScreen';
 import { CheckInHistoryScreen } from '../../screens/checkins/CheckInHistoryScreen';
 import { CheckInScreen } from '../../screens/checkins/CheckInScreen';
 import { SessionCorrectionScreen } from '../../screens/checkins/SessionCorrectionScreen';
-import { ALL_ROLES, MEMBER_ROLES, STAFF_ROLES } from '../roles';
+import { SessionReviewScreen } from '../../screens/checkins/SessionReviewScreen';
+import { ADMIN_ROLES, ALL_ROLES, MEMBER_ROLES, STAFF_ROLES } from '../roles';
 
 export const checkInRoutes = [
   { name: 'CheckIn', component: CheckInScreen, path: 'check-in', roles: MEMBER_ROLES },
@@ -25,6 +26,12 @@ export const checkInRoutes = [
       activeIcon: 'account-check',
       useBadgeCount: usePendingSessionCount,
     },
+  },
+  {
+    name: 'SessionReview',
+    component: SessionReviewScreen,
+    path: 'admin/check-outs',
+    roles: ADMIN_ROLES,
   },
   {
     name: 'SessionCorrection',

@@ -42,8 +42,8 @@ export function AdminCompaniesScreen({ navigation }) {
             icon="domain"
             title={company.name}
             subtitle={joinDetails(
-              formatTaxId(company.taxId),
               t('accounts.companies.memberCount', { count: company.memberCount }),
+              formatTaxId(company.taxId),
             )}
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />

@@ -2,23 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { useAuditEntryPages } from '../../features/reports/api';
 import { formatDayHeading, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
-import { Avatar, ListRow, QueryList, Screen, Text } from '../../shared/ui';
+import { Avatar, ListRow, QueryList, Screen } from '../../shared/ui';
 
 /** @param {{ entry: import('../../shared/api').Schemas['AuditEntryRead'] }} props */
 function AuditEntryRow({ entry: { actorName, memberName, description, createdAt } }) {
   const { t } = useTranslation();
+  const target = memberName && t('common.forMember', { name: memberName });
   return (
     <ListRow
       {...(actorName
         ? { leading: <Avatar name={actorName} /> }
         : { icon: 'account-off-outline', tone: 'neutral' })}
       title={actorName ?? t('reports.audit.deletedAccount')}
-      subtitle={joinDetails(description, memberName && t('common.forMember', { name: memberName }))}
-      trailing={
-        <Text variant="secondary" isTabular>
-          {getTimeOfDay(createdAt)}
-        </Text>
-      }
+      subtitle={`${description}\n${joinDetails(target, getTimeOfDay(createdAt))}`}
     />
   );
 }

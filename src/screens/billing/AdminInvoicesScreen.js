@@ -36,12 +36,26 @@ export function AdminInvoicesScreen({ navigation }) {
   const searchQuery = useDebouncedValue(searchText.trim());
   const query = useInvoicePages({ ...queryArgs, month, q: searchQuery });
   const emptyTexts =
-    searchQuery || month
+    searchQuery || (month && filter === 'all')
       ? { title: t('invoices.admin.noMatch'), message: t('invoices.admin.noMatchHint') }
       : {
           title: t(`invoices.empty.titles.${filter}`),
           message: filter === 'all' && t('invoices.admin.emptyHint'),
         };
+  const isFiltered = filter !== 'all' || Boolean(searchQuery || month);
+
+  function clearFilters() {
+    setSearchText('');
+    navigation.setParams({ filter: undefined, month: undefined });
+  }
+
+  function renderInvoice(invoice) {
+    const slipProps = filter === 'awaitingSlip' && {
+      badge: { label: t('invoices.slipForm.attach'), tone: 'purple' },
+      onPress: () => navigation.navigate('SlipForm', { invoiceId: invoice.id }),
+    };
+    return <InvoiceRow showsMember invoice={invoice} today={today} {...slipProps} />;
+  }
 
   return (
     <Screen
@@ -97,8 +111,16 @@ export function AdminInvoicesScreen({ navigation }) {
             <MonthFilter value={month} today={today} onChange={setMonth} />
           </>
         }
-        renderItem={(invoice) => <InvoiceRow showsMember invoice={invoice} today={today} />}
-        empty={{ icon: 'receipt-text-outline', ...emptyTexts }}
+        renderItem={renderInvoice}
+        empty={{
+          icon: 'receipt-text-outline',
+          ...emptyTexts,
+          action: isFiltered && {
+            variant: 'tonal',
+            label: t('invoices.empty.showAll'),
+            onPress: clearFilters,
+          },
+        }}
         errorTitle={t('invoices.error')}
       />
       {isExportOpen && <ExportSheet initialMonth={month} onClose={() => setIsExportOpen(false)} />}

@@ -46,7 +46,11 @@ export function MonthCloseScreen({ navigation }) {
         query={query}
         header={
           <>
-            <MonthCard month={month} totalCents={preview?.totalCents} onMonthChange={setMonth}>
+            <MonthCard
+              month={month}
+              totalCents={hasInvoicesToIssue ? preview.totalCents : undefined}
+              onMonthChange={setMonth}
+            >
               {hasInvoicesToIssue && (
                 <DateField
                   label={t('invoices.dueDate')}

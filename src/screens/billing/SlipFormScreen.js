@@ -7,9 +7,7 @@ export function SlipFormScreen({ navigation, route }) {
   const { invoiceId } = route.params;
   return (
     <InvoiceLoader invoiceId={invoiceId} title={t('invoices.slipForm.attach')}>
-      {(invoice) => (
-        <SlipForm invoice={invoice} onSaved={() => navigation.popTo('Invoice', { invoiceId })} />
-      )}
+      {(invoice) => <SlipForm invoice={invoice} onSaved={() => navigation.goBack()} />}
     </InvoiceLoader>
   );
 }

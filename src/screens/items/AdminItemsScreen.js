@@ -23,13 +23,13 @@ export function AdminItemsScreen({ navigation }) {
     >
       <QueryList
         query={query}
-        getSectionTitle={(item) => (item.active ? t('items.active') : t('items.archived'))}
+        getSectionTitle={(item) => (item.active ? t('items.active') : t('items.inactive'))}
         renderItem={(item) => (
           <ListRow
             icon={ITEM_ICONS[item.icon].icon}
             tone={item.active ? ITEM_ICONS[item.icon].tone : 'neutral'}
             title={item.name}
-            subtitle={formatCents(item.priceCents)}
+            value={formatCents(item.priceCents)}
             onPress={() => navigation.navigate('ItemForm', { itemId: item.id })}
           />
         )}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRoomPages } from '../../features/roomAdmin/api';
+import { RoomBlocksLink } from '../../features/roomBlocks/RoomBlocksLink';
 import { formatRoomDetails, ROOM_ICONS } from '../../features/rooms/roomLabels';
 import { formatCompactCents } from '../../shared/format';
 import { ActionBar, ListRow, QueryList, Screen, WriteButton } from '../../shared/ui';
@@ -23,6 +24,7 @@ export function AdminRoomsScreen({ navigation }) {
     >
       <QueryList
         query={query}
+        header={query.items?.length > 0 && <RoomBlocksLink />}
         renderItem={(room) => (
           <ListRow
             icon={ROOM_ICONS[room.type].icon}

@@ -54,7 +54,7 @@ export function ProfileScreen({ navigation }) {
           />
         )}
         <ProfileDetails member={member} />
-        <RowGroup>{SCHEDULE_LINKS.map(renderLink)}</RowGroup>
+        {member.role === 'member' && <RowGroup>{SCHEDULE_LINKS.map(renderLink)}</RowGroup>}
         <NotificationSettings />
         <DevicePreferences />
         <SectionHeader title={t('profile.sections.security')} />

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useMemberPages } from '../../features/members/api';
 import { MemberRow } from '../../features/members/MemberRow';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
-import { LinkButton, QueryList, Screen, SearchField } from '../../shared/ui';
+import { QueryList, Screen, SearchField } from '../../shared/ui';
 
 export function MemberSearchScreen({ navigation }) {
   const { t } = useTranslation();
@@ -17,12 +17,6 @@ export function MemberSearchScreen({ navigation }) {
     <Screen
       title={t('staff.members')}
       query={query}
-      actions={
-        <LinkButton
-          label={t('staff.roomBlocks')}
-          onPress={() => navigation.navigate('RoomBlocks')}
-        />
-      }
       toolbar={
         <SearchField
           autoFocus
