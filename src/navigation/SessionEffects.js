@@ -11,7 +11,7 @@ import {
 } from '../features/push/hooks';
 import { PushPermissionSheet } from '../features/push/PushPermissionSheet';
 import { useReservationPages } from '../features/reservations/api';
-import { useCurrentMember } from '../shared/state/session';
+import { useIsStaff } from '../shared/state/session';
 import { usePushNavigation } from './usePushNavigation';
 
 /** Runs for as long as someone is signed in. */
@@ -25,7 +25,7 @@ export function SessionEffects() {
   useRefetchOnPush();
   useAppIconBadge(useUnreadCount());
   // Keeps My bookings readable offline, even if it was never opened.
-  useReservationPages({ period: 'upcoming' }, { skip: useCurrentMember().role !== 'member' });
+  useReservationPages({ period: 'upcoming' }, { skip: useIsStaff() });
   return <PushPermissionSheet />;
 }
 

@@ -26,7 +26,7 @@ export function buildMember(values) {
       frontDesk: true,
       notices: true,
       cancellationDeadline: true,
-      bookingStart: true,
+      reservationStart: true,
       packageBalance: true,
     },
     isInvitationPending: false,

@@ -30,8 +30,8 @@ async def test_invalid_phone_is_refused_with_a_field_message(member):
 
 
 async def test_notification_toggle_changes_only_its_category(member):
-    prefs = (await member.patch("/me", json={"prefs": {"bookingStart": False}})).json()["prefs"]
+    prefs = (await member.patch("/me", json={"prefs": {"reservationStart": False}})).json()["prefs"]
 
     assert [category for category, is_enabled in prefs.items() if not is_enabled] == [
-        "bookingStart"
+        "reservationStart"
     ]

@@ -93,7 +93,7 @@ async def test_cancelled_reservation_gets_no_reminder(member, reservation, colle
 
 @pytest.mark.parametrize(
     ("preference", "expected_titles"),
-    [("cancellationDeadline", [START_TITLE]), ("bookingStart", [DEADLINE_TITLE])],
+    [("cancellationDeadline", [START_TITLE]), ("reservationStart", [DEADLINE_TITLE])],
 )
 async def test_preference_disables_its_reminder(
     member, collect_titles_at, preference, expected_titles

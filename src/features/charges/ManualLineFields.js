@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
-import { useCurrentMember } from '../../shared/state/session';
 import { FormField, MoneyField, SegmentedControl } from '../../shared/ui';
+import { useIsAdmin } from '../staff/useIsAdmin';
 
 const LINE_TYPES = ['charge', 'credit'];
 const AMOUNT_LIMITS = { ...inputLimits.ManualLine.amountCents, minimum: 1 };
@@ -10,7 +10,7 @@ const AMOUNT_LIMITS = { ...inputLimits.ManualLine.amountCents, minimum: 1 };
 /** The fields of the typed charge at `name` in the form. Only an admin can make it a credit. */
 export function ManualLineFields({ control, name, labelSuggestions }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentMember().role === 'admin';
+  const isAdmin = useIsAdmin();
   const { value, onChange } = useController({ control, name: `${name}.type` }).field;
   return (
     <>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useOfficeToday } from '../../shared/state/clock';
-import { useCurrentMember } from '../../shared/state/session';
+import { useIsStaff } from '../../shared/state/session';
 import { BottomSheet, Button, InlineBanner, WriteButton, WriteFeedback } from '../../shared/ui';
 import { SessionCostCard } from './CostCards';
 import { formatSessionSchedule } from './sessionLabels';
@@ -11,7 +11,7 @@ export function SessionSheet({ title, session, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useOfficeToday();
-  const isStaff = useCurrentMember().role !== 'member';
+  const isStaff = useIsStaff();
 
   function openCorrection() {
     onClose();

@@ -1,7 +1,8 @@
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { addDays, formatAmount, formatDuration, parseAmountToCents } from '../../shared/format';
+import { useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, DateField, FormField, FormScreen, MoneyField } from '../../shared/ui';
@@ -78,13 +79,11 @@ export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
   // Untouched fields follow a refetch: saving a stale cached price would append an adjustment.
-  const form = useForm({
-    values: buildFormValues(hourPackage, today),
-    resetOptions: { keepDirtyValues: true },
-  });
-  const mutations = { create: useCreatePackageMutation(), edit: useUpdatePackageMutation() };
+  const form = useRecordForm(buildFormValues(hourPackage, today));
+  const createMutation = useCreatePackageMutation();
+  const updateMutation = useUpdatePackageMutation();
   const mode = hourPackage ? 'edit' : 'create';
-  const save = useWrite(mutations[mode], {
+  const save = useWrite(hourPackage ? updateMutation : createMutation, {
     form,
     successMessage: t('packages.form.success', { context: mode }),
     onSuccess: onSaved,

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
-import { useCurrentMember } from '../../shared/state/session';
+import { useCurrentMember, useIsStaff } from '../../shared/state/session';
 import { RowGroup, SectionHeader, SwitchRow, WriteFeedback } from '../../shared/ui';
 import { NotificationsOffBanner } from '../push/NotificationsOffBanner';
 import { useUpdateProfileMutation } from './api';
@@ -9,7 +9,7 @@ import { useUpdateProfileMutation } from './api';
 const STAFF_CATEGORIES = ['frontDesk', 'notices'];
 const MEMBER_CATEGORIES = [
   ...STAFF_CATEGORIES,
-  'bookingStart',
+  'reservationStart',
   'cancellationDeadline',
   'packageBalance',
 ];
@@ -34,7 +34,7 @@ function NotificationSwitch({ category }) {
 
 export function NotificationSettings() {
   const { t } = useTranslation();
-  const categories = useCurrentMember().role === 'member' ? MEMBER_CATEGORIES : STAFF_CATEGORIES;
+  const categories = useIsStaff() ? STAFF_CATEGORIES : MEMBER_CATEGORIES;
   return (
     <>
       <SectionHeader title={t('profile.sections.notifications')} />

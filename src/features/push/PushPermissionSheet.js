@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useCurrentMember } from '../../shared/state/session';
+import { useIsStaff } from '../../shared/state/session';
 import { BottomSheet, Button, ListRow, RowGroup } from '../../shared/ui';
 import { pushPromptAnswered, requestPushPermission, usePushPermission } from './permission';
 
@@ -14,7 +14,7 @@ const MEMBER_REASONS = [
 export function PushPermissionSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isMember = useCurrentMember().role === 'member';
+  const isMember = !useIsStaff();
   const permission = usePushPermission();
   const isAnswered = useSelector((state) => state.pushPrompt.isAnswered);
   const closeSheet = () => dispatch(pushPromptAnswered());

@@ -5,9 +5,9 @@ import { ManualLineFields } from '../../features/charges/ManualLineFields';
 import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
 import { MemberField } from '../../features/members/MemberField';
 import { useTargetMember } from '../../features/members/useTargetMember';
+import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { buildTextOptions, formatCents } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { useCurrentMember } from '../../shared/state/session';
 import { ChipGroup, FormScreen, InlineBanner } from '../../shared/ui';
 
 const SERVICE_NAMES = ['scanning', 'copying', 'sending'];
@@ -15,7 +15,7 @@ const SERVICE_NAMES = ['scanning', 'copying', 'sending'];
 /** Charges the target member or, without one, a picked member. */
 export function ChargeFormScreen({ navigation }) {
   const { t } = useTranslation();
-  const isAdmin = useCurrentMember().role === 'admin';
+  const isAdmin = useIsAdmin();
   const { memberId, subtitle } = useTargetMember();
   const form = useForm({ defaultValues: { member: null, line: EMPTY_LINE_VALUES } });
   const { type, label } = useWatch({ control: form.control, name: 'line' });

@@ -26,3 +26,8 @@ export const { sessionStarted, sessionEnded } = sessionSlice.actions;
 export function useCurrentMember() {
   return useSelector((state) => state.session.member);
 }
+
+/** An admin is staff too. */
+export function useIsStaff() {
+  return useCurrentMember().role !== 'member';
+}

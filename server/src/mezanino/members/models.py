@@ -42,7 +42,7 @@ class Member(Entity):
     notify_front_desk: Mapped[bool] = mapped_column(default=True)
     notify_notices: Mapped[bool] = mapped_column(default=True)
     notify_cancellation_deadline: Mapped[bool] = mapped_column(default=True)
-    notify_booking_start: Mapped[bool] = mapped_column(default=True)
+    notify_reservation_start: Mapped[bool] = mapped_column(default=True)
     notify_package_balance: Mapped[bool] = mapped_column(default=True)
     deletion_requested: Mapped[bool] = mapped_column(default=False)
     created_at: Mapped[datetime]
@@ -65,6 +65,6 @@ class Member(Entity):
             "front_desk": self.notify_front_desk,
             "notices": self.notify_notices,
             "cancellation_deadline": self.notify_cancellation_deadline,
-            "booking_start": self.notify_booking_start,
+            "reservation_start": self.notify_reservation_start,
             "package_balance": self.notify_package_balance,
         }

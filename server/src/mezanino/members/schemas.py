@@ -74,7 +74,7 @@ class PrefsRead(ResponseModel):
     front_desk: bool
     notices: bool
     cancellation_deadline: bool
-    booking_start: bool
+    reservation_start: bool
     package_balance: bool
 
 
@@ -108,7 +108,7 @@ class PrefsUpdate(UpdateModel):
     front_desk: bool | None = None
     notices: bool | None = None
     cancellation_deadline: bool | None = None
-    booking_start: bool | None = None
+    reservation_start: bool | None = None
     package_balance: bool | None = None
 
 

@@ -86,5 +86,5 @@ async def enqueue_start_reminders(context: ServiceContext) -> None:
     await enqueue_unsent_reminders(
         context,
         [build_reminder(item, kind="start", template=START_PUSH) for item in reservations],
-        preference=Member.notify_booking_start,
+        preference=Member.notify_reservation_start,
     )

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { addDays, formatDate, getWeekday } from '../../format';
+import { addDays, formatDate, getMonth, getWeekday } from '../../format';
 import { useOfficeToday } from '../../state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
 import { MonthStepper } from '../controls/MonthStepper';
@@ -50,7 +50,7 @@ export function CalendarSheet({ title, value, minDay, maxDay, isDayDisabled, onC
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useOfficeToday();
-  const [month, setMonth] = useState((value || today).slice(0, 7));
+  const [month, setMonth] = useState(getMonth(value || today));
   const weeks = buildWeeks(month);
 
   function selectDay(day) {
@@ -77,8 +77,8 @@ export function CalendarSheet({ title, value, minDay, maxDay, isDayDisabled, onC
     <BottomSheet title={title ?? t('common.calendar.title')} onClose={onClose}>
       <MonthStepper
         value={month}
-        min={minDay?.slice(0, 7)}
-        max={maxDay?.slice(0, 7)}
+        min={minDay && getMonth(minDay)}
+        max={maxDay && getMonth(maxDay)}
         onChange={setMonth}
       />
       <View style={styles.grid}>
