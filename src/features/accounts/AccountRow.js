@@ -10,7 +10,10 @@ function buildBadge(member, t) {
   return { label: t(`accounts.roles.${member.role}`), tone: 'blue' };
 }
 
-/** A member with the state of their account. It opens the member's form. */
+/**
+ * A member with the state of their account. It opens the member's form.
+ * @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props
+ */
 export function AccountRow({ member, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

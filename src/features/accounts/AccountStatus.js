@@ -14,7 +14,10 @@ function StatusCard({ write, args, label, ...bannerProps }) {
   );
 }
 
-/** What needs the admin's attention on an account, with the action that resolves it. */
+/**
+ * What needs the admin's attention on an account, with the action that resolves it.
+ * @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props
+ */
 export function AccountStatus({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

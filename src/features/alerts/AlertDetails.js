@@ -4,7 +4,10 @@ import { ListRow, RowGroup, Text } from '../../shared/ui';
 import { buildMailBadge, buildReplyBadge, ENTRY_ICONS, getEntryType } from './alertLabels';
 import { MailPhoto } from './MailPhoto';
 
-/** What the member and reception both see of an alert. `children` are further rows. */
+/**
+ * What the member and reception both see of an alert. `children` are further rows.
+ * @param {{ alert: import('../../shared/api').Schemas['AlertRead'] }} props
+ */
 export function AlertDetails({ alert, today, children }) {
   const { t } = useTranslation();
   const entryType = getEntryType(alert);

@@ -5,6 +5,7 @@ import { AlertDetails } from './AlertDetails';
 import { formatAlertTitle, isVisitorWaiting } from './alertLabels';
 import { VisitorReply } from './VisitorReply';
 
+/** @param {{ alert: import('../../shared/api').Schemas['AlertRead'] }} props */
 export function AlertSheet({ alert, now, onClose }) {
   return (
     <BottomSheet title={formatAlertTitle(alert, now)} onClose={onClose}>

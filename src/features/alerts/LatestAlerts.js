@@ -8,7 +8,10 @@ import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';
 
-/** Home's section of the most recent front-desk alerts. */
+/**
+ * Home's section of the most recent front-desk alerts.
+ * @param {{ alerts: import('../../shared/api').Schemas['AlertRead'][] }} props
+ */
 export function LatestAlerts({ alerts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

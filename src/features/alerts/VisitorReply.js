@@ -5,7 +5,10 @@ import { InlineBanner, Row, WriteButton, WriteFeedback } from '../../shared/ui';
 import { buildReplyBadge, REPLIES } from './alertLabels';
 import { useReplyToAlertMutation } from './api';
 
-/** The one-tap replies to a waiting visitor, or the reply that was sent. */
+/**
+ * The one-tap replies to a waiting visitor, or the reply that was sent.
+ * @param {{ alert: import('../../shared/api').Schemas['AlertRead'] }} props
+ */
 export function VisitorReply({ alert }) {
   const { t } = useTranslation();
   const [isChanging, setIsChanging] = useState(false);

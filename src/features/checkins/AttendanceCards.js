@@ -43,6 +43,7 @@ function CardButton({ session, label, ...buttonProps }) {
   );
 }
 
+/** @param {{ session: import('../../shared/api').Schemas['MemberSessionRead'] }} props */
 export function PresentSessionCard({ session, onCheckOut }) {
   const { t } = useTranslation();
   const now = useOfficeNow();
@@ -78,6 +79,7 @@ export function PresentSessionCard({ session, onCheckOut }) {
   );
 }
 
+/** @param {{ session: import('../../shared/api').Schemas['MemberSessionRead'] }} props */
 export function FlaggedSessionCard({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -39,7 +39,10 @@ function ToggleAction({ isCheckedIn, isRefreshing, cooldown, onCheckedOut }) {
   );
 }
 
-/** The signed-in member's state, timer and toggle. `session` is the open session, or null. */
+/**
+ * The signed-in member's state, timer and toggle. `session` is the open session, or null.
+ * @param {{ session: import('../../shared/api').Schemas['SessionRead'] | null }} props
+ */
 export function CheckInControls({ session, ...actionProps }) {
   const { t } = useTranslation();
   const cooldown = useCooldown(COOLDOWN_MS);

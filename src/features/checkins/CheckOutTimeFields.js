@@ -23,7 +23,10 @@ function listCheckOutTimes({ inAt, outAt }) {
   return [inAt, ...laterTimes];
 }
 
-/** Picks a timestamp within a closed `session`, by hour and minute. */
+/**
+ * Picks a timestamp within a closed `session`, by hour and minute.
+ * @param {{ session: import('../../shared/api').Schemas['SessionRead'] }} props
+ */
 export function CheckOutTimeFields({ session, value, onChange }) {
   const { t } = useTranslation();
   const times = useMemo(() => listCheckOutTimes(session), [session]);

@@ -35,7 +35,10 @@ function RefundBanner({ quote: { creditedCents, returnedMinutes } }) {
   );
 }
 
-/** Moves the end of an automatically closed `session` earlier, and quotes the refund first. */
+/**
+ * Moves the end of an automatically closed `session` earlier, and quotes the refund first.
+ * @param {{ session: import('../../shared/api').Schemas['MemberSessionRead'] }} props
+ */
 export function CorrectionForm({ session, onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();

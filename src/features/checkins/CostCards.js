@@ -57,7 +57,10 @@ export function CheckInStatusCard({ query, quoteTitle, onOpenHours }) {
   );
 }
 
-/** The duration of a closed session, the hours deducted and any pay-per-use amount. */
+/**
+ * The duration of a closed session, the hours deducted and any pay-per-use amount.
+ * @param {{ session: import('../../shared/api').Schemas['SessionRead'] }} props
+ */
 export function SessionCostCard({ session }) {
   const { t } = useTranslation();
   return (

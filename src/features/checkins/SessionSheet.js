@@ -6,7 +6,10 @@ import { BottomSheet, Button, InlineBanner, WriteButton, WriteFeedback } from '.
 import { SessionCostCard } from './CostCards';
 import { formatSessionSchedule } from './sessionLabels';
 
-/** The details of a closed session. Staff can go on to correct an automatic check-out. */
+/**
+ * The details of a closed session. Staff can go on to correct an automatic check-out.
+ * @param {{ session: import('../../shared/api').Schemas['SessionRead'] }} props
+ */
 export function SessionSheet({ title, session, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -4,6 +4,7 @@ import { useIsOnline } from '../../shared/state/network';
 import { ActionTile, Row } from '../../shared/ui';
 import { useOpenRooms } from '../rooms/useOpenRooms';
 
+/** @param {{ home: import('../../shared/api').Schemas['HomeRead'] }} props */
 export function HomeActions({ home: { freeRoomCount, queueCounts } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -27,6 +27,7 @@ function HoursFigure({ hours }) {
   );
 }
 
+/** @param {{ home?: import('../../shared/api').Schemas['HomeRead'] }} props */
 export function HomeHeader({ home }) {
   const { t } = useTranslation();
   const member = useCurrentMember();

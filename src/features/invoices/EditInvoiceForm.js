@@ -8,6 +8,7 @@ import { useUpdateInvoiceMutation } from './api';
 import { InvoiceForm } from './InvoiceForm';
 import { InvoiceLines } from './InvoiceLines';
 
+/** @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props */
 export function EditInvoiceForm({ invoice, onSaved }) {
   const { t } = useTranslation();
   const statementLines = invoice.lines.filter((line) => !line.isEditable);

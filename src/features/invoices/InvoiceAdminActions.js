@@ -7,6 +7,7 @@ import { isPayable } from './invoiceLabels';
 
 const SHEETS = { payment: PaymentSheet, reversal: ReversalSheet, void: VoidSheet };
 
+/** @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props */
 export function InvoiceAdminActions({ invoice }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

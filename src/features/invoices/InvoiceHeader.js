@@ -5,6 +5,7 @@ import { useCurrentMember } from '../../shared/state/session';
 import { Column, GradientHeader, StatusBadge, Text } from '../../shared/ui';
 import { buildInvoiceBadge, formatDueDate, formatPaymentStatus } from './invoiceLabels';
 
+/** @param {{ invoice?: import('../../shared/api').Schemas['InvoiceRead'] }} props */
 export function InvoiceHeader({ invoice }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
