@@ -36,6 +36,9 @@ export function buildMember(values) {
   };
 }
 
+export const STAFF = buildMember({ id: 'staff-1', name: 'Rafael Santos', role: 'staff' });
+export const ADMIN = buildMember({ id: 'admin-1', role: 'admin' });
+
 export function buildOffice(values) {
   return {
     name: 'Mezanino Pinheiros',

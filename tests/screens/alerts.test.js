@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { AlertsScreen } from '../../src/screens/frontDesk/AlertsScreen';
 import { MessagesScreen } from '../../src/screens/frontDesk/MessagesScreen';
 import { VisitorFormScreen } from '../../src/screens/visitors/VisitorFormScreen';
@@ -13,6 +13,7 @@ import {
 } from '../factories/frontDesk';
 import { fillField, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+import { advanceTime } from '../support/time';
 
 describe('AlertsScreen', () => {
   const renderAlerts = (alerts, { responses, params } = {}) =>
@@ -115,7 +116,7 @@ describe('AlertsScreen', () => {
     const { server } = await renderAlerts([]);
     server.setResponse('GET /alerts', buildPage([buildAlert()]));
 
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceTime(30_000);
     await settleRequests();
 
     expect(screen.getByText('Cartório Central called')).toBeOnTheScreen();

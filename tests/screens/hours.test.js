@@ -4,12 +4,10 @@ import { AdminPackagesScreen } from '../../src/screens/hours/AdminPackagesScreen
 import { HoursScreen } from '../../src/screens/hours/HoursScreen';
 import { PackageFormScreen } from '../../src/screens/hours/PackageFormScreen';
 import { PackageScreen } from '../../src/screens/hours/PackageScreen';
-import { buildMember, buildPage } from '../factories/account';
+import { ADMIN, buildMember, buildPage } from '../factories/account';
 import { buildPackage, buildPackageUsage } from '../factories/packages';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
-
-const ADMIN = buildMember({ id: 'admin-1', role: 'admin' });
 
 describe('HoursScreen', () => {
   const renderHours = (packagesResponse) =>

@@ -2,17 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { LogScreen } from '../../src/screens/frontDesk/LogScreen';
 import { NoticeFormScreen } from '../../src/screens/notices/NoticeFormScreen';
 import { NoticesScreen } from '../../src/screens/notices/NoticesScreen';
-import { buildMember, buildPage, NOW } from '../factories/account';
+import { buildMember, buildPage, NOW, STAFF } from '../factories/account';
 import { buildLogEntry, buildNotice, buildVisitor } from '../factories/frontDesk';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
 
-const staff = buildMember({ id: 'staff-1', name: 'Rafael Santos', role: 'staff' });
-
 describe('LogScreen', () => {
   const renderLog = (responses) =>
     renderScreen(LogScreen, {
-      member: staff,
+      member: STAFF,
       responses: {
         'GET /members': buildPage([buildMember({ isCheckedIn: true })]),
         'GET /alerts/today': buildPage([]),
@@ -158,7 +156,7 @@ describe('NoticesScreen', () => {
   it('withdraws a notice only after the confirmation', async () => {
     const route = 'DELETE /notices/notice-1';
     const { server } = await renderScreen(NoticesScreen, {
-      member: staff,
+      member: STAFF,
       responses: { 'GET /notices': buildPage([buildNotice()]), [route]: buildNotice() },
     });
     await pressControl(/Tax reform/);
@@ -175,7 +173,7 @@ describe('NoticeFormScreen', () => {
   const route = 'PATCH /notices/notice-1';
   const renderEditForm = () =>
     renderScreen(NoticeFormScreen, {
-      member: staff,
+      member: STAFF,
       params: { noticeId: 'notice-1' },
       responses: { 'GET /notices/notice-1': buildNotice(), [route]: buildNotice() },
     });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { HomeScreen } from '../../src/screens/home/HomeScreen';
 import { CalendarFeedScreen } from '../../src/screens/reservations/CalendarFeedScreen';
 import { ReservationFormScreen } from '../../src/screens/reservations/ReservationFormScreen';
@@ -17,6 +17,7 @@ import {
 } from '../factories/reservations';
 import { fillField, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+import { advanceTime } from '../support/time';
 
 const SLOT = { roomId: 'room-1', ...buildInterval('14:00', '15:00') };
 
@@ -146,7 +147,7 @@ describe('extension', () => {
     });
     const { server } = await renderScreen(HomeScreen, { responses: { 'GET /me/home': home } });
 
-    await act(() => jest.advanceTimersByTimeAsync(75_000));
+    await advanceTime(75_000);
     await settleRequests();
 
     expect(server.getRequests('GET /me/home')).toHaveLength(2);

@@ -10,8 +10,7 @@ import { buildPage } from '../factories/account';
 import { buildCheckInStatus, buildClosedSession, buildOpenSession } from '../factories/checkins';
 import { buildHome } from '../factories/home';
 import { renderScreen, settleRequests } from '../support/renderScreen';
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
+import { advanceTime } from '../support/time';
 
 describe('Home', () => {
   const responses = {

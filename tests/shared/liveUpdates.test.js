@@ -7,16 +7,13 @@ import { Button } from '../../src/shared/ui';
 import { buildMember } from '../factories/account';
 import { pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+import { advanceTime } from '../support/time';
 
 function LiveScreen() {
   const navigation = useNavigation();
   useLiveUpdates();
   useGetOfficeQuery();
   return <Button label="Navigate" onPress={() => navigation.setParams({ section: 'other' })} />;
-}
-
-function advanceTime(durationMs) {
-  return act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 async function renderLiveScreen({ isConnected = true } = {}) {

@@ -144,7 +144,7 @@ def upgrade() -> None:
         sa.Column("notify_front_desk", sa.Boolean(), nullable=False),
         sa.Column("notify_notices", sa.Boolean(), nullable=False),
         sa.Column("notify_cancellation_deadline", sa.Boolean(), nullable=False),
-        sa.Column("notify_booking_start", sa.Boolean(), nullable=False),
+        sa.Column("notify_reservation_start", sa.Boolean(), nullable=False),
         sa.Column("notify_package_balance", sa.Boolean(), nullable=False),
         sa.Column("deletion_requested", sa.Boolean(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
