@@ -50,6 +50,7 @@ export const services = {
   apiUrl,
   httpAdapter: 'xhr',
   cacheStorage: AsyncStorage,
+  appearance: { setColorScheme() {} },
   clipboard,
   files,
   haptics: { notifySuccess() {} },

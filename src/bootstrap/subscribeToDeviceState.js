@@ -11,7 +11,11 @@ export function subscribeToDeviceState({ dispatch, getState }, { network }) {
     dispatch(isOnline ? onOnline() : onOffline());
   });
   const appStateSubscription = AppState.addEventListener('change', (state) => {
-    dispatch(state === 'active' ? onFocus() : onFocusLost());
+    // iOS is 'inactive' under a system dialog or Control Centre, where the app keeps running.
+    if (state === 'inactive') return;
+    const isForeground = state === 'active';
+    if (isForeground === getState()[api.reducerPath].config.focused) return;
+    dispatch(isForeground ? onFocus() : onFocusLost());
   });
   return () => {
     unsubscribeFromNetwork();

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { appearance } from './appearance';
 import { clipboard } from './clipboard';
 import { files } from './files';
 import { haptics } from './haptics';
@@ -13,6 +14,7 @@ export const baseServices = {
   // Only axios's XHR adapter uploads a { uri, name, type } form part and reports progress.
   httpAdapter: 'xhr',
   cacheStorage: AsyncStorage,
+  appearance,
   clipboard,
   files,
   haptics,

@@ -26,7 +26,7 @@ export const files = {
     return {
       name,
       uri,
-      sizeBytes: new File(uri).size,
+      sizeBytes: new File(uri).size ?? 0,
       // Android refuses to send a form part that has no type.
       formPart: { uri, name, type: mimeType ?? 'application/octet-stream' },
     };

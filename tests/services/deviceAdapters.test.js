@@ -3,7 +3,8 @@ import * as Haptics from 'expo-haptics';
 import * as Network from 'expo-network';
 import * as SecureStore from 'expo-secure-store';
 import * as WebBrowser from 'expo-web-browser';
-import { Linking } from 'react-native';
+import { Appearance, AppState, Linking } from 'react-native';
+import { appearance } from '../../src/services/appearance';
 import { clipboard } from '../../src/services/clipboard';
 import { haptics } from '../../src/services/haptics';
 import { links } from '../../src/services/links';
@@ -41,6 +42,17 @@ describe('network', () => {
 
     expect(await new Promise(network.subscribe)).toBe(expectedIsOnline);
   });
+
+  it('reads the state again on return to the foreground', async () => {
+    const listener = jest.fn();
+    Network.getNetworkStateAsync.mockResolvedValue({ isConnected: false });
+    network.subscribe(listener);
+    Network.getNetworkStateAsync.mockResolvedValue({ isConnected: true });
+
+    await AppState.addEventListener.mock.lastCall[1]('active');
+
+    expect(listener.mock.calls).toEqual([[false], [true]]);
+  });
 });
 
 describe('links', () => {
@@ -55,6 +67,17 @@ describe('links', () => {
 
     expect(Linking.openURL).toHaveBeenCalledWith('tel:1130000100');
   });
+});
+
+it.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('appearance applies the colour scheme %s as %s', (colorScheme, expectedNativeScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+
+  appearance.setColorScheme(colorScheme);
+
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedNativeScheme);
 });
 
 it('haptics plays the success pattern', () => {

@@ -1,5 +1,7 @@
+import { useEffect } from 'react';
 import { useColorScheme } from 'react-native';
 import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+import { useServices } from '../config/services';
 import { usePreferences } from '../state/preferences';
 import { darkPalette, lightPalette } from './palettes';
 import { textVariants } from './typography';
@@ -28,8 +30,14 @@ const lightTheme = buildTheme(MD3LightTheme, lightPalette);
 const darkTheme = buildTheme(MD3DarkTheme, darkPalette);
 
 export function AppearanceProvider({ children }) {
+  const { appearance } = useServices();
   const systemColorScheme = useColorScheme();
   const { colorScheme } = usePreferences();
   const isDark = (colorScheme === 'system' ? systemColorScheme : colorScheme) === 'dark';
+
+  useEffect(() => {
+    appearance.setColorScheme(colorScheme);
+  }, [appearance, colorScheme]);
+
   return <PaperProvider theme={isDark ? darkTheme : lightTheme}>{children}</PaperProvider>;
 }
