@@ -1,11 +1,19 @@
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
+import { useContext, useRef } from 'react';
 import { useServices } from '../config/services';
 import { useShowSnackbar } from '../state/snackbar';
 
 function findFormErrors(form, error) {
   const fieldErrors = Object.entries(error?.fields ?? {});
   return fieldErrors.filter(([name]) => form?.getValues(name) !== undefined);
+}
+
+/** Returns a function that tells whether the caller's screen has left its navigator. */
+function useScreenRemovalCheck() {
+  const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
+  return () => Boolean(route) && navigation.getState().routes.every(({ key }) => key !== route.key);
 }
 
 /**
@@ -18,6 +26,7 @@ function findFormErrors(form, error) {
 export function useWrite([trigger, result], { form, successMessage, onSuccess, onError } = {}) {
   const { haptics } = useServices();
   const showSnackbar = useShowSnackbar();
+  const isScreenRemoved = useScreenRemovalCheck();
   const isSubmitting = useRef(false);
   const unconfirmedRequest = useRef(null);
 
@@ -44,7 +53,8 @@ export function useWrite([trigger, result], { form, successMessage, onSuccess, o
       haptics.notifySuccess();
       showSnackbar(typeof successMessage === 'function' ? successMessage(data) : successMessage);
     }
-    await onSuccess?.(data);
+    // After Back during the request, a `goBack` in `onSuccess` would close a second screen.
+    if (!isScreenRemoved()) await onSuccess?.(data);
   }
 
   return {
