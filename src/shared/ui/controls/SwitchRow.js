@@ -17,6 +17,7 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }) {
       role="switch"
       aria-checked={value}
       aria-label={rowProps.title}
+      accessibilityHint={rowProps.subtitle}
       disabled={disabled}
       onPress={() => onChange(!value)}
       trailing={

@@ -36,6 +36,7 @@ export function FormField({
       <InputBox
         ref={ref}
         aria-label={label}
+        accessibilityHint={error?.message}
         value={value}
         isInvalid={Boolean(error)}
         onChangeText={onChange}

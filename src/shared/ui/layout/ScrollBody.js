@@ -11,6 +11,10 @@ export function KeyboardScrollView(props) {
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
+      // The number pads of iOS have no key that closes them.
+      keyboardDismissMode="interactive"
+      // A hardware keyboard can then scroll content that has no control.
+      tabIndex={0}
       {...props}
     />
   );
