@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 import { useDispatch } from 'react-redux';
+import { sheetMounted } from './sheets';
 
 export const snackbarSlice = createSlice({
   name: 'snackbar',
@@ -8,6 +9,8 @@ export const snackbarSlice = createSlice({
     snackbarShown: (_state, { payload }) => payload,
     snackbarDismissed: () => null,
   },
+  // A message above a new sheet would read as that sheet's result.
+  extraReducers: (builder) => builder.addCase(sheetMounted, () => null),
 });
 
 export const { snackbarShown, snackbarDismissed } = snackbarSlice.actions;

@@ -32,6 +32,7 @@ export * from './layout/ScreenHeader';
 export * from './layout/ScrollBody';
 export * from './layout/SectionHeader';
 export * from './layout/Stack';
+export * from './layout/insets';
 export * from './sheets/BottomSheet';
 export * from './sheets/CalendarSheet';
 export * from './sheets/ConfirmSheet';

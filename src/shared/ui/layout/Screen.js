@@ -1,25 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, spacing } from '../../theme';
 import { OfflineBar } from '../states/OfflineBar';
+import { WithoutBottomInset } from './insets';
 import { ScreenHeader } from './ScreenHeader';
 
 function useRefetchOnFocus(query) {
   const navigation = useNavigation();
   const refetch = query?.isUninitialized ? undefined : query?.refetch;
   useEffect(() => navigation.addListener('focus', () => refetch?.()), [navigation, refetch]);
-}
-
-/** Tells `children` that a bar below them already covers the bottom safe area. */
-export function WithoutBottomInset({ isEnabled = true, children }) {
-  const insets = useSafeAreaInsets();
-  return (
-    <SafeAreaInsetsContext value={isEnabled ? { ...insets, bottom: 0 } : insets}>
-      {children}
-    </SafeAreaInsetsContext>
-  );
 }
 
 /**

@@ -3,10 +3,12 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyleHook, radius, spacing } from '../../theme';
-import { Text } from '../display/Text';
 import { useAnimation } from '../../theme/motion';
+import { Text } from '../display/Text';
+import { useWindowInsets } from '../layout/insets';
+import { SheetSnackbar } from '../states/Snackbar';
+import { ParentSheetIdContext, useSheetPresentation } from './useSheetPresentation';
 
 const DISMISS_DISTANCE = 80;
 
@@ -14,7 +16,8 @@ const DISMISS_DISTANCE = 80;
 export function BottomSheet({ title, subtitle, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom } = useWindowInsets();
+  const { id, isVisible } = useSheetPresentation(onClose);
   const slideInAnimation = useAnimation('slideIn');
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
@@ -28,13 +31,14 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
 
   return (
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={() => onClose()}>
         <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + 44 }]}>
           <Pressable
             role="button"
@@ -57,11 +61,12 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
               >
-                {children}
+                <ParentSheetIdContext value={id}>{children}</ParentSheetIdContext>
               </ScrollView>
             </Animated.View>
           </Animated.View>
         </KeyboardAvoidingView>
+        <SheetSnackbar sheetId={id} />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { useMountedSheets } from '../../state/sheets';
 import { snackbarDismissed } from '../../state/snackbar';
 import { createStyleHook, radius, spacing } from '../../theme';
 import { useAnimation } from '../../theme/motion';
@@ -13,10 +15,23 @@ const VISIBLE_MS = 3500;
 // Clears the tab bar and a one-line ActionBar.
 const BOTTOM_OFFSET = 88;
 
+function SnackbarMessage({ snackbar: { message, isError }, style }) {
+  const styles = useStyles();
+  return (
+    <Animated.View role="status" style={[styles.snackbar, style]}>
+      <Icon name={isError ? 'alert-circle' : 'check-circle'} color="background" />
+      <Text variant="bodyStrong" color="background" style={styles.message}>
+        {message}
+      </Text>
+    </Animated.View>
+  );
+}
+
 export function Snackbar() {
   const styles = useStyles();
   const dispatch = useDispatch();
   const snackbar = useSelector((state) => state.snackbar);
+  const isCoveredBySheet = useMountedSheets().length > 0;
   const { bottom } = useSafeAreaInsets();
   const slideInAnimation = useAnimation('slideIn');
 
@@ -27,32 +42,36 @@ export function Snackbar() {
     return () => clearTimeout(timeoutId);
   }, [snackbar, dispatch]);
 
-  if (!snackbar) return null;
+  if (!snackbar || isCoveredBySheet) return null;
   return (
-    <Animated.View
-      role="status"
-      style={[styles.snackbar, { bottom: bottom + BOTTOM_OFFSET }, slideInAnimation]}
+    <KeyboardStickyView
+      offset={{ opened: bottom }}
+      style={[styles.frame, { bottom: bottom + BOTTOM_OFFSET }]}
     >
-      <Icon name={snackbar.isError ? 'alert-circle' : 'check-circle'} color="background" />
-      <Text variant="bodyStrong" color="background" style={styles.message}>
-        {snackbar.message}
-      </Text>
-    </Animated.View>
+      <SnackbarMessage snackbar={snackbar} style={slideInAnimation} />
+    </KeyboardStickyView>
   );
 }
 
+/** A Modal covers the root view, so the topmost sheet shows the message, clear of its buttons. */
+export function SheetSnackbar({ sheetId }) {
+  const styles = useStyles();
+  const snackbar = useSelector((state) => state.snackbar);
+  const isTopmost = useMountedSheets().at(-1)?.id === sheetId;
+  const { top } = useSafeAreaInsets();
+  if (!snackbar || !isTopmost) return null;
+  return <SnackbarMessage snackbar={snackbar} style={[styles.frame, { top: top + spacing.sm }]} />;
+}
+
 const useStyles = createStyleHook(({ colors }) => ({
+  frame: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
   snackbar: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,
     padding: 14,
     borderRadius: radius.control,
     backgroundColor: colors.text,
-    pointerEvents: 'none',
   },
   message: { flex: 1 },
 }));
