@@ -46,3 +46,11 @@ it('discards tokens that arrive after a sign-out', async () => {
 
   expect(tokenStorage.save).not.toHaveBeenCalled();
 });
+
+it('keeps responses out of the HTTP cache', async () => {
+  const { client, server } = await createClientWithExpiredToken(NEW_TOKENS);
+
+  await client.request({ url: '/me' });
+
+  expect(server.getRequests('GET /me').at(-1).headers['Cache-Control']).toBe('no-store');
+});

@@ -66,6 +66,8 @@ export function createHttpClient({ baseURL, adapter, tokenStorage, onSessionExpi
 
   client.interceptors.request.use((config) => {
     config.headers['Accept-Language'] = i18n.language;
+    // The phone's HTTP cache would otherwise keep a member's responses on disk after sign-out.
+    config.headers['Cache-Control'] = 'no-store';
     if (tokens) config.headers.Authorization = `Bearer ${tokens.accessToken}`;
     return { ...config, sentTokens: tokens };
   });
