@@ -1,6 +1,5 @@
 // Stand-ins for the device adapters that do not work in a browser.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import Constants from 'expo-constants';
 import * as DocumentPicker from 'expo-document-picker';
 import { clipboard } from '../src/services/clipboard';
 import { network } from '../src/services/network';
@@ -12,7 +11,7 @@ const TOKENS_KEY = 'mezanino.tokens';
 // Browser tests run one server per worker, and set MEZANINO_API_URL before the page loads.
 const apiUrl =
   window.MEZANINO_API_URL ??
-  `http://${window.location.hostname}:${Constants.expoConfig.extra.apiPort}`;
+  `http://${window.location.hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 
 const tokenStorage = {
   load: async () => JSON.parse(localStorage.getItem(TOKENS_KEY)),

@@ -10,7 +10,9 @@ async function main() {
   if (!(await isReady)) process.exit(1);
 
   const expoArgs = [require.resolve('expo/bin/cli'), 'start', 'dev', ...process.argv.slice(2)];
-  const expo = spawn(process.execPath, expoArgs, { stdio: 'inherit' });
+  // Not in the app config, which Metro caches in the web bundle across runs.
+  const env = { ...process.env, EXPO_PUBLIC_API_PORT: process.env.API_PORT ?? '8000' };
+  const expo = spawn(process.execPath, expoArgs, { env, stdio: 'inherit' });
   forwardSignals(expo);
   for (const child of [server, expo]) {
     child.on('exit', (exitCode) => {
