@@ -105,7 +105,7 @@ describe('AdminCompaniesScreen', () => {
 
     await renderScreen(AdminCompaniesScreen, { responses });
 
-    expect(screen.getByText('2 members · 12.ABC.345/01DE-35')).toBeVisible();
+    expect(screen.getByText('2 members 12.ABC.345/01DE-35')).toBeVisible();
   });
 });
 

@@ -1,7 +1,7 @@
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
-import { formatCents, formatDate, formatTaxId } from '../../shared/format';
+import { formatCents, formatDate, formatTaxId, joinLines } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   FieldFrame,
@@ -72,12 +72,10 @@ export function SlipForm({ invoice, onSaved }) {
       <RowGroup>
         <ListRow
           title={invoice.payerName}
-          subtitle={[
+          subtitle={joinLines(
             formatTaxId(invoice.payerTaxId),
             `${t('invoices.dueDate')}: ${formatDate(invoice.dueDate, 'shortWithYear')}`,
-          ]
-            .filter(Boolean)
-            .join('\n')}
+          )}
           value={formatCents(invoice.totalCents)}
         />
       </RowGroup>

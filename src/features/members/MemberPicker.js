@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { FieldFrame, IconButton, QueryContent, RowGroup, SearchField, Text } from '../../shared/ui';
 import { useListMembersQuery } from './api';
 import { MemberRow } from './MemberRow';
@@ -41,6 +42,7 @@ function SearchResults({ searchText, onSelect }) {
 /** A field that picks one active member by search. `value` is the member, or null. */
 export function MemberPicker({ label, value, errorMessage, onChange }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowWindow();
   const [searchText, setSearchText] = useState('');
 
   function selectMember(member) {
@@ -54,6 +56,7 @@ export function MemberPicker({ label, value, errorMessage, onChange }) {
         <RowGroup>
           <MemberRow
             member={value}
+            {...(isNarrow && { leading: null })}
             {...(!value.isCheckedIn && { badge: { label: t('members.notCheckedIn') } })}
             trailing={
               <IconButton

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanyPages } from '../../features/accounts/api';
-import { formatTaxId, joinDetails } from '../../shared/format';
+import { formatTaxId, joinLines } from '../../shared/format';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { ActionBar, ListRow, QueryList, Screen, SearchField, WriteButton } from '../../shared/ui';
 
@@ -41,7 +41,7 @@ export function AdminCompaniesScreen({ navigation }) {
           <ListRow
             icon="domain"
             title={company.name}
-            subtitle={joinDetails(
+            subtitle={joinLines(
               t('accounts.companies.memberCount', { count: company.memberCount }),
               formatTaxId(company.taxId),
             )}

@@ -9,6 +9,7 @@ import {
 } from '../../features/packages/packageLabels';
 import { formatDuration } from '../../shared/format';
 import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
   ActionBar,
@@ -26,6 +27,7 @@ const FILTERS = ['usable', 'low', 'ended'];
 export function AdminPackagesScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
+  const isNarrow = useIsNarrowWindow();
   const [filter, setFilter] = useState('usable');
   const [searchText, setSearchText] = useState('');
   const searchQuery = useDebouncedValue(searchText.trim());
@@ -35,7 +37,7 @@ export function AdminPackagesScreen({ navigation }) {
     const { id: packageId, memberId, memberName, remainingMinutes } = hourPackage;
     return (
       <ListRow
-        leading={<Avatar name={memberName} />}
+        leading={!isNarrow && <Avatar name={memberName} />}
         title={memberName}
         subtitle={`${formatPackageName(hourPackage)}\n${formatValidity(hourPackage, today)}`}
         value={

@@ -11,3 +11,7 @@ export function getInitials(name) {
   const initials = name.split(/\s+/).map(([firstCharacter]) => firstCharacter);
   return (initials.length > 1 ? initials[0] + initials.at(-1) : initials[0]).toUpperCase();
 }
+
+export function joinLines(...lines) {
+  return lines.filter(Boolean).join('\n');
+}
