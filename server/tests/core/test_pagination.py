@@ -13,6 +13,7 @@ from tests.support.responses import list_items
         ("company", "/companies"),
         ("invoice", "/audit-log"),
         ("invoice", "/invoices"),
+        ("item", "/items"),
         ("mail", "/alerts/mail"),
         ("message", "/messages"),
         ("notice", "/notices"),

@@ -3,6 +3,7 @@
 from uuid import UUID, uuid4
 
 from sqlalchemy import exists, select
+from sqlalchemy.orm import undefer
 
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.core.events import Topic, publish_event
@@ -41,9 +42,10 @@ async def get_item(context: ServiceContext, *, item_id: UUID, lock: bool = False
 
 async def list_items(context: ServiceContext, *, actor: Actor, query: ItemQuery) -> Page[ItemRead]:
     includes_inactive = query.include_inactive and actor.is_staff
+    statement = select(Item).options(undefer(Item.search_text))
     return await fetch_page(
         context.db_session,
-        select(Item) if includes_inactive else select(Item).where(Item.active),
+        statement if includes_inactive else statement.where(Item.active),
         query=query,
         order_by=[Item.search_text, Item.id],
         build_item=ItemRead.model_validate,
