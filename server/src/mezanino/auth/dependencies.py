@@ -9,9 +9,10 @@ from mezanino.auth.service import authenticate_access_token
 from mezanino.core.errors import ForbiddenError, UnauthorizedError
 from mezanino.core.fields import Name
 from mezanino.core.idempotency import IdempotencyClaim, claim_idempotency_key
+from mezanino.core.runtime import RuntimeDep
 from mezanino.members.access import Actor
 from mezanino.members.models import Role
-from mezanino.office.context import ContextDep
+from mezanino.office.context import ContextDep, open_context
 
 BearerDep = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -23,6 +24,12 @@ async def get_actor(bearer: BearerDep, context: ContextDep) -> Actor:
 
 
 ActorDep = Annotated[Actor, Depends(get_actor)]
+
+
+async def authenticate_in_own_transaction(bearer: BearerDep, runtime: RuntimeDep) -> Actor:
+    """Identify the caller, and release the database connection that ActorDep would keep."""
+    async with open_context(runtime) as context:
+        return await get_actor(bearer, context)
 
 
 async def require_staff(actor: ActorDep) -> Actor:

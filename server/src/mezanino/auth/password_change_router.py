@@ -3,7 +3,7 @@ from typing import Annotated
 from fastapi import APIRouter, Depends
 
 from mezanino.auth import accounts
-from mezanino.auth.dependencies import BearerDep, get_actor
+from mezanino.auth.dependencies import authenticate_in_own_transaction
 from mezanino.auth.errors import WrongCurrentPasswordError
 from mezanino.auth.passwords import hash_password, verify_password
 from mezanino.auth.rate_limit import RateLimitKey, clear_attempts, count_attempt
@@ -14,12 +14,6 @@ from mezanino.members.service import get_member
 from mezanino.office.context import open_context
 
 router = APIRouter(tags=["auth"])
-
-
-async def authenticate_in_own_transaction(bearer: BearerDep, runtime: RuntimeDep) -> Actor:
-    """Identify the caller. ActorDep would hold a database connection during the hashing."""
-    async with open_context(runtime) as context:
-        return await get_actor(bearer, context)
 
 
 @router.post("/me/password", status_code=204)

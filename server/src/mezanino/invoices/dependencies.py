@@ -3,7 +3,11 @@
 from fastapi import Depends
 from sqlalchemy import select
 
-from mezanino.auth.dependencies import BearerDep, get_actor, require_admin
+from mezanino.auth.dependencies import (
+    BearerDep,
+    authenticate_in_own_transaction,
+    require_admin,
+)
 from mezanino.checkins.jobs import auto_close_check_in_sessions
 from mezanino.core.runtime import RuntimeDep
 from mezanino.office.context import open_context
@@ -17,8 +21,7 @@ async def record_due_charges(bearer: BearerDep, runtime: RuntimeDep) -> None:
     It runs before the request's transaction opens and so checks the role itself: requests that
     hold one connection while they wait for a second would exhaust the pool.
     """
-    async with open_context(runtime) as context:
-        await require_admin(await get_actor(bearer, context))
+    await require_admin(await authenticate_in_own_transaction(bearer, runtime))
     await auto_close_check_in_sessions(runtime)
     await complete_reservations(runtime)
     # complete_reservations skips the rows that a concurrent run has locked. Wait for its commit.

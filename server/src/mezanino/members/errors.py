@@ -33,3 +33,10 @@ class CompanyHasMembersError(ConflictError):
         pt="Ainda há membros faturados para esta empresa ({member_count}). "
         "Altere a empresa deles antes.",
     )
+
+
+class MemberInactiveError(ConflictError):
+    code = "member_inactive"
+    message = LocalizedText(
+        en="This member's account is deactivated.", pt="A conta deste membro está desativada."
+    )

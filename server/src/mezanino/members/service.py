@@ -4,9 +4,10 @@ from uuid import UUID
 from sqlalchemy import Select, bindparam, select
 
 from mezanino.core.database import Entity
-from mezanino.core.errors import ConflictError, NotFoundError
+from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
-from mezanino.core.i18n import LocalizedText
+from mezanino.core.updates import apply_changes
+from mezanino.members.errors import MemberInactiveError
 from mezanino.members.models import Member
 from mezanino.members.schemas import ProfileUpdate
 from mezanino.office.context import ServiceContext
@@ -14,13 +15,6 @@ from mezanino.office.context import ServiceContext
 LOCK_STATEMENT = (
     select(Member.active).where(Member.id == bindparam("member_id")).with_for_update(key_share=True)
 )
-
-
-class MemberInactiveError(ConflictError):
-    code = "member_inactive"
-    message = LocalizedText(
-        en="This member's account is deactivated.", pt="A conta deste membro está desativada."
-    )
 
 
 async def get_member(context: ServiceContext, *, member_id: UUID) -> Member:
@@ -57,11 +51,10 @@ async def update_profile(
     context: ServiceContext, *, member_id: UUID, update: ProfileUpdate
 ) -> Member:
     member = await get_member(context, member_id=member_id)
-    for name, value in update.get_changes().items():
-        if name != "prefs":
-            setattr(member, name, value)
+    changes = update.get_changes()
+    changes.pop("prefs", None)
     if update.prefs:
-        for category, is_enabled in update.prefs.get_changes().items():
-            setattr(member, f"notify_{category}", is_enabled)
+        changes |= {f"notify_{name}": value for name, value in update.prefs.get_changes().items()}
+    apply_changes(member, changes)
     publish_event(context.db_session, Topic.MEMBERS, member_id=member_id)
     return member

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from mezanino.audit.service import AuditAction
 from mezanino.charges.models import ChargeKind
 from mezanino.core.errors import NotFoundError
+from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.members.service import lock_member
 from mezanino.office.context import ServiceContext
@@ -57,8 +58,7 @@ async def update_package(
             total_minutes=update.total_minutes, used_minutes=package.used_minutes
         )
     previous = build_package_read(context, package)
-    for name, value in update.get_changes().items():
-        setattr(package, name, value)
+    apply_changes(package, update.get_changes())
     if context.db_session.is_modified(package):
         adjust_price(context, package, amount_cents=package.price_cents - previous.price_cents)
         record_package_change(context, PACKAGE_CHANGED, package, actor=actor, previous=previous)

@@ -4,11 +4,17 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, File, Query
 from fastapi.responses import FileResponse
 
-from mezanino.auth.dependencies import ActorDep, BearerDep, IdempotencyDep, StaffDep, get_actor
+from mezanino.auth.dependencies import (
+    ActorDep,
+    BearerDep,
+    IdempotencyDep,
+    StaffDep,
+    authenticate_in_own_transaction,
+)
 from mezanino.core.file_storage import build_file_response
 from mezanino.core.pagination import Page
 from mezanino.core.runtime import RuntimeDep
-from mezanino.office.context import ContextDep, open_context
+from mezanino.office.context import ContextDep
 from mezanino.orders.queue import get_entry
 from mezanino.printing import queue_counts, service
 from mezanino.printing.errors import PrintFileDeletedError
@@ -30,8 +36,7 @@ async def receive_upload(
     form: Annotated[PrintJobCreate, File()], bearer: BearerDep, runtime: RuntimeDep
 ) -> PrintUpload:
     """Authenticate the caller, release the database connection, then inspect the file."""
-    async with open_context(runtime) as context:
-        await get_actor(bearer, context)
+    await authenticate_in_own_transaction(bearer, runtime)
     return await inspect_upload(form)
 
 

@@ -4,13 +4,12 @@ from uuid import UUID
 from sqlalchemy import any_, bindparam, select
 
 from mezanino.audit.service import AuditAction, record_audit_entry
-from mezanino.core.errors import ConflictError, NotFoundError
 from mezanino.core.events import Topic, publish_event
-from mezanino.core.i18n import LocalizedText
 from mezanino.core.pagination import Page, fetch_page
 from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.office.context import ServiceContext
+from mezanino.rooms.errors import RoomHasReservationsError, RoomNotFoundError
 from mezanino.rooms.models import Room, RoomType
 from mezanino.rooms.schemas import RoomCreate, RoomQuery, RoomRead, RoomUpdate
 
@@ -58,19 +57,6 @@ ROOM_DELETED = AuditAction(
 class RoomUsage(NamedTuple):
     upcoming_reservation_count: int
     has_history: bool
-
-
-class RoomHasReservationsError(ConflictError):
-    code = "room_has_future_reservations"
-    message = LocalizedText(
-        en="This room has future bookings ({reservation_count}). Cancel or move them first.",
-        pt="Esta sala tem reservas futuras ({reservation_count}). Cancele-as ou altere-as antes.",
-    )
-
-
-class RoomNotFoundError(NotFoundError):
-    code = "room_not_found"
-    message = LocalizedText(en="This room no longer exists.", pt="Esta sala não existe mais.")
 
 
 async def get_room(context: ServiceContext, *, room_id: UUID, lock: bool = False) -> Room:

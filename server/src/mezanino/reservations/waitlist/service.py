@@ -42,7 +42,7 @@ ENTRY_ROW: Bundle[Any] = Bundle(
     (~CLASHES.exists()).label("is_free"),
 )
 ENTRY_ROWS_STATEMENT = select(ENTRY_ROW).join_from(WaitlistEntry, Room).where(Room.active)
-# Booking the slot hides its entry instead of deleting it, which saves every booking a statement.
+# Booking the slot hides its entry instead of deleting it, which saves one statement.
 WAITING_ENTRIES_STATEMENT = ENTRY_ROWS_STATEMENT.where(~IS_BOOKED_BY_MEMBER)
 OVERLAPPING_ENTRIES_STATEMENT = ENTRY_ROWS_STATEMENT.where(
     WaitlistEntry.room_id == bindparam("room_id"),
