@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { formatCents, joinDetails } from '../../shared/format';
 import { Avatar, ListRow } from '../../shared/ui';
 
-/** One member of the month close preview. It opens the member's statement of `month`. */
+/**
+ * One member of the month close preview. It opens the member's statement of `month`.
+ * @param {{ member: import('../../shared/api').Schemas['MemberTotalRead'] }} props
+ */
 export function MemberTotalRow({ member, month }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -6,6 +6,7 @@ import { ConfirmSheet, ListRow, RowGroup, Text } from '../../shared/ui';
 import { useCreateBillingRunMutation } from './api';
 import { formatDueDate } from './invoiceLabels';
 
+/** @param {{ preview: import('../../shared/api').Schemas['BillingPreviewRead'] }} props */
 export function MonthCloseSheet({ month, dueDate, preview, onIssued, onClose }) {
   const { t } = useTranslation();
   const today = useOfficeToday();

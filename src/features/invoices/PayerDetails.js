@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, formatTaxId } from '../../shared/format';
 import { ListRow, RowGroup, SectionHeader, Text } from '../../shared/ui';
 
+/** @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props */
 export function PayerDetails({ invoice }) {
   const { t } = useTranslation();
   return (

@@ -9,7 +9,10 @@ const QR_CODE_SIZE = 264;
 // A scanner needs a blank margin of four modules.
 const QUIET_ZONE_SIZE = 24;
 
-/** The QR code keeps the library's black on white in both themes, which every scanner reads. */
+/**
+ * The QR code keeps the library's black on white in both themes, which every scanner reads.
+ * @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props
+ */
 export function PixSheet({ invoice, onClose }) {
   const { t } = useTranslation();
   const title = t('invoices.pix.qrCode');

@@ -23,7 +23,10 @@ export function NoSlipBanner() {
   );
 }
 
-/** Downloads the slip of `invoice` and opens the share sheet. */
+/**
+ * Downloads the slip of `invoice` and opens the share sheet.
+ * @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props
+ */
 export function SlipActionBar({ invoice }) {
   const { t } = useTranslation();
   const share = useWrite(useShareDownloadMutation());

@@ -19,7 +19,10 @@ function buildDefaultValues({ category = 'notice', title = '', body = '', eventA
   };
 }
 
-/** Posts a notice, or edits `notice`. */
+/**
+ * Posts a notice, or edits `notice`.
+ * @param {{ notice?: import('../../shared/api').Schemas['NoticeRead'] }} props
+ */
 export function NoticeForm({ notice, onSaved }) {
   const { t } = useTranslation();
   const utcOffset = getUtcOffset(useOfficeNow());

@@ -18,7 +18,10 @@ function pickFields(source, fieldNames, convertPrice) {
   );
 }
 
-/** The form of one entry of SETTINGS_SECTIONS. */
+/**
+ * The form of one entry of SETTINGS_SECTIONS.
+ * @param {{ office: import('../../shared/api').Schemas['OfficeRead'] }} props
+ */
 export function OfficeForm({ office, section: { name, fieldNames, Fields } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

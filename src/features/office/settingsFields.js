@@ -18,6 +18,7 @@ function SettingField({ Field = FormField, name, ...props }) {
   return <Field name={name} label={t(`office.fields.${name}`)} limits={LIMITS[name]} {...props} />;
 }
 
+/** @param {{ office: import('../../shared/api').Schemas['OfficeRead'] }} props */
 export function DetailsFields({ control, office }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'timeZone' });

@@ -5,6 +5,7 @@ import { ConfirmSheet, InlineBanner } from '../../shared/ui';
 import { useUpdateOrderMutation } from './api';
 import { formatOrderLines } from './orderLabels';
 
+/** @param {{ order: import('../../shared/api').Schemas['MemberOrderRead'] }} props */
 export function CancelOrderSheet({ order, onClose }) {
   const { t } = useTranslation();
   const cancellation = useWrite(useUpdateOrderMutation(), {

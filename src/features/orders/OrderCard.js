@@ -4,7 +4,10 @@ import { Button, Card, CardHeader, IconCircle, QuotedNote, StatusBadge } from '.
 import { ITEM_ICONS } from '../items/itemIcons';
 import { buildOrderBadge, formatOrderLines } from './orderLabels';
 
-/** An order in a member's history. */
+/**
+ * An order in a member's history.
+ * @param {{ order: import('../../shared/api').Schemas['MemberOrderRead'] }} props
+ */
 export function OrderCard({ order, onCancel, onRepeat }) {
   const { t } = useTranslation();
   return (

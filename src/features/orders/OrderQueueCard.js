@@ -44,6 +44,7 @@ function OrderActions({ order, onCancel }) {
   );
 }
 
+/** @param {{ order: import('../../shared/api').Schemas['MemberOrderRead'] }} props */
 export function OrderQueueCard({ order, onCancel }) {
   const isDone = ['delivered', 'cancelled'].includes(order.state);
   return (

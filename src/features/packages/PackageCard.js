@@ -66,7 +66,10 @@ export function PackageCard({ hourPackage, trailing }) {
   );
 }
 
-/** One card per package, each opening that package's usage. */
+/**
+ * One card per package, each opening that package's usage.
+ * @param {{ packages: import('../../shared/api').Schemas['PackageRead'][] }} props
+ */
 export function PackageLinks({ packages }) {
   const navigation = useNavigation();
   const { params } = useTargetMember();

@@ -74,7 +74,10 @@ function buildFormValues(hourPackage, today) {
   };
 }
 
-/** Changes `hourPackage`, or sells a new one to `memberId` or to a member picked in the form. */
+/**
+ * Changes `hourPackage`, or sells a new one to `memberId` or to a member picked in the form.
+ * @param {{ hourPackage?: import('../../shared/api').Schemas['MemberPackageRead'] }} props
+ */
 export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();

@@ -5,6 +5,7 @@ import { NoPackageBanner } from './NoPackage';
 import { PackageLinks } from './PackageCard';
 import { isPackageUsable } from './packageLabels';
 
+/** @param {{ packages: import('../../shared/api').Schemas['PackageRead'][] }} props */
 export function UsablePackages({ packages }) {
   const usablePackages = packages.filter(isPackageUsable);
   if (usablePackages.length === 0) return <NoPackageBanner />;

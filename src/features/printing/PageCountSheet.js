@@ -7,7 +7,10 @@ import { ConfirmSheet, IntegerField } from '../../shared/ui';
 import { useUpdatePrintJobMutation } from './api';
 import { formatPrintQuantity } from './printJobLabels';
 
-/** Sets a job's page count and, with `nextState`, moves the job to it in the same request. */
+/**
+ * Sets a job's page count and, with `nextState`, moves the job to it in the same request.
+ * @param {{ job: import('../../shared/api').Schemas['MemberPrintJobRead'] }} props
+ */
 export function PageCountSheet({ job, nextState, onClose }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { pages: String(job.pages ?? '') } });

@@ -3,7 +3,10 @@ import { formatCents, formatDay, joinDetails } from '../../shared/format';
 import { FileRow } from '../files/FileRow';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
 
-/** A print job in a member's list. */
+/**
+ * A print job in a member's list.
+ * @param {{ job: import('../../shared/api').Schemas['MemberPrintJobRead'] }} props
+ */
 export function PrintJobRow({ job, today }) {
   const { t } = useTranslation();
   const price = job.pages ? formatCents(job.priceCents) : t('printing.list.pricePending');

@@ -83,7 +83,10 @@ function PrintJobActions({ job, onEnterPages, onReject }) {
   );
 }
 
-/** `onEnterPages(nextState)` gets a state if the page count must be entered to reach it. */
+/**
+ * `onEnterPages(nextState)` gets a state if the page count must be entered to reach it.
+ * @param {{ job: import('../../shared/api').Schemas['MemberPrintJobRead'] }} props
+ */
 export function PrintQueueCard({ job, ...actionProps }) {
   const isDone = !NEXT_STEPS[job.state];
   const priceCents = job.state === 'rejected' ? null : job.priceCents;

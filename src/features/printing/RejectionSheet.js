@@ -8,6 +8,7 @@ import { useUpdatePrintJobMutation } from './api';
 
 const COMMON_REASONS = ['unreadable', 'protected', 'withdrawn'];
 
+/** @param {{ job: import('../../shared/api').Schemas['MemberPrintJobRead'] }} props */
 export function RejectionSheet({ job, onClose }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues: { reason: '' } });

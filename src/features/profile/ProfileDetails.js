@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListRow, RowGroup } from '../../shared/ui';
 
+/** @param {{ member: import('../../shared/api').Schemas['MemberRead'] }} props */
 export function ProfileDetails({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

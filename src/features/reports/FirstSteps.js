@@ -20,7 +20,10 @@ const STEPS = [
   },
 ];
 
-/** Shows until the office has a room and a member. A menu is optional. */
+/**
+ * Shows until the office has a room and a member. A menu is optional.
+ * @param {{ counts: import('../../shared/api').Schemas['OfficeCountsRead'] }} props
+ */
 export function FirstSteps({ counts }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

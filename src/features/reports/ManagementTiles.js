@@ -59,6 +59,7 @@ function buildTileRows({ counts, overdue }) {
   ];
 }
 
+/** @param {{ overview: import('../../shared/api').Schemas['OverviewRead'] }} props */
 export function ManagementTiles({ overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -28,6 +28,7 @@ function ChartSection({ title, caption, children }) {
   );
 }
 
+/** @param {{ revenue: import('../../shared/api').Schemas['MonthRevenueRead'][] }} props */
 export function RevenueChart({ revenue }) {
   const { t } = useTranslation();
   const columns = revenue.map(({ month, totalCents, categories }) => ({
@@ -46,6 +47,7 @@ export function RevenueChart({ revenue }) {
   );
 }
 
+/** @param {{ occupancy: import('../../shared/api').Schemas['OccupancyRead'] }} props */
 export function RoomOccupancyChart({ occupancy }) {
   const { t } = useTranslation();
   const rows = occupancy.rooms.map(({ id, name, bookedMinutes, percent }) => ({
@@ -64,6 +66,7 @@ export function RoomOccupancyChart({ occupancy }) {
   );
 }
 
+/** @param {{ hours: import('../../shared/api').Schemas['HourOccupancyRead'][] }} props */
 export function HourOccupancyChart({ hours }) {
   const { t } = useTranslation();
   const [busiestHour] = [...hours].sort((first, second) => second.percent - first.percent);
@@ -81,6 +84,7 @@ export function HourOccupancyChart({ hours }) {
   );
 }
 
+/** @param {{ companies: import('../../shared/api').Schemas['CompanyConsumptionRead'][] }} props */
 export function CompanyChart({ companies }) {
   const { t } = useTranslation();
   const rows = companies.map(({ id, name, totalCents }) => ({

@@ -44,6 +44,7 @@ function ConsequenceBanner({ reservation, isFree }) {
   );
 }
 
+/** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function CancellationStep({ reservation, onClose }) {
   const { t } = useTranslation();
   const now = useOfficeNow();

@@ -22,6 +22,7 @@ export function ExtensionBanner({ offer, onPress }) {
   );
 }
 
+/** @param {{ offer: import('../../shared/api').Schemas['ExtensionOfferRead'] }} props */
 export function ExtensionSheet({ offer, onClose }) {
   const { t } = useTranslation();
   const slot = { roomId: offer.roomId, start: offer.start, end: offer.end };

@@ -30,6 +30,7 @@ function CostBanner({ quote }) {
   );
 }
 
+/** @param {{ quote: import('../../shared/api').Schemas['QuoteRead'] }} props */
 export function QuoteDetails({ quote }) {
   const { t } = useTranslation();
   return (

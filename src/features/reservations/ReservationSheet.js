@@ -34,7 +34,10 @@ function CostRow({ reservation, now }) {
   return <ListRow icon={icon} tone="green" title={cost} subtitle={subtitle} />;
 }
 
-/** A reservation's details and actions. Cancel turns the same sheet into the confirmation. */
+/**
+ * A reservation's details and actions. Cancel turns the same sheet into the confirmation.
+ * @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props
+ */
 export function ReservationSheet({ reservation, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -27,7 +27,10 @@ function useRefetchOnReservationStart(home, now) {
   }, [dispatch, hasStartedSinceFetch]);
 }
 
-/** Home's section of the day's bookings. */
+/**
+ * Home's section of the day's bookings.
+ * @param {{ home: import('../../shared/api').Schemas['HomeRead'] }} props
+ */
 export function TodayReservations({ home }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -27,6 +27,12 @@ function SlotButton({ room, slot, isWaitlisted, onPress }) {
   );
 }
 
+/**
+ * @param {{
+ *   availability: import('../../shared/api').Schemas['AvailabilityRead'],
+ *   room: import('../../shared/api').Schemas['RoomAvailabilityRead'],
+ * }} props
+ */
 export function RoomCard({ availability, room, waitlistEntries, onSelectSlot }) {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -1,6 +1,7 @@
 import { CardHeader, IconCircle } from '../../shared/ui';
 import { formatRoomDetails, formatRoomTitle, ROOM_ICONS } from './roomLabels';
 
+/** @param {{ room: import('../../shared/api').Schemas['RoomRead'] }} props */
 export function RoomSummary({ room, trailing }) {
   return (
     <CardHeader

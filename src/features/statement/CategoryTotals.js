@@ -5,7 +5,10 @@ import { radius, spacing, useTheme } from '../../shared/theme';
 import { Row, Text } from '../../shared/ui';
 import { CATEGORY_ICONS } from './categories';
 
-/** A statement's split by category, as a bar with a legend. */
+/**
+ * A statement's split by category, as a bar with a legend.
+ * @param {{ categories: import('../../shared/api').Schemas['CategoryTotalRead'][] }} props
+ */
 export function CategoryTotals({ categories }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();

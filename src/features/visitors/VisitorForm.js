@@ -9,7 +9,10 @@ import { useTargetMember } from '../members/useTargetMember';
 import { useCreateVisitorMutation, useUpdateVisitorMutation } from './api';
 import { VisitTimeFields } from './VisitTimeFields';
 
-/** Announces a visitor, optionally starting from `expectedAt`, or changes `visitor`. */
+/**
+ * Announces a visitor, optionally starting from `expectedAt`, or changes `visitor`.
+ * @param {{ visitor?: import('../../shared/api').Schemas['VisitorRead'] }} props
+ */
 export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved }) {
   const { t } = useTranslation();
   const now = useOfficeNow();

@@ -14,7 +14,10 @@ import {
 } from '../rooms/slots';
 import { useCreateWaitlistEntryMutation } from './api';
 
-/** `slots` are the room's slots from the taken one that was tapped to the end of the day. */
+/**
+ * `slots` are the room's slots from the taken one that was tapped to the end of the day.
+ * @param {{ room: import('../../shared/api').Schemas['RoomRead'] }} props
+ */
 export function JoinWaitlistSheet({ room, slots, onClose }) {
   const { t } = useTranslation();
   const today = useOfficeToday();

@@ -8,6 +8,7 @@ import { useTargetMember } from '../members/useTargetMember';
 import { formatSchedule } from '../reservations/reservationLabels';
 import { useDeleteWaitlistEntryMutation } from './api';
 
+/** @param {{ entry: import('../../shared/api').Schemas['WaitlistEntryRead'] }} props */
 export function WaitlistEntrySheet({ entry, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
 import { SegmentedControl } from '../../shared/ui';
 import { HoursScreen } from '../hours/HoursScreen';
 import { InvoicesScreen } from './InvoicesScreen';
@@ -12,9 +13,9 @@ const SECTION_SCREENS = {
 const SECTIONS = Object.keys(SECTION_SCREENS);
 
 /** Takes `section`, and the parameters of that section's screen. */
-export function BillingScreen({ navigation, route }) {
+export function BillingScreen() {
   const { t } = useTranslation();
-  const section = SECTIONS.includes(route.params?.section) ? route.params.section : 'invoices';
+  const [section, setSection] = useEnumParam('section', SECTIONS);
   const SectionScreen = SECTION_SCREENS[section];
   return (
     <SectionScreen
@@ -23,7 +24,7 @@ export function BillingScreen({ navigation, route }) {
         <SegmentedControl
           options={SECTIONS.map((value) => ({ value, label: t(`invoices.sections.${value}`) }))}
           value={section}
-          onChange={(value) => navigation.setParams({ section: value })}
+          onChange={setSection}
         />
       }
     />

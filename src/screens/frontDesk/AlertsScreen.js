@@ -12,12 +12,13 @@ import { NoticeList } from '../../features/notices/NoticeList';
 import { NotificationsOffBanner } from '../../features/push/NotificationsOffBanner';
 import { combineRefetch } from '../../shared/api/combineRefetch';
 import { joinDetails } from '../../shared/format';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
 import { LinkButton, Row, Screen, SegmentedControl } from '../../shared/ui';
 
 const POLLING_INTERVAL_MS = 30_000;
 
 /** Takes `section`: "frontDesk" (the default) or "notices". */
-export function AlertsScreen({ navigation, route }) {
+export function AlertsScreen({ navigation }) {
   const { t } = useTranslation();
   const pollingOptions = {
     pollingInterval: useIsFocused() ? POLLING_INTERVAL_MS : 0,
@@ -38,7 +39,7 @@ export function AlertsScreen({ navigation, route }) {
       unreadCount: countsQuery.data?.notices,
     },
   };
-  const sectionName = route.params?.section === 'notices' ? 'notices' : 'frontDesk';
+  const [sectionName, setSectionName] = useEnumParam('section', Object.keys(sections));
   const { List, markAllMutation, unreadCount } = sections[sectionName];
   const otherSection = sectionName === 'notices' ? sections.frontDesk : sections.notices;
   // The counts and both lists are refetched together, so that they agree.
@@ -61,7 +62,7 @@ export function AlertsScreen({ navigation, route }) {
             label: joinDetails(t(`alerts.sections.${value}`), section.unreadCount),
           }))}
           value={sectionName}
-          onChange={(section) => navigation.setParams({ section })}
+          onChange={setSectionName}
         />
       }
     >
