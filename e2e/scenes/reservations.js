@@ -46,8 +46,8 @@ module.exports = [
     account: 'member',
     path: '/bookings',
     queryPath: '/reservations',
-    emptyResponse: { items: [], nextCursor: null },
   },
+  { name: 'bookings-empty', account: 'newMember', path: '/bookings' },
   {
     name: 'bookings-past',
     account: 'member',

@@ -5,6 +5,7 @@ import { OrderQueueScreen } from '../../src/screens/orders/OrderQueueScreen';
 import { OrderScreen } from '../../src/screens/orders/OrderScreen';
 import { OrdersScreen } from '../../src/screens/orders/OrdersScreen';
 import { buildPage } from '../factories/account';
+import { buildHome } from '../factories/home';
 import { buildItem, buildOrder, buildQueueCounts } from '../factories/orders';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
@@ -34,6 +35,15 @@ describe('OrderScreen', () => {
       expectedTotalCents: 1200,
     });
     expect(getNavigations()).toEqual([{ name: 'Orders', params: {} }]);
+  });
+
+  it('links to an order that is on its way', async () => {
+    const home = buildHome({ queueCounts: buildQueueCounts({ openOrderCount: 1 }) });
+    const { getNavigations } = await renderOrder(undefined, { 'GET /me/home': home });
+
+    await pressControl(/1 order is on its way/);
+
+    expect(getNavigations()).toMatchObject([{ name: 'Orders' }]);
   });
 
   it('cannot send an empty order', async () => {

@@ -202,7 +202,7 @@ describe('ReservationsScreen', () => {
 
     await openCancellation();
 
-    expect(screen.getByText('You will still be charged R$ 90,00.')).toBeVisible();
+    expect(screen.getByText('The R$ 90,00 will still be charged.')).toBeVisible();
   });
 
   it('warns of a charge that began to apply while the sheet was open', async () => {
@@ -212,6 +212,6 @@ describe('ReservationsScreen', () => {
 
     await pressControl('Cancel booking');
 
-    expect(screen.getByText('You will still be charged R$ 90,00.')).toBeVisible();
+    expect(screen.getByText('The R$ 90,00 will still be charged.')).toBeVisible();
   });
 });

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { buildTimeOptions } from '../../shared/format';
-import { useOfficeToday } from '../../shared/state/clock';
+import { buildTimeOptions, getDay, getTimeOfDay } from '../../shared/format';
+import { useOfficeNow } from '../../shared/state/clock';
 import { DateField, SelectField } from '../../shared/ui';
 import { findOpeningHours, useIsClosedOn, useOffice } from '../office/openingHours';
 
@@ -10,7 +10,8 @@ const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
 /** The `day` and `timeOfDay` of a visitor's form. A null `day` is today. */
 export function VisitTimeFields({ control }) {
   const { t } = useTranslation();
-  const today = useOfficeToday();
+  const now = useOfficeNow();
+  const today = getDay(now);
   const office = useOffice();
   const isClosedOn = useIsClosedOn();
   const { field: day } = useController({ control, name: 'day' });
@@ -21,6 +22,9 @@ export function VisitTimeFields({ control }) {
   });
   const selectedDay = day.value ?? today;
   const openingHours = office && findOpeningHours(office, selectedDay);
+  const timeOptions = buildTimeOptions(openingHours ?? WHOLE_DAY, timeOfDay.value).filter(
+    ({ value }) => selectedDay > today || value >= getTimeOfDay(now) || value === timeOfDay.value,
+  );
   return (
     <>
       <DateField
@@ -35,7 +39,8 @@ export function VisitTimeFields({ control }) {
         label={t('visitors.form.time')}
         placeholder={t('visitors.form.chooseTime')}
         errorMessage={fieldState.error?.message}
-        options={buildTimeOptions(openingHours ?? WHOLE_DAY, timeOfDay.value)}
+        emptyMessage={t('rooms.noSlotsLeft')}
+        options={timeOptions}
         value={timeOfDay.value}
         onChange={timeOfDay.onChange}
       />

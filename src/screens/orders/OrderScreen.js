@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { OpenOrdersBanner } from '../../features/home/OpenOrdersBanner';
 import { ITEM_ICONS } from '../../features/items/itemIcons';
 import { useCatalogue } from '../../features/items/useCatalogue';
 import { useTargetMember } from '../../features/members/useTargetMember';
@@ -41,6 +42,7 @@ export function OrderScreen({ navigation, route }) {
 
   const renderForm = () => (
     <>
+      {!memberId && <OpenOrdersBanner />}
       <CatalogueList items={query.items} cart={cart} />
       <FormField
         control={form.control}

@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createStyleHook, radius, spacing } from '../../theme';
 import { Text } from '../display/Text';
 import { Column, Row } from './Stack';
@@ -15,8 +16,9 @@ export function Card({ style, ...props }) {
 }
 
 export function CardHeader({ leading, title, subtitle, trailing }) {
+  const isNarrow = useIsNarrowWindow();
   return (
-    <Row>
+    <Row gap={isNarrow ? 'sm' : 'md'}>
       {leading}
       <Column isFlexible>
         <Text variant="bodyStrong">{title}</Text>
