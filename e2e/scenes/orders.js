@@ -18,6 +18,7 @@ async function buildItemPath({ createClient }) {
 
 module.exports = [
   { name: 'order-form', account: 'member', path: '/order', queryPath: '/items', emptyResponse },
+  { name: 'order-form-open-order', account: 'member', path: openWithSentOrder('/order') },
   {
     name: 'order-form-filled',
     account: 'member',

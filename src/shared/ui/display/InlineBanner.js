@@ -29,19 +29,21 @@ export function InlineBanner({ tone = 'blue', icon, title, message, action, onPr
         name={icon ?? (tone === 'red' ? 'alert-circle-outline' : 'information-outline')}
         color={text}
       />
-      <View style={styles.texts}>
-        {Boolean(title) && (
-          <Text variant="bodyStrong" color={text}>
-            {title}
-          </Text>
-        )}
-        {Boolean(message) && (
-          <Text variant="secondary" color={text}>
-            {message}
-          </Text>
-        )}
+      <View style={styles.content}>
+        <View style={styles.texts}>
+          {Boolean(title) && (
+            <Text variant="bodyStrong" color={text}>
+              {title}
+            </Text>
+          )}
+          {Boolean(message) && (
+            <Text variant="secondary" color={text}>
+              {message}
+            </Text>
+          )}
+        </View>
+        {action && <LinkButton {...action} color={text} />}
       </View>
-      {action && <LinkButton {...action} color={text} />}
       {onPress && <Icon name="chevron-right" color={text} />}
     </Container>
   );
@@ -56,5 +58,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: radius.control,
   },
-  texts: { flex: 1, paddingVertical: spacing.md },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
+  // A link that would leave the texts less than their flexBasis wraps below them.
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.md },
 });
