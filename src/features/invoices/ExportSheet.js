@@ -20,7 +20,8 @@ export function ExportSheet({ initialMonth, onClose }) {
       write={share}
       confirmLabel={t('invoices.export.action')}
       onConfirm={() => share.submit({ url: '/invoices/export', params: { month }, fileName })}
-      onClose={onClose}
+      // iOS cannot dismiss a Modal that is presenting the share sheet.
+      onClose={() => !share.isPending && onClose()}
     >
       <MonthStepper value={month} max={currentMonth} onChange={setMonth} />
     </ConfirmSheet>
