@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 
 from icalendar import STATUS, Calendar, Event, vDuration
-from sqlalchemy import Row
+from sqlalchemy import Row, bindparam
 
 from mezanino.calendar_feeds.models import CalendarFeed
 from mezanino.office.context import ServiceContext
@@ -14,6 +14,9 @@ from mezanino.reservations.queries import RESERVATION_ROWS_STATEMENT
 PRODUCT_ID = "-//Mezanino//Reservations//EN"
 HISTORY_DURATION = timedelta(days=90)
 REFRESH_INTERVAL = timedelta(minutes=15)
+EVENT_ROWS_STATEMENT = RESERVATION_ROWS_STATEMENT.where(
+    Reservation.member_id == bindparam("member_id"), Reservation.start > bindparam("earliest_start")
+).order_by(Reservation.start)
 
 
 def build_event(reservation: Row[Any], *, office_name: str) -> Event:
@@ -32,12 +35,8 @@ def build_event(reservation: Row[Any], *, office_name: str) -> Event:
 
 
 async def render_feed(context: ServiceContext, feed: CalendarFeed) -> bytes:
-    rows = await context.db_session.scalars(
-        RESERVATION_ROWS_STATEMENT.where(
-            Reservation.member_id == feed.member_id,
-            Reservation.start > context.now - HISTORY_DURATION,
-        ).order_by(Reservation.start)
-    )
+    parameters = {"member_id": feed.member_id, "earliest_start": context.now - HISTORY_DURATION}
+    rows = await context.db_session.scalars(EVENT_ROWS_STATEMENT, parameters)
     calendar = Calendar.new(
         uid=str(feed.id),
         prodid=PRODUCT_ID,

@@ -3,7 +3,7 @@
 import secrets
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 
 from mezanino.calendar_feeds.models import CalendarFeed
@@ -14,6 +14,9 @@ from mezanino.members.models import Member
 from mezanino.office.context import ServiceContext
 
 FEED_PATH = "/calendar.ics"
+FEED_STATEMENT = (
+    select(CalendarFeed).join(Member).where(CalendarFeed.token == bindparam("token"), Member.active)
+)
 
 
 async def get_feed_link(context: ServiceContext, *, member_id: UUID) -> CalendarFeedRead:
@@ -43,9 +46,7 @@ async def revoke_feed(context: ServiceContext, *, member_id: UUID) -> CalendarFe
 
 
 async def get_feed_by_token(context: ServiceContext, *, token: str) -> CalendarFeed:
-    feed = await context.db_session.scalar(
-        select(CalendarFeed).join(Member).where(CalendarFeed.token == token, Member.active)
-    )
+    feed = await context.db_session.scalar(FEED_STATEMENT, {"token": token})
     if feed is None:
         raise NotFoundError
     return feed

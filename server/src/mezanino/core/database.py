@@ -62,6 +62,8 @@ def create_database_engine(database_url: str, **pool_options: object) -> AsyncEn
             "dsn": database_url,
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "prepared_statement_cache_size": PREPARED_STATEMENT_CACHE_SIZE,
+            # No statement runs for long enough to repay its JIT compilation.
+            "server_settings": {"jit": "off"},
         },
         hide_parameters=True,
         **pool_options,

@@ -4,7 +4,7 @@ from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, bindparam, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, bindparam, exists, select
 from sqlalchemy.orm import Bundle
 
 from mezanino.core.errors import NotFoundError
@@ -16,19 +16,24 @@ from mezanino.office.context import ServiceContext
 
 UNREAD_PERIOD = timedelta(days=30)
 
-# Relates the Notice and the Member of the enclosing statement. See `build_unread_parameters`.
-IS_UNREAD = and_(
-    Member.role == Role.MEMBER,
-    Notice.created_at >= Member.created_at,
-    Notice.created_at > bindparam("unread_after"),
-    # Not NOT EXISTS, for which the planner may hash the receipts of every member.
-    select(NoticeReceipt.notice_id)
-    .where(NoticeReceipt.member_id == Member.id, NoticeReceipt.notice_id == Notice.id)
-    .correlate_except(NoticeReceipt)
-    .scalar_subquery()
-    .is_(None),
+
+def match_unread(member_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
+    """Relate the enclosing statement's Notice and Member. See `build_unread_parameters`."""
+    return and_(
+        Member.role == Role.MEMBER,
+        Notice.created_at >= Member.created_at,
+        Notice.created_at > bindparam("unread_after"),
+        ~exists()
+        .where(NoticeReceipt.member_id == member_id, NoticeReceipt.notice_id == Notice.id)
+        .correlate_except(NoticeReceipt),
+    )
+
+
+IS_UNREAD = match_unread(Member.id)
+# With `Member.id` in a select list, the planner may hash the receipts of every member.
+NOTICE_ROW: Bundle[Any] = Bundle(
+    "notice", *Notice.__table__.columns, match_unread(bindparam("member_id")).label("is_unread")
 )
-NOTICE_ROW: Bundle[Any] = Bundle("notice", *Notice.__table__.columns, IS_UNREAD.label("is_unread"))
 NOTICE_ROWS_STATEMENT = select(NOTICE_ROW).join_from(
     Notice, Member, Member.id == bindparam("member_id")
 )

@@ -6,7 +6,7 @@ from datetime import timedelta
 from enum import Enum, auto
 
 import structlog
-from sqlalchemy import delete, select
+from sqlalchemy import any_, bindparam, delete, select
 
 from mezanino.core.runtime import Runtime, open_transaction
 from mezanino.core.services import PushPlatform, UnregisteredPushTokenError
@@ -16,6 +16,21 @@ from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 BATCH_SIZES = {OutboxKind.EMAIL: 20, OutboxKind.PUSH: 100}
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_BACKOFF_EXPONENT = 5
+DUE_ENTRIES_STATEMENT = (
+    select(OutboxEntry)
+    .where(OutboxEntry.kind == bindparam("kind"))
+    .where(OutboxEntry.next_attempt_at <= bindparam("now"))
+    .where(OutboxEntry.expires_at > bindparam("now"))
+    # Earliest expiry first: a visitor alert does not wait behind a notice to every member.
+    .order_by(OutboxEntry.expires_at, OutboxEntry.id)
+    .limit(bindparam("batch_size"))
+    .with_for_update(skip_locked=True)
+)
+DELETE_STATEMENT = (
+    delete(OutboxEntry)
+    .where(OutboxEntry.id == any_(bindparam("entry_ids")))
+    .execution_options(synchronize_session=False)
+)
 
 logger = structlog.get_logger()
 
@@ -29,17 +44,9 @@ class SendResult(Enum):
 async def claim_due_entries(runtime: Runtime, kind: OutboxKind) -> Sequence[OutboxEntry]:
     """Schedule each due entry's retry before sending it, so a crash while sending loses none."""
     now = runtime.services.clock.get_now()
-    statement = (
-        select(OutboxEntry)
-        .where(OutboxEntry.kind == kind)
-        .where(OutboxEntry.next_attempt_at <= now, OutboxEntry.expires_at > now)
-        # Earliest expiry first: a visitor alert does not wait behind a notice to every member.
-        .order_by(OutboxEntry.expires_at, OutboxEntry.id)
-        .limit(BATCH_SIZES[kind])
-        .with_for_update(skip_locked=True)
-    )
     async with open_transaction(runtime) as db_session:
-        entries = (await db_session.scalars(statement)).all()
+        parameters = {"kind": kind, "now": now, "batch_size": BATCH_SIZES[kind]}
+        entries = (await db_session.scalars(DUE_ENTRIES_STATEMENT, parameters)).all()
         for entry in entries:
             backoff_factor = 2 ** min(entry.attempt_count, MAX_BACKOFF_EXPONENT)
             entry.next_attempt_at = now + FIRST_RETRY_DELAY * backoff_factor
@@ -82,7 +89,7 @@ async def send_batch(runtime: Runtime, entries: Sequence[OutboxEntry]) -> None:
             await db_session.execute(
                 delete(PushToken).where(PushToken.token.in_(unregistered_tokens))
             )
-        await db_session.execute(delete(OutboxEntry).where(OutboxEntry.id.in_(sent_ids)))
+        await db_session.execute(DELETE_STATEMENT, {"entry_ids": sent_ids})
 
 
 async def deliver_entries(runtime: Runtime, kind: OutboxKind) -> None:

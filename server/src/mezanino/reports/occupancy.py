@@ -1,11 +1,9 @@
 """How much of the opening hours was booked. Cancelled reservations and room blocks do not count."""
 
 from collections import Counter
-from collections.abc import Iterable
 from datetime import timedelta
-from uuid import UUID
 
-from sqlalchemy import or_, select
+from sqlalchemy import and_, func, or_, select
 
 from mezanino.office.calendar import (
     Interval,
@@ -32,9 +30,9 @@ def list_opening_intervals(office: OfficeSettings, period: Interval) -> list[Int
     return [opening for day in days if (opening := get_opening_interval(office, day))]
 
 
-def sum_minutes_by_hour(office: OfficeSettings, intervals: Iterable[Interval]) -> Counter[int]:
+def sum_minutes_by_hour(office: OfficeSettings, intervals: Counter[Interval]) -> Counter[int]:
     minutes_by_hour: Counter[int] = Counter()
-    for interval, count in Counter(intervals).items():
+    for interval, count in intervals.items():
         for offset_minutes in range(0, interval.duration_minutes, STEP_MINUTES):
             slot_start = interval.start + timedelta(minutes=offset_minutes)
             minutes_by_hour[convert_to_office_time(office, slot_start).hour] += STEP_MINUTES * count
@@ -43,24 +41,32 @@ def sum_minutes_by_hour(office: OfficeSettings, intervals: Iterable[Interval]) -
 
 async def get_occupancy(context: ServiceContext, *, period: Interval) -> OccupancyRead:
     """`period` is a range of whole office days."""
-    rows = await context.db_session.execute(
-        select(Reservation.room_id, Reservation.start, Reservation.end).where(
-            Reservation.state != ReservationState.CANCELLED,
-            Reservation.start >= period.start,
-            Reservation.start < period.end,
-        )
+    is_booked = and_(
+        Reservation.state != ReservationState.CANCELLED,
+        Reservation.start >= period.start,
+        Reservation.start < period.end,
     )
-    booked_intervals = []
-    booked_by_room_id: Counter[UUID] = Counter()
-    for room_id, start, end in rows:
-        booked_intervals.append(interval := Interval(start, end))
-        booked_by_room_id[room_id] += interval.duration_minutes
-
+    room_durations = await context.db_session.execute(
+        select(Reservation.room_id, func.sum(Reservation.end - Reservation.start))
+        .where(is_booked)
+        .group_by(Reservation.room_id)
+    )
+    booked_by_room_id = Counter(
+        {room_id: duration // timedelta(minutes=1) for room_id, duration in room_durations}
+    )
+    interval_counts = await context.db_session.execute(
+        select(Reservation.start, Reservation.end, func.count())
+        .where(is_booked)
+        .group_by(Reservation.start, Reservation.end)
+    )
+    booked_intervals = Counter(
+        {Interval(start, end): count for start, end, count in interval_counts}
+    )
     rooms_statement = select(Room).where(or_(Room.active, Room.id.in_(booked_by_room_id)))
     rooms = (await context.db_session.scalars(rooms_statement.order_by(Room.name))).all()
     booked_by_hour = sum_minutes_by_hour(context.office, booked_intervals)
     open_by_hour = sum_minutes_by_hour(
-        context.office, list_opening_intervals(context.office, period)
+        context.office, Counter(list_opening_intervals(context.office, period))
     )
     return OccupancyRead(
         percent=calculate_percent(booked_by_hour.total(), open_by_hour.total() * len(rooms)),
