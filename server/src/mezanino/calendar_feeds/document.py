@@ -3,7 +3,7 @@
 from datetime import timedelta
 from typing import Any
 
-from icalendar import STATUS, Calendar, Event, vDuration
+from icalendar import STATUS, Calendar, Event, vDatetime, vDuration, vInt, vText
 from sqlalchemy import Row, bindparam
 
 from mezanino.calendar_feeds.models import CalendarFeed
@@ -21,16 +21,19 @@ EVENT_ROWS_STATEMENT = RESERVATION_ROWS_STATEMENT.where(
 
 def build_event(reservation: Row[Any], *, office_name: str) -> Event:
     is_cancelled = reservation.state is ReservationState.CANCELLED
-    return Event.new(
-        uid=str(reservation.id),
-        sequence=reservation.revision,
-        stamp=reservation.updated_at,
-        last_modified=reservation.updated_at,
-        start=reservation.start,
-        end=reservation.end,
-        summary=reservation.title,
-        location=f"{reservation.room_name}, {office_name}",
-        status=STATUS.CANCELLED if is_cancelled else STATUS.CONFIRMED,
+    # Event.new is slower, because it infers the type of each value.
+    return Event(
+        {
+            "UID": vText(str(reservation.id)),
+            "SEQUENCE": vInt(reservation.revision),
+            "DTSTAMP": vDatetime(reservation.updated_at),
+            "LAST-MODIFIED": vDatetime(reservation.updated_at),
+            "DTSTART": vDatetime(reservation.start),
+            "DTEND": vDatetime(reservation.end),
+            "SUMMARY": vText(reservation.title),
+            "LOCATION": vText(f"{reservation.room_name}, {office_name}"),
+            "STATUS": vText(STATUS.CANCELLED if is_cancelled else STATUS.CONFIRMED),
+        }
     )
 
 

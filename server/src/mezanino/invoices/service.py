@@ -2,6 +2,8 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
+
 from mezanino.charges.service import release_charges
 from mezanino.core.errors import NotFoundError
 from mezanino.core.file_storage import delete_file_after_commit
@@ -16,13 +18,21 @@ from mezanino.invoices.lines import (
 from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate, PaymentCreate
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_member, lock_owner
 from mezanino.notifications.service import cancel_pushes
 from mezanino.office.context import ServiceContext
 
+INVOICE_STATEMENT = select(Invoice).where(Invoice.id == bindparam("invoice_id"))
+INVOICE_LOCK_STATEMENT = INVOICE_STATEMENT.with_for_update(key_share=True).execution_options(
+    populate_existing=True
+)
 
-async def get_invoice(context: ServiceContext, *, actor: Actor, invoice_id: UUID) -> Invoice:
-    invoice = await context.db_session.get(Invoice, invoice_id)
+
+async def get_invoice(
+    context: ServiceContext, *, actor: Actor, invoice_id: UUID, for_update: bool = False
+) -> Invoice:
+    statement = INVOICE_LOCK_STATEMENT if for_update else INVOICE_STATEMENT
+    invoice = await context.db_session.scalar(statement, {"invoice_id": invoice_id})
     if invoice is None or not actor.can_access(invoice.member_id):
         raise NotFoundError(invoice_id=invoice_id)
     return invoice
@@ -35,10 +45,10 @@ def require_member_id(invoice: Invoice) -> UUID:
 
 
 async def lock_invoice(context: ServiceContext, *, actor: Actor, invoice_id: UUID) -> Invoice:
-    """Lock the invoice's member, then lock the invoice and read it again."""
-    invoice = await get_invoice(context, actor=actor, invoice_id=invoice_id)
-    await lock_member(context, member_id=require_member_id(invoice))
-    await context.db_session.refresh(invoice, with_for_update={"key_share": True})
+    """Lock the invoice's member, then the invoice."""
+    await lock_owner(context, Invoice, record_id=invoice_id)
+    invoice = await get_invoice(context, actor=actor, invoice_id=invoice_id, for_update=True)
+    require_member_id(invoice)
     return invoice
 
 

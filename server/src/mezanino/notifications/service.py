@@ -29,6 +29,11 @@ DEVICES_STATEMENT = (
     # A concurrent sign-out must not delete a token before the outbox entry refers to it.
     .with_for_update(read=True, key_share=True, of=PushToken, skip_locked=True)
 )
+CANCEL_STATEMENT = (
+    delete(OutboxEntry)
+    .where(OutboxEntry.record_id == bindparam("record_id"))
+    .execution_options(synchronize_session=False)
+)
 # One statement with one JSON parameter: a notice inserts a row for every device of the office.
 INSERT_PUSHES_STATEMENT = text("""
     INSERT INTO outbox_entries (
@@ -129,4 +134,4 @@ async def enqueue_pushes(
 
 async def cancel_pushes(context: ServiceContext, *, record_id: UUID) -> None:
     """Delete the unsent pushes that were enqueued with `record_id`."""
-    await context.db_session.execute(delete(OutboxEntry).where(OutboxEntry.record_id == record_id))
+    await context.db_session.execute(CANCEL_STATEMENT, {"record_id": record_id})

@@ -3,7 +3,7 @@
 from collections import Counter
 from datetime import timedelta
 
-from sqlalchemy import and_, func, or_, select
+from sqlalchemy import and_, extract, func, or_, select
 
 from mezanino.office.calendar import (
     Interval,
@@ -47,12 +47,12 @@ async def get_occupancy(context: ServiceContext, *, period: Interval) -> Occupan
         Reservation.start < period.end,
     )
     room_durations = await context.db_session.execute(
-        select(Reservation.room_id, func.sum(Reservation.end - Reservation.start))
+        select(Reservation.room_id, func.sum(extract("epoch", Reservation.end - Reservation.start)))
         .where(is_booked)
         .group_by(Reservation.room_id)
     )
     booked_by_room_id = Counter(
-        {room_id: duration // timedelta(minutes=1) for room_id, duration in room_durations}
+        {room_id: int(seconds) // 60 for room_id, seconds in room_durations}
     )
     interval_counts = await context.db_session.execute(
         select(Reservation.start, Reservation.end, func.count())

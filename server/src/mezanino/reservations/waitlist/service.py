@@ -43,13 +43,18 @@ ENTRY_ROW: Bundle[Any] = Bundle(
 )
 ENTRY_ROWS_STATEMENT = select(ENTRY_ROW).join_from(WaitlistEntry, Room).where(Room.active)
 # Booking the slot hides its entry instead of deleting it, which saves one statement.
-WAITING_ENTRIES_STATEMENT = ENTRY_ROWS_STATEMENT.where(~IS_BOOKED_BY_MEMBER)
+WAITING_ENTRIES_STATEMENT = ENTRY_ROWS_STATEMENT.where(
+    WaitlistEntry.member_id == bindparam("member_id"),
+    WaitlistEntry.start > bindparam("now"),
+    ~IS_BOOKED_BY_MEMBER,
+)
 OVERLAPPING_ENTRIES_STATEMENT = ENTRY_ROWS_STATEMENT.where(
     WaitlistEntry.room_id == bindparam("room_id"),
     WaitlistEntry.start > bindparam("now"),
     WaitlistEntry.start < bindparam("interval_end"),
     WaitlistEntry.end > bindparam("interval_start"),
 )
+INSERT_STATEMENT = insert(WaitlistEntry).on_conflict_do_nothing()
 
 SLOT_FREED_PUSH = NotificationTemplate(
     title=LocalizedText(en="{room_name} is free", pt="{room_name} ficou livre"),
@@ -66,9 +71,7 @@ async def list_entries(
 ) -> Page[WaitlistEntryRead]:
     return await fetch_page(
         context.db_session,
-        WAITING_ENTRIES_STATEMENT.where(
-            WaitlistEntry.member_id == member_id, WaitlistEntry.start > context.now
-        ),
+        WAITING_ENTRIES_STATEMENT.params(member_id=member_id, now=context.now),
         query=query,
         order_by=[WaitlistEntry.start, WaitlistEntry.id],
         build_item=WaitlistEntryRead.model_validate,
@@ -84,22 +87,20 @@ async def create_entry(
     # Under the room lock, a concurrent cancellation either sees this entry or precedes it.
     room = await get_room(context, room_id=create.room_id, lock=True)
     validate_slot(context, room=room, interval=Interval(create.start, create.end))
-    await context.db_session.execute(
-        insert(WaitlistEntry)
-        .values(member_id=member_id, room_id=room.id, start=create.start, end=create.end)
-        .on_conflict_do_nothing()
-    )
-    page = await list_entries(context, member_id=member_id, query=PageQuery(limit=MAX_ENTRY_COUNT))
-    if page.next_cursor:
+    values = {"member_id": member_id, "room_id": room.id, "start": create.start, "end": create.end}
+    await context.db_session.execute(INSERT_STATEMENT, values)
+    parameters = {"member_id": member_id, "now": context.now}
+    entries = (await context.db_session.scalars(WAITING_ENTRIES_STATEMENT, parameters)).all()
+    if len(entries) > MAX_ENTRY_COUNT:
         raise errors.WaitlistFullError(max_entry_count=MAX_ENTRY_COUNT)
-    entries_by_slot = {(entry.room_id, entry.start, entry.end): entry for entry in page.items}
+    entries_by_slot = {(entry.room_id, entry.start, entry.end): entry for entry in entries}
     entry = entries_by_slot.get((room.id, create.start, create.end))
     if entry is None:
         raise errors.OwnSlotError(room_id=room.id, start=create.start)
     if entry.is_free:
         raise errors.SlotFreeError(room_id=room.id, start=create.start)
     publish_event(context.db_session, Topic.WAITLIST, member_id=member_id)
-    return entry
+    return WaitlistEntryRead.model_validate(entry)
 
 
 async def remove_entry(context: ServiceContext, entry: WaitlistEntryRead) -> None:
