@@ -185,6 +185,14 @@ describe('VisitorFormScreen', () => {
     expect(screen.getAllByText('This is required.')).toHaveLength(2);
   });
 
+  it('offers no time that has passed today', async () => {
+    await renderScreen(VisitorFormScreen);
+
+    await pressControl('Time: Choose a time');
+
+    expect(screen.getAllByRole('radio')[0]).toHaveTextContent('10:00');
+  });
+
   it('moves a visit to another time', async () => {
     const route = 'PATCH /visitors/visitor-1';
     const { server } = await renderScreen(VisitorFormScreen, {

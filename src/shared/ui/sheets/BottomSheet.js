@@ -75,7 +75,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
 const useStyles = createStyleHook(({ colors }) => ({
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   frame: { flex: 1, justifyContent: 'flex-end' },
-  closeArea: { ...StyleSheet.absoluteFill, outlineWidth: 0 },
+  closeArea: { ...StyleSheet.absoluteFill, outlineStyle: 'solid', outlineWidth: 0 },
   shrinkable: { flexShrink: 1 },
   sheet: {
     flexShrink: 1,

@@ -4,6 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
+import { useCurrentMember } from '../../state/session';
 import { useMountedSheets } from '../../state/sheets';
 import { snackbarDismissed } from '../../state/snackbar';
 import { createStyleHook, radius, spacing } from '../../theme';
@@ -12,8 +13,9 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 const VISIBLE_MS = 3500;
-// Clears the tab bar and a one-line ActionBar.
+// Clears the tab bar or a one-line ActionBar. Some staff tabs have both.
 const BOTTOM_OFFSET = 88;
+const STAFF_BOTTOM_OFFSET = 152;
 
 function SnackbarMessage({ snackbar: { message, isError }, style }) {
   const styles = useStyles();
@@ -33,6 +35,8 @@ export function Snackbar() {
   const snackbar = useSelector((state) => state.snackbar);
   const isCoveredBySheet = useMountedSheets().length > 0;
   const { bottom } = useSafeAreaInsets();
+  const role = useCurrentMember()?.role ?? 'member';
+  const bottomOffset = role === 'member' ? BOTTOM_OFFSET : STAFF_BOTTOM_OFFSET;
   const slideInAnimation = useAnimation('slideIn');
 
   useEffect(() => {
@@ -46,7 +50,7 @@ export function Snackbar() {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.frame, { bottom: bottom + BOTTOM_OFFSET }]}
+      style={[styles.frame, { bottom: bottom + bottomOffset }]}
     >
       <SnackbarMessage snackbar={snackbar} style={slideInAnimation} />
     </KeyboardStickyView>
