@@ -1,7 +1,7 @@
 import { SIGNED_OUT } from './roles';
 import * as routesByArea from './routes';
 
-export const LINK_PREFIX = 'mezanino://';
+const LINK_PREFIX = 'mezanino://';
 export const ROUTES = Object.values(routesByArea).flat();
 
 export function selectRoutes(role) {

@@ -5,7 +5,7 @@ import { InvoiceFormScreen } from '../../src/screens/billing/InvoiceFormScreen';
 import { InvoiceScreen } from '../../src/screens/billing/InvoiceScreen';
 import { MonthCloseScreen } from '../../src/screens/billing/MonthCloseScreen';
 import { SlipFormScreen } from '../../src/screens/billing/SlipFormScreen';
-import { buildMember } from '../factories/account';
+import { ADMIN, buildMember } from '../factories/account';
 import {
   buildBillingPreview,
   buildCharge,
@@ -21,7 +21,7 @@ const MEMBER_PARAMS = { memberId: 'member-1', memberName: 'Ana Souza' };
 
 function renderAsAdmin(Screen, params, responses) {
   return renderScreen(Screen, {
-    member: buildMember({ id: 'admin-1', role: 'admin' }),
+    member: ADMIN,
     params,
     responses: { 'GET /invoices/invoice-1': buildInvoice(), ...responses },
   });

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatTaxId } from '../../shared/format';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   BottomSheet,
@@ -20,8 +19,7 @@ import { useCreateCompanyMutation, useListCompaniesQuery } from './api';
 
 function CompanySheet({ selectedCompany, onChange, onClose }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const name = useDebouncedValue(searchText.trim());
+  const { searchQuery: name, searchFieldProps } = useSearch();
   const query = useListCompaniesQuery({ q: name });
   const create = useWrite(useCreateCompanyMutation(), { onSuccess: selectCompany });
 
@@ -47,11 +45,7 @@ function CompanySheet({ selectedCompany, onChange, onClose }) {
 
   return (
     <BottomSheet title={t('accounts.company')} onClose={onClose}>
-      <SearchField
-        label={t('accounts.companyField.search')}
-        value={searchText}
-        onChange={setSearchText}
-      />
+      <SearchField label={t('accounts.companyField.search')} {...searchFieldProps} />
       <QueryContent query={query} errorTitle={t('accounts.companies.error')} skeletonRowCount={2}>
         {({ items, nextCursor }) => (
           <>

@@ -1,8 +1,8 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
+import { useIsAdmin } from '../../shared/state/session';
 import { FormField, MoneyField, SegmentedControl } from '../../shared/ui';
-import { useIsAdmin } from '../staff/useIsAdmin';
 
 const LINE_TYPES = ['charge', 'credit'];
 const AMOUNT_LIMITS = { ...inputLimits.ManualLine.amountCents, minimum: 1 };

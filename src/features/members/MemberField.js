@@ -11,11 +11,11 @@ export function MemberField({ control, label, requiredMessage }) {
   } = useController({
     control,
     name: 'member',
-    rules: { required: requiredMessage ?? t('charges.memberRequired') },
+    rules: { required: requiredMessage ?? t('members.required') },
   });
   return (
     <MemberPicker
-      label={label ?? t('charges.member')}
+      label={label ?? t('members.member')}
       value={value}
       errorMessage={error?.message}
       onChange={onChange}

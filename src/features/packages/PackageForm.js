@@ -112,9 +112,7 @@ export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
       submitLabel={hourPackage ? t('common.saveChanges') : t('packages.form.createTitle')}
       onSubmit={savePackage}
     >
-      {!memberId && (
-        <MemberField control={form.control} requiredMessage={t('packages.form.memberRequired')} />
-      )}
+      {!memberId && <MemberField control={form.control} />}
       <HoursField
         control={form.control}
         hint={

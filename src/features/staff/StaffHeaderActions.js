@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { useCurrentMember } from '../../shared/state/session';
+import { useCurrentMember, useIsAdmin } from '../../shared/state/session';
 import { MIN_TOUCH_SIZE } from '../../shared/theme';
 import { Avatar, IconButton, Row, Touchable } from '../../shared/ui';
-import { useIsAdmin } from './useIsAdmin';
 
 /** The header actions of every tab of the staff console. */
 export function StaffHeaderActions() {

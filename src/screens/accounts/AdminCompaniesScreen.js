@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCompanyPages } from '../../features/accounts/api';
 import { formatTaxId, joinLines } from '../../shared/format';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { ActionBar, ListRow, QueryList, Screen, SearchField, WriteButton } from '../../shared/ui';
 
 export function AdminCompaniesScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = useDebouncedValue(searchText.trim());
+  const { searchQuery, searchFieldProps } = useSearch();
   const query = useCompanyPages({ q: searchQuery });
   const emptyTexts = searchQuery
     ? { title: t('accounts.companies.noMatch') }
@@ -18,13 +16,7 @@ export function AdminCompaniesScreen({ navigation }) {
     <Screen
       title={t('accounts.companies.title')}
       query={query}
-      toolbar={
-        <SearchField
-          label={t('accounts.companies.search')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      }
+      toolbar={<SearchField label={t('accounts.companies.search')} {...searchFieldProps} />}
       footer={
         <ActionBar>
           <WriteButton

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountRow } from '../../features/accounts/AccountRow';
 import { useMemberPages } from '../../features/members/api';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import {
   ActionBar,
   ChipGroup,
@@ -23,12 +23,12 @@ const FILTERS = {
 
 export function AdminMembersScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { searchQuery, searchFieldProps, clearSearch } = useSearch();
   const [filterName, setFilterName] = useState('all');
-  const query = useMemberPages({ q: useDebouncedValue(searchText), ...FILTERS[filterName] });
+  const query = useMemberPages({ q: searchQuery, ...FILTERS[filterName] });
 
   function clearFilters() {
-    setSearchText('');
+    clearSearch();
     setFilterName('all');
   }
 
@@ -44,11 +44,7 @@ export function AdminMembersScreen({ navigation }) {
       }
       toolbar={
         <>
-          <SearchField
-            label={t('members.searchPlaceholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('members.searchPlaceholder')} {...searchFieldProps} />
           <ChipGroup
             label={t('common.filter')}
             options={Object.keys(FILTERS).map((value) => ({

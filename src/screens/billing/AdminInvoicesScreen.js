@@ -7,7 +7,7 @@ import { InvoiceRow } from '../../features/invoices/InvoiceRow';
 import { MonthFilter } from '../../features/invoices/MonthFilter';
 import { OverdueCard } from '../../features/invoices/OverdueCard';
 import { useInvoiceFilter } from '../../features/invoices/useInvoiceFilter';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
   Button,
@@ -29,11 +29,10 @@ const SHORTCUTS = [
 export function AdminInvoicesScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
-  const [searchText, setSearchText] = useState('');
+  const { searchQuery, searchFieldProps, clearSearch } = useSearch();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const [month, setMonth] = useMonthParam();
   const { filter, queryArgs, chipGroupProps } = useInvoiceFilter(FILTERS);
-  const searchQuery = useDebouncedValue(searchText.trim());
   const query = useInvoicePages({ ...queryArgs, month, q: searchQuery });
   const emptyTexts =
     searchQuery || (month && filter === 'all')
@@ -45,7 +44,7 @@ export function AdminInvoicesScreen({ navigation }) {
   const isFiltered = filter !== 'all' || Boolean(searchQuery || month);
 
   function clearFilters() {
-    setSearchText('');
+    clearSearch();
     navigation.setParams({ filter: undefined, month: undefined });
   }
 
@@ -79,11 +78,7 @@ export function AdminInvoicesScreen({ navigation }) {
       }
       toolbar={
         <>
-          <SearchField
-            label={t('invoices.admin.search')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('invoices.admin.search')} {...searchFieldProps} />
           <ChipGroup {...chipGroupProps} />
         </>
       }

@@ -5,9 +5,9 @@ import { ManualLineFields } from '../../features/charges/ManualLineFields';
 import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
 import { MemberField } from '../../features/members/MemberField';
 import { useTargetMember } from '../../features/members/useTargetMember';
-import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { buildTextOptions, formatCents } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
+import { useIsAdmin } from '../../shared/state/session';
 import { ChipGroup, FormScreen, InlineBanner } from '../../shared/ui';
 
 const SERVICE_NAMES = ['scanning', 'copying', 'sending'];

@@ -7,7 +7,7 @@ import { InvoiceLines } from '../../features/invoices/InvoiceLines';
 import { PayerDetails } from '../../features/invoices/PayerDetails';
 import { PaymentOptions } from '../../features/invoices/PaymentOptions';
 import { NoSlipBanner, SlipActionBar } from '../../features/invoices/SlipActionBar';
-import { useIsAdmin } from '../../features/staff/useIsAdmin';
+import { useIsAdmin } from '../../shared/state/session';
 import { QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
 
 export function InvoiceScreen({ route }) {

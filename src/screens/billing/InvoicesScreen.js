@@ -6,7 +6,7 @@ import { OverdueCard } from '../../features/invoices/OverdueCard';
 import { useInvoiceFilter } from '../../features/invoices/useInvoiceFilter';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useOfficeToday } from '../../shared/state/clock';
-import { useCurrentMember } from '../../shared/state/session';
+import { useCurrentMember, useIsAdmin, useIsStaff } from '../../shared/state/session';
 import { ChipGroup, IconButton, QueryList, Screen } from '../../shared/ui';
 
 const FILTERS = ['all', 'overdue', 'open', 'paid'];
@@ -17,13 +17,15 @@ export function InvoicesScreen({ title, toolbar }) {
   const navigation = useNavigation();
   const today = useOfficeToday();
   const currentMember = useCurrentMember();
+  const isStaff = useIsStaff();
+  const isAdmin = useIsAdmin();
   const { memberId = currentMember.id, params, subtitle } = useTargetMember();
   const { filter, queryArgs, chipGroupProps } = useInvoiceFilter(FILTERS);
   const query = useInvoicePages({ ...queryArgs, memberId });
 
   function openStatement() {
-    if (currentMember.role === 'member') navigation.setParams({ section: 'statement' });
-    else navigation.navigate('Statement', params);
+    if (isStaff) navigation.navigate('Statement', params);
+    else navigation.setParams({ section: 'statement' });
   }
 
   const emptyAction =
@@ -41,7 +43,7 @@ export function InvoicesScreen({ title, toolbar }) {
       toolbar={toolbar}
       query={query}
       actions={
-        currentMember.role === 'admin' && (
+        isAdmin && (
           <IconButton
             isFilled
             icon="plus"

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_ICONS } from '../../features/alerts/alertLabels';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useMessagePages } from '../../features/messages/api';
 import { MessageCard } from '../../features/messages/MessageCard';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { useOfficeToday } from '../../shared/state/clock';
 import { QueryList, Screen, SearchField } from '../../shared/ui';
 
@@ -12,14 +11,13 @@ export function MessagesScreen() {
   const { t } = useTranslation();
   const today = useOfficeToday();
   const { memberId, subtitle } = useTargetMember();
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = useDebouncedValue(searchText.trim());
+  const { searchQuery, searchFieldProps, clearSearch } = useSearch();
   const query = useMessagePages({ q: searchQuery, memberId });
   const noMatch = {
     icon: 'magnify',
     tone: 'neutral',
     title: t('messages.noMatch'),
-    action: { variant: 'tonal', label: t('messages.showAll'), onPress: () => setSearchText('') },
+    action: { variant: 'tonal', label: t('messages.showAll'), onPress: clearSearch },
   };
   const noMessages = {
     ...ENTRY_ICONS.message,
@@ -31,9 +29,7 @@ export function MessagesScreen() {
       title={t('messages.title')}
       subtitle={subtitle}
       query={query}
-      toolbar={
-        <SearchField label={t('messages.search')} value={searchText} onChange={setSearchText} />
-      }
+      toolbar={<SearchField label={t('messages.search')} {...searchFieldProps} />}
     >
       <QueryList
         query={query}

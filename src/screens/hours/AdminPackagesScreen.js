@@ -8,8 +8,8 @@ import {
   isPackageUsable,
 } from '../../features/packages/packageLabels';
 import { formatDuration } from '../../shared/format';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
 import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
   ActionBar,
@@ -29,8 +29,7 @@ export function AdminPackagesScreen({ navigation }) {
   const today = useOfficeToday();
   const isNarrow = useIsNarrowWindow();
   const [filter, setFilter] = useState('usable');
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = useDebouncedValue(searchText.trim());
+  const { searchQuery, searchFieldProps } = useSearch();
   const query = useOfficePackagePages({ filter, q: searchQuery });
 
   function renderPackage(hourPackage) {
@@ -56,11 +55,7 @@ export function AdminPackagesScreen({ navigation }) {
       query={query}
       toolbar={
         <>
-          <SearchField
-            label={t('members.searchPlaceholder')}
-            value={searchText}
-            onChange={setSearchText}
-          />
+          <SearchField label={t('members.searchPlaceholder')} {...searchFieldProps} />
           <ChipGroup
             label={t('common.filter')}
             options={FILTERS.map((value) => ({

@@ -5,8 +5,8 @@ import { usePackagePages, usePackageUsagePages } from '../../features/packages/a
 import { NoPackageMessage } from '../../features/packages/NoPackage';
 import { PackageOverview } from '../../features/packages/PackageOverview';
 import { UsageList } from '../../features/packages/UsageList';
-import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { combineRefetch } from '../../shared/api/combineRefetch';
+import { useIsAdmin } from '../../shared/state/session';
 import { IconButton, QueryContent, Screen, ScrollBody } from '../../shared/ui';
 
 /** Also a section of the Billing tab, which passes its own `title` and `toolbar`. */

@@ -4,9 +4,9 @@ import { useGetPackageQuery, usePackageUsagePages } from '../../features/package
 import { PackageAdminBar } from '../../features/packages/PackageAdminBar';
 import { PackageCard } from '../../features/packages/PackageCard';
 import { UsageList } from '../../features/packages/UsageList';
-import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { combineRefetch } from '../../shared/api/combineRefetch';
 import { formatCents, formatDate } from '../../shared/format';
+import { useIsAdmin } from '../../shared/state/session';
 import { ListRow, QueryContent, RowGroup, Screen, ScrollBody } from '../../shared/ui';
 
 function PackageSummary({ hourPackage }) {

@@ -6,8 +6,8 @@ import { useReservationPages } from '../../features/reservations/api';
 import { MemberContactRows, MemberIdentityCard } from '../../features/staff/MemberContact';
 import { MemberActionTiles, MemberRecordLinks } from '../../features/staff/MemberLinks';
 import { MemberHoursSection, MemberReservationsSection } from '../../features/staff/MemberSections';
-import { useIsAdmin } from '../../features/staff/useIsAdmin';
 import { combineRefetch } from '../../shared/api/combineRefetch';
+import { useIsAdmin } from '../../shared/state/session';
 import { IconButton, QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
 
 const RESERVATION_COUNT = 3;

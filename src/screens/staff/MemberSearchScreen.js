@@ -1,14 +1,12 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMemberPages } from '../../features/members/api';
 import { MemberRow } from '../../features/members/MemberRow';
-import { useDebouncedValue } from '../../shared/hooks/useDebouncedValue';
+import { useSearch } from '../../shared/hooks/useSearch';
 import { QueryList, Screen, SearchField } from '../../shared/ui';
 
 export function MemberSearchScreen({ navigation }) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const searchQuery = useDebouncedValue(searchText.trim());
+  const { searchQuery, searchFieldProps } = useSearch();
   const query = useMemberPages({ q: searchQuery, role: 'member' });
   const emptyTexts = searchQuery
     ? { title: t('members.noMatch'), message: t('members.searchHint') }
@@ -18,12 +16,7 @@ export function MemberSearchScreen({ navigation }) {
       title={t('staff.members')}
       query={query}
       toolbar={
-        <SearchField
-          autoFocus
-          label={t('members.searchPlaceholder')}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        <SearchField autoFocus label={t('members.searchPlaceholder')} {...searchFieldProps} />
       }
     >
       <QueryList

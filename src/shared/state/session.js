@@ -31,3 +31,7 @@ export function useCurrentMember() {
 export function useIsStaff() {
   return useCurrentMember().role !== 'member';
 }
+
+export function useIsAdmin() {
+  return useCurrentMember().role === 'admin';
+}
