@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmedAction, ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { useUpdateMemberMutation } from './api';
 
+/** @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props */
 export function AccountActions({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -55,7 +55,10 @@ function CompanyMembers({ companyId }) {
   );
 }
 
-/** Edits `company`, or creates one. */
+/**
+ * Edits `company`, or creates one.
+ * @param {{ company?: import('../../shared/api').Schemas['DirectoryCompanyRead'] }} props
+ */
 export function CompanyForm({ company, onDone }) {
   const { t } = useTranslation();
   const form = useRecordForm({

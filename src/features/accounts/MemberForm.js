@@ -45,7 +45,10 @@ function SignOutWarning({ control, member }) {
   return <InlineBanner tone="orange" message={t('accounts.form.signOut', { name: member.name })} />;
 }
 
-/** Edits `member`, or invites a new one. */
+/**
+ * Edits `member`, or invites a new one.
+ * @param {{ member?: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props
+ */
 export function MemberForm({ member, onSaved }) {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();

@@ -7,7 +7,10 @@ import { createStyleHook, radius, spacing } from '../../shared/theme';
 import { Button, Column, Row, Text } from '../../shared/ui';
 import { formatElapsedTime, formatSessionTimes } from './sessionLabels';
 
-/** The check-in state inside Home's GradientHeader. `session` is the open session, or null. */
+/**
+ * The check-in state inside Home's GradientHeader. `session` is the open session, or null.
+ * @param {{ session: import('../../shared/api').Schemas['SessionRead'] | null }} props
+ */
 export function HomeCheckInPanel({ session }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -4,7 +4,10 @@ import { formatCents, formatDate } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
 import { buildInvoiceBadge, formatPaymentStatus, STATE_ICONS } from './invoiceLabels';
 
-/** `showsMember` is for a list of several members' invoices. */
+/**
+ * `showsMember` is for a list of several members' invoices.
+ * @param {{ invoice: import('../../shared/api').Schemas['InvoiceListItemRead'] }} props
+ */
 export function InvoiceRow({ invoice, today, showsMember, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -43,6 +43,7 @@ function SlipFileField({ file, errorMessage, onPress }) {
   );
 }
 
+/** @param {{ invoice: import('../../shared/api').Schemas['InvoiceRead'] }} props */
 export function SlipForm({ invoice, onSaved }) {
   const { t } = useTranslation();
   const { file, errorMessage, pickFile } = useFilePicker(SLIP_FILE_TYPES);

@@ -16,7 +16,10 @@ import { IconPicker } from './IconPicker';
 
 const NEW_ITEM_VALUES = { name: '', priceCents: '', icon: 'coffee', active: true };
 
-/** Edits `item`, or creates one. */
+/**
+ * Edits `item`, or creates one.
+ * @param {{ item?: import('../../shared/api').Schemas['ItemRead'] }} props
+ */
 export function ItemForm({ item, onDone }) {
   const { t } = useTranslation();
   const form = useForm({

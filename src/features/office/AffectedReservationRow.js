@@ -2,7 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { formatTimeRange, joinDetails } from '../../shared/format';
 import { DateTile, ListRow } from '../../shared/ui';
 
-/** Opens the reservation among those of its member, where the admin can move or cancel it. */
+/**
+ * Opens the reservation among those of its member, where the admin can move or cancel it.
+ * @param {{ reservation: import('../../shared/api').Schemas['AffectedReservationRead'] }} props
+ */
 export function AffectedReservationRow({ reservation }) {
   const navigation = useNavigation();
   const { id: reservationId, memberId, memberName } = reservation;

@@ -8,6 +8,7 @@ import { ITEM_ICONS } from '../items/itemIcons';
 // With less room, an icon and an open stepper would break the words of the item's name.
 const MIN_WIDTH_FOR_ICONS = 320;
 
+/** @param {{ items: import('../../shared/api').Schemas['ItemRead'][] }} props */
 export function CatalogueList({ items, cart }) {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();

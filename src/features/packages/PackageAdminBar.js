@@ -70,7 +70,10 @@ function DeletionSheet({ hourPackage, onClose }) {
   );
 }
 
-/** The footer with an admin's actions on one package. */
+/**
+ * The footer with an admin's actions on one package.
+ * @param {{ hourPackage: import('../../shared/api').Schemas['MemberPackageRead'] }} props
+ */
 export function PackageAdminBar({ hourPackage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

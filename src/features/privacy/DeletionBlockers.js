@@ -11,6 +11,12 @@ const BLOCKER_ROWS = {
   unpaid_invoices: { routeName: 'Invoices', icon: 'receipt-text-outline', tone: 'red' },
 };
 
+/**
+ * @param {{
+ *   member: import('../../shared/api').Schemas['MemberRead'],
+ *   blockers: import('../../shared/api').Schemas['DeletionBlockerRead'][],
+ * }} props
+ */
 export function DeletionBlockers({ member, blockers }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -46,7 +46,10 @@ function WithdrawalStep({ entry, onCopy, onClose }) {
   );
 }
 
-/** An entry's details and actions. `onCopy(entry)` refills the form with a withdrawn entry. */
+/**
+ * An entry's details and actions. `onCopy(entry)` refills the form with a withdrawn entry.
+ * @param {{ entry: import('../../shared/api').Schemas['LogEntryRead'] }} props
+ */
 export function LogEntrySheet({ entry, today, onCopy, onClose }) {
   const { t } = useTranslation();
   const [isWithdrawing, setIsWithdrawing] = useState(false);

@@ -18,6 +18,7 @@ function Figure({ value, label, onPress }) {
   );
 }
 
+/** @param {{ overview?: import('../../shared/api').Schemas['OverviewRead'] }} props */
 export function OverviewHeader({ overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -23,7 +23,10 @@ import { useSeriesSubmission } from './series/useSeriesSubmission';
 import { useSingleSubmission } from './useSingleSubmission';
 import { useSlotSelection } from './useSlotSelection';
 
-/** Books `initialSlot` ({ roomId, start, end }), once or weekly, or changes `reservation`. */
+/**
+ * Books `initialSlot` ({ roomId, start, end }), once or weekly, or changes `reservation`.
+ * @param {{ reservation?: import('../../shared/api').Schemas['ReservationRead'] }} props
+ */
 export function ReservationForm({ reservation, initialSlot = reservation, onSaved }) {
   const { t } = useTranslation();
   const { memberId, subtitle } = useTargetMember();

@@ -24,6 +24,7 @@ export function ReservationRow({ reservation, onPress }) {
   );
 }
 
+/** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function TodayReservationRow({ reservation, isInProgress, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();

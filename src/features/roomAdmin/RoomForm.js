@@ -77,7 +77,10 @@ function RoomSwitch({ control, name }) {
   );
 }
 
-/** Edits `room`, or creates one. */
+/**
+ * Edits `room`, or creates one.
+ * @param {{ room?: import('../../shared/api').Schemas['RoomRead'] }} props
+ */
 export function RoomForm({ room, onDone }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

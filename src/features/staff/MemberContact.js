@@ -21,7 +21,10 @@ function PresenceBadge({ member }) {
   return <StatusBadge label={t('members.notCheckedIn')} />;
 }
 
-/** Who the member is and whether they are in, with the button that checks them in or out. */
+/**
+ * Who the member is and whether they are in, with the button that checks them in or out.
+ * @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props
+ */
 export function MemberIdentityCard({ member }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -53,6 +56,7 @@ export function MemberIdentityCard({ member }) {
   );
 }
 
+/** @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props */
 export function MemberContactRows({ member: { phone, email } }) {
   const { t } = useTranslation();
   const openUrl = useOpenUrl();

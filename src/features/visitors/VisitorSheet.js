@@ -5,7 +5,10 @@ import { useWrite } from '../../shared/hooks/useWrite';
 import { BottomSheet, ConfirmActions, Text, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useDeleteVisitorMutation } from './api';
 
-/** The actions on a visitor who has not arrived. Cancel turns the sheet into its confirmation. */
+/**
+ * The actions on a visitor who has not arrived. Cancel turns the sheet into its confirmation.
+ * @param {{ visitor: import('../../shared/api').Schemas['VisitorRead'] }} props
+ */
 export function VisitorSheet({ visitor, today, onEdit, onClose }) {
   const { t } = useTranslation();
   const [isCancelling, setIsCancelling] = useState(false);
