@@ -2,7 +2,7 @@ import { SIGNED_OUT } from './roles';
 import * as routesByArea from './routes';
 
 const LINK_PREFIX = 'mezanino://';
-export const ROUTES = Object.values(routesByArea).flat();
+const ROUTES = Object.values(routesByArea).flat();
 
 export function selectRoutes(role) {
   const routes = ROUTES.filter((route) => route.roles.includes(role));

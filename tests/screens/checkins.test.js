@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { HomeCheckInPanel } from '../../src/features/checkins/HomeCheckInPanel';
 import { usePendingSessionCount } from '../../src/features/checkins/hooks';
 import { AttendanceScreen } from '../../src/screens/checkins/AttendanceScreen';
@@ -6,7 +6,7 @@ import { CheckInHistoryScreen } from '../../src/screens/checkins/CheckInHistoryS
 import { CheckInScreen } from '../../src/screens/checkins/CheckInScreen';
 import { SessionCorrectionScreen } from '../../src/screens/checkins/SessionCorrectionScreen';
 import { Text } from '../../src/shared/ui';
-import { buildMember, buildPage, buildTimestamp } from '../factories/account';
+import { buildMember, buildPage, buildTimestamp, STAFF } from '../factories/account';
 import {
   buildCheckInStatus,
   buildClosedSession,
@@ -15,13 +15,11 @@ import {
 } from '../factories/checkins';
 import { fillField, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+import { advanceTime } from '../support/time';
 
-const STAFF = buildMember({ id: 'staff-1', name: 'Rafael Santos', role: 'staff' });
 const CHECKED_IN_STATUS = buildCheckInStatus({ session: buildOpenSession() });
 const FLAGGED_SESSION = buildClosedSession({ isAutoClosed: true, isFlagged: true });
 const COUNTS = { presentCount: 5, unconfirmedCount: 2, flaggedCount: 1 };
-
-const advanceTime = (durationMs) => act(() => jest.advanceTimersByTimeAsync(durationMs));
 
 describe('CheckInScreen', () => {
   const renderCheckIn = (status, responses) =>

@@ -5,13 +5,13 @@ import { ReportsScreen } from '../../src/screens/admin/ReportsScreen';
 import { DeletionRequestsScreen } from '../../src/screens/privacy/DeletionRequestsScreen';
 import { MemberDeletionScreen } from '../../src/screens/privacy/MemberDeletionScreen';
 import { PrivacyScreen } from '../../src/screens/privacy/PrivacyScreen';
-import { buildMember, buildPage, NOW } from '../factories/account';
+import { ADMIN, buildMember, buildPage, NOW } from '../factories/account';
 import { buildOverview, buildReport } from '../factories/reports';
 import { pressControl, renderScreen } from '../support/renderScreen';
 
 function renderAsAdmin(Screen, responses, params) {
   return renderScreen(Screen, {
-    member: buildMember({ id: 'admin-1', role: 'admin' }),
+    member: ADMIN,
     responses,
     params,
   });

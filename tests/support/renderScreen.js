@@ -6,6 +6,7 @@ import { createStore } from '../../src/bootstrap/createStore';
 import { networkChanged } from '../../src/shared/state/network';
 import { buildMember, buildOffice } from '../factories/account';
 import { createMockServer, createMockServices } from './services';
+import { advanceTime } from './time';
 
 const Stack = createNativeStackNavigator();
 const SETTLE_ROUND_COUNT = 3;
@@ -13,7 +14,7 @@ const SETTLE_ROUND_COUNT = 3;
 /** Lets pending responses arrive, and the requests that they cause. */
 export async function settleRequests() {
   for (let round = 0; round < SETTLE_ROUND_COUNT; round += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(100));
+    await advanceTime(100);
   }
 }
 
