@@ -1,6 +1,6 @@
 const { expect } = require('@playwright/test');
 const { trackNetwork } = require('./network');
-const { buildBookingPath } = require('./reservations');
+const { buildReservationPath } = require('./reservations');
 
 /** Returns a path builder that puts the id of the first item of `listUrl` into `pathPattern`. */
 function createItemPathBuilder(pathPattern, listUrl) {
@@ -29,7 +29,7 @@ const SCREENS_BY_ACCOUNT = {
       Billing: '/billing',
     },
     others: {
-      ReservationForm: (client) => buildBookingPath(client, 'Ipê', '10:00', '11:00'),
+      ReservationForm: (client) => buildReservationPath(client, 'Ipê', '10:00', '11:00'),
       CalendarFeed: '/calendar',
       CheckIn: '/check-in',
       VisitorForm: '/visitors/form',
