@@ -1,6 +1,7 @@
 """Fault switches that apply to every route outside /dev."""
 
 import asyncio
+import logging
 from dataclasses import dataclass
 from enum import StrEnum
 
@@ -37,6 +38,10 @@ class FaultMiddleware:
     def __init__(self, app: ASGIApp, switch: FaultSwitch) -> None:
         self.app = app
         self.switch = switch
+        # Uvicorn logs an error for each response that FaultMode.UNREACHABLE leaves unfinished.
+        logging.getLogger("uvicorn.error").addFilter(
+            lambda _record: switch.mode is not FaultMode.UNREACHABLE
+        )
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         mode = self.switch.mode
