@@ -12,5 +12,4 @@ export const { useGetMemberQuery, useListMembersQuery } = api.enhanceEndpoints({
 
 export const useMemberPages = createPagedQueryHook('listMembers', {
   providesTags: DIRECTORY_TAGS,
-  keepUnusedDataFor: 60,
 });

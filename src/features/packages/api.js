@@ -22,7 +22,6 @@ export const usePackagePages = createPagedQueryHook('listPackages', { providesTa
 
 export const useOfficePackagePages = createPagedQueryHook('listOfficePackages', {
   providesTags: ['members', 'packages'],
-  keepUnusedDataFor: 60,
 });
 
 export const usePackageUsagePages = createPagedQueryHook('listPackageUsages', {
