@@ -2,6 +2,25 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each browser context would render these parts of Chromium's own UI, at about 2 s of CPU.
+  'InitialWebUI',
+  'PreloadTopChromeWebUI',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // The switch replaces Playwright's default, which turns these off.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium() {
   const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
     ['chromium', 'chromium-browser', 'google-chrome'].map((name) => path.join(directory, name)),
@@ -26,7 +45,10 @@ module.exports = defineConfig({
     timezoneId: 'Asia/Tokyo',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [`--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`],
+    },
   },
   projects: [
     { name: 'flows', testMatch: '*.spec.js' },
