@@ -1,12 +1,20 @@
 const { errors } = require('../src/shared/i18n/locales/en/common.json');
 const { expect, test } = require('./support/fixtures');
 const { SCREENS_BY_ACCOUNT, openScreens } = require('./support/screens');
+const { NOW } = require('./support/servers');
 
 const IMMEDIATE_FAULT_MODES = ['unreachable', 'client_error', 'server_error'];
+// Offline, Home's Book tile says "Needs internet" in place of the number of free rooms.
+const FREE_ROOM_COUNT_PATTERN = /^\d+ rooms? free$/;
 
-/** Returns the visible lines of text, without the digits that a passing minute changes. */
+/** Keeps relative times, such as "5 min ago", the same throughout a test. */
+function freezeClock(page) {
+  return page.clock.setFixedTime(NOW);
+}
+
 async function readTextLines(page) {
-  return (await page.locator('body').innerText()).replace(/\d+/g, '0').split('\n');
+  const text = await page.locator('body').innerText();
+  return text.split('\n').filter((line) => !FREE_ROOM_COUNT_PATTERN.test(line));
 }
 
 function getBanner(page, text) {
@@ -20,7 +28,8 @@ for (const [accountName, { lists }] of Object.entries(SCREENS_BY_ACCOUNT)) {
     server,
   }) => {
     test.slow();
-    const { page, ...app } = await openScreens({ openApp, createClient }, accountName, lists);
+    const app = await openScreens({ openApp, createClient }, accountName, lists, freezeClock);
+    const { page } = app;
     const linesByRouteName = {};
     for (const routeName of Object.keys(lists)) {
       await app.showScreen(routeName);
@@ -54,6 +63,7 @@ for (const [accountName, { lists }] of Object.entries(SCREENS_BY_ACCOUNT)) {
     });
     await test.step('offline', async () => {
       await page.context().setOffline(true);
+      await server.setFault(null);
       await expectCachedLists(/^Offline$/);
     });
   });

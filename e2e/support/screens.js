@@ -102,7 +102,7 @@ const SIGNED_OUT_SCREENS = { SignIn: '/', PasswordReset: '/reset' };
  * Opens the app once. `showScreen(routeName)` then opens a screen of `screens` through the
  * browser's history, which is several times faster than a page load.
  */
-async function openScreens({ openApp, createClient }, accountName, screens) {
+async function openScreens({ openApp, createClient }, accountName, screens, beforeLoad) {
   const client = accountName && (await createClient(accountName));
   const paths = {};
   for (const [routeName, path] of Object.entries(screens)) {
@@ -110,7 +110,10 @@ async function openScreens({ openApp, createClient }, accountName, screens) {
   }
   let waitForNetworkIdle;
   const page = await openApp(accountName, '/', {
-    beforeLoad: (newPage) => (waitForNetworkIdle = trackNetwork(newPage)),
+    async beforeLoad(newPage) {
+      waitForNetworkIdle = trackNetwork(newPage);
+      await beforeLoad?.(newPage);
+    },
   });
   await page.getByRole('heading').first().waitFor();
 

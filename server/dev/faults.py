@@ -63,7 +63,14 @@ class FaultMiddleware:
 
         async def send_after_delay(message: Message) -> None:
             if message["type"] == "http.response.start":
-                await asyncio.sleep(SLOW_RESPONSE_SECONDS)
+                await self.delay_response()
             await send(message)
 
         await self.app(scope, receive, send_after_delay)
+
+    async def delay_response(self) -> None:
+        """Wait for SLOW_RESPONSE_SECONDS, or until the switch leaves FaultMode.TIMEOUT."""
+        for _ in range(SLOW_RESPONSE_SECONDS):
+            if self.switch.mode is not FaultMode.TIMEOUT:
+                return
+            await asyncio.sleep(1)
