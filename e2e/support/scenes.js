@@ -1,6 +1,5 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { expect } = require('@playwright/test');
 const { createInstance } = require('i18next');
 const { trackNetwork } = require('./network');
 
