@@ -73,6 +73,7 @@ const SCREENS_BY_ACCOUNT = {
       AdminRooms: '/admin/rooms',
       RoomReservations: createItemPathBuilder('/admin/rooms/:id/bookings', '/rooms'),
       DeletionRequests: '/admin/deletions',
+      SessionReview: '/admin/check-outs',
       AuditLog: '/admin/audit-log',
     },
     others: {
