@@ -1,5 +1,6 @@
 // A month is YYYY-MM.
-import { addDays, formatDate } from '../../shared/format';
+import { formatDate } from './dates';
+import { addDays } from './officeTime';
 
 const MONTH_OPTION_COUNT = 24;
 

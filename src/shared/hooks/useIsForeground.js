@@ -1,5 +1,5 @@
 import { useSelector } from 'react-redux';
-import { api } from '../../shared/api';
+import { api } from '../api';
 
 export function useIsForeground() {
   return useSelector((state) => state[api.reducerPath].config.focused);

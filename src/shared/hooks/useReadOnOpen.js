@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useIsOnline } from '../../shared/state/network';
+import { useIsOnline } from '../state/network';
 
 /**
  * Tracks which of `items` is open, and marks an unread item read when it opens.
