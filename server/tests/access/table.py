@@ -107,6 +107,7 @@ REQUESTS = {
         "GET /members": None,
         "GET /companies": None,
         "GET /companies/<company>": None,
+        "GET /day-schedule": None,
         "GET /room-blocks": None,
         "POST /room-blocks": None,
         "DELETE /room-blocks/<block>": None,

@@ -5,6 +5,7 @@ export { adminRoutes } from './admin';
 export { authRoutes } from './auth';
 export { billingRoutes } from './billing';
 export { checkInRoutes } from './checkins';
+export { dayScheduleRoutes } from './daySchedule';
 export { frontDeskRoutes } from './frontDesk';
 export { homeRoutes } from './home';
 export { hourRoutes } from './hours';

@@ -6,6 +6,7 @@ import { MemberCheckInSheet } from '../../features/checkins/MemberCheckInSheet';
 import { formatSessionTimes } from '../../features/checkins/sessionLabels';
 import { SessionRow } from '../../features/checkins/SessionRow';
 import { SessionSheet } from '../../features/checkins/SessionSheet';
+import { DayScheduleLink } from '../../features/daySchedule/DayScheduleLink';
 import { StaffHeaderActions } from '../../features/staff/StaffHeaderActions';
 import { combineRefetch } from '../../shared/api/combineRefetch';
 import { joinDetails } from '../../shared/format';
@@ -90,15 +91,17 @@ export function AttendanceScreen() {
         key={group}
         query={query}
         header={
-          group !== 'flagged' &&
-          counts.flagged > 0 && (
-            <InlineBanner
-              tone="orange"
-              icon="flag-outline"
-              title={t('checkins.staff.flaggedCount', { count: counts.flagged })}
-              onPress={() => setGroup('flagged')}
-            />
-          )
+          <>
+            {group === 'present' && <DayScheduleLink />}
+            {group !== 'flagged' && counts.flagged > 0 && (
+              <InlineBanner
+                tone="orange"
+                icon="flag-outline"
+                title={t('checkins.staff.flaggedCount', { count: counts.flagged })}
+                onPress={() => setGroup('flagged')}
+              />
+            )}
+          </>
         }
         isCard={() => group !== 'departed'}
         getSectionTitle={() => group === 'flagged' && t('checkins.staff.flaggedHeading')}

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useNoticePages } from '../../features/notices/api';
 import { NoticeList } from '../../features/notices/NoticeList';
-import { RoomBlocksLink } from '../../features/roomBlocks/RoomBlocksLink';
 import { StaffHeaderActions } from '../../features/staff/StaffHeaderActions';
 import { ActionBar, Screen, WriteButton } from '../../shared/ui';
 
@@ -23,7 +22,7 @@ export function NoticesScreen({ navigation }) {
         </ActionBar>
       }
     >
-      <NoticeList query={query} header={<RoomBlocksLink />} isEditable />
+      <NoticeList query={query} isEditable />
     </Screen>
   );
 }

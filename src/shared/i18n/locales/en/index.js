@@ -5,6 +5,7 @@ export { default as calendarFeed } from './calendarFeed.json';
 export { default as charges } from './charges.json';
 export { default as checkins } from './checkins.json';
 export { default as common } from './common.json';
+export { default as daySchedule } from './daySchedule.json';
 export { default as home } from './home.json';
 export { default as invoices } from './invoices.json';
 export { default as items } from './items.json';

@@ -1,0 +1,9 @@
+module.exports = [
+  {
+    name: 'day-schedule',
+    account: 'staff',
+    path: '/schedule',
+    queryPath: '/day-schedule',
+    emptyResponse: { items: [], nextCursor: null },
+  },
+];

@@ -1,0 +1,5 @@
+import { createPagedQueryHook } from '../../shared/api/pagination';
+
+export const useDaySchedulePages = createPagedQueryHook('listDaySchedule', {
+  providesTags: ['reservations'],
+});
