@@ -5,8 +5,9 @@ import { AttendanceScreen } from '../../src/screens/checkins/AttendanceScreen';
 import { CheckInHistoryScreen } from '../../src/screens/checkins/CheckInHistoryScreen';
 import { CheckInScreen } from '../../src/screens/checkins/CheckInScreen';
 import { SessionCorrectionScreen } from '../../src/screens/checkins/SessionCorrectionScreen';
+import { SessionReviewScreen } from '../../src/screens/checkins/SessionReviewScreen';
 import { Text } from '../../src/shared/ui';
-import { buildMember, buildPage, buildTimestamp, STAFF } from '../factories/account';
+import { ADMIN, buildMember, buildPage, buildTimestamp, STAFF } from '../factories/account';
 import {
   buildCheckInStatus,
   buildClosedSession,
@@ -219,5 +220,17 @@ describe('SessionCorrectionScreen', () => {
     await pressControl('Save correction');
 
     expect(server.getRequests('PATCH /sessions/session-1')[0].body.outAt).toBe(expectedOutAt);
+  });
+});
+
+describe('SessionReviewScreen', () => {
+  it('lists the flagged sessions', async () => {
+    const { server } = await renderScreen(SessionReviewScreen, {
+      member: ADMIN,
+      responses: { 'GET /sessions/attendance': buildPage([FLAGGED_SESSION]) },
+    });
+
+    expect(server.getRequests('GET /sessions/attendance')[0].params.group).toBe('flagged');
+    expect(screen.getByRole('button', { name: 'Accept' })).toBeOnTheScreen();
   });
 });
