@@ -50,6 +50,7 @@ const SCREENS_BY_ACCOUNT = {
       MemberSearch: '/members',
       Invoices: createMemberPathBuilder('/invoices?memberId=:id&memberName=Ana'),
       Statement: createMemberPathBuilder('/statement?memberId=:id&memberName=Ana'),
+      DaySchedule: '/schedule',
       RoomBlocks: '/room-blocks',
     },
     others: {
