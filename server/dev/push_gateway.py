@@ -14,8 +14,8 @@ PLATFORM_NAMES = {1: "ios", 2: "android"}
 class LoopbackPushGateway(ThreadingHTTPServer):
     """`errors_by_token` holds the error text that APNs or FCM answers for a token."""
 
-    def __init__(self) -> None:
-        super().__init__(("127.0.0.1", 0), PushRequestHandler)
+    def __init__(self, port: int) -> None:
+        super().__init__(("127.0.0.1", port), PushRequestHandler)
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.batches: list[list[dict[str, Any]]] = []
         self.errors_by_token: dict[str, str] = {}
@@ -59,8 +59,8 @@ class PushRequestHandler(BaseHTTPRequestHandler):
 
 
 @contextmanager
-def run_push_gateway() -> Iterator[LoopbackPushGateway]:
-    with LoopbackPushGateway() as gateway:
+def run_push_gateway(port: int = 0) -> Iterator[LoopbackPushGateway]:
+    with LoopbackPushGateway(port) as gateway:
         Thread(target=gateway.serve_forever, kwargs={"poll_interval": 0.01}).start()
         try:
             yield gateway

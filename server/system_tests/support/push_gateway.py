@@ -1,32 +1,24 @@
 import asyncio
-import json
-from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
-from threading import Thread
+from contextlib import ExitStack
 
 from dev.processes import find_free_port
-
-
-class PushRequestHandler(BaseHTTPRequestHandler):
-    def do_POST(self):
-        body = json.loads(self.rfile.read(int(self.headers["Content-Length"])))
-        self.server.notifications.extend(body["notifications"])
-        self.send_response_only(200)
-        self.end_headers()
-        self.wfile.write(b'{"success": "ok", "logs": []}')
+from dev.push_gateway import run_push_gateway
 
 
 class PushGateway:
-    """A loopback stand-in for gorush that accepts and records every notification."""
+    """The loopback gateway on a fixed port, so that it can be stopped and started again."""
 
     def __init__(self):
         self.port = find_free_port()
-        self.notifications = []
+        self.batches = []
+        self.exit_stack = ExitStack()
+
+    @property
+    def notifications(self):
+        return [notification for batch in self.batches for notification in batch]
 
     async def start(self):
-        self.server = ThreadingHTTPServer(("127.0.0.1", self.port), PushRequestHandler)
-        self.server.notifications = self.notifications
-        Thread(target=self.server.serve_forever, daemon=True).start()
+        self.exit_stack.enter_context(run_push_gateway(self.port)).batches = self.batches
 
     async def stop(self):
-        await asyncio.to_thread(self.server.shutdown)
-        self.server.server_close()
+        await asyncio.to_thread(self.exit_stack.close)
