@@ -28,11 +28,9 @@ test('a member is still signed in after a restart without the server', async ({
 });
 
 test('an expired sign-in returns to Sign-in with a message', async ({ openApp, server }) => {
-  const page = await openApp('member');
-  await expect(getButton(page, 'Book')).toBeVisible();
-  await server.setClock('2027-06-01T09:00:00-03:00');
+  const beforeLoad = () => server.setClock('2027-06-01T09:00:00-03:00');
 
-  await page.reload();
+  const page = await openApp('member', '/', { beforeLoad });
 
   await expect(getVisibleText(page, 'Your sign-in has expired. Sign in again.')).toBeVisible();
 });
