@@ -69,8 +69,9 @@ async def test_job_worker_killed_in_mid_run_charges_each_reservation_once(deploy
         return await count_due_reservations() == 0
 
     await deployment.kill_job_worker()
-    last_id = await insert_ended_reservations(database, count=BATCH_SIZE + 100)
     async with run_mixed_load(deployment) as load:
+        # After the load's set-up, whose POST /packages completes every ended reservation.
+        last_id = await insert_ended_reservations(database, count=BATCH_SIZE + 100)
         async with open_connection(deployment.settings.database_url) as blocking_connection:
             # This uncommitted charge blocks the job's second batch on the unique index.
             await blocking_connection.execute("BEGIN")
