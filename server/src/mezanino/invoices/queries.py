@@ -4,7 +4,7 @@ from datetime import date
 from typing import Any
 
 from sqlalchemy import BindParameter, ColumnElement, Row, and_, bindparam, func, select
-from sqlalchemy.orm import Bundle, aliased
+from sqlalchemy.orm import Bundle
 
 from mezanino.charges.labels import render_label
 from mezanino.core.i18n import Language
@@ -44,7 +44,7 @@ SUMMARY_ROW: Bundle[Any] = Bundle(
     *(getattr(Invoice, field_name) for field_name in InvoiceSummaryRead.model_fields),
 )
 SUMMARY_WITH_LINES_ROW: Bundle[Any] = Bundle("invoice", *SUMMARY_ROW.c, Invoice.lines)
-SEARCHED_INVOICE = aliased(Invoice)
+SEARCHED_INVOICE = Invoice.__table__.alias().c
 OVERDUE_STATEMENT = select(
     func.count().label("invoice_count"),
     func.coalesce(func.sum(Invoice.total_cents), 0).label("total_cents"),
@@ -76,7 +76,7 @@ def match_invoice_search(search_query: str) -> ColumnElement[bool]:
 
 
 def build_scope_conditions(actor: Actor, query: InvoiceQuery) -> list[ColumnElement[bool]]:
-    """Return the conditions of every filter of `query` except `state`."""
+    """Return the conditions of every filter of `query` except `state` and `q`."""
     conditions = []
     if query.member_id or not actor.is_staff:
         conditions.append(Invoice.member_id == actor.resolve_member_id(query.member_id))
@@ -84,8 +84,6 @@ def build_scope_conditions(actor: Actor, query: InvoiceQuery) -> list[ColumnElem
         conditions.append(Invoice.month == query.month)
     if query.awaiting_slip:
         conditions.append(and_(IS_UNPAID, Invoice.slip_path.is_(None)))
-    if query.q:
-        conditions.append(match_invoice_search(query.q))
     return conditions
 
 
@@ -101,6 +99,8 @@ async def list_invoices(
     conditions = build_scope_conditions(actor, query)
     columns = SUMMARY_WITH_LINES_ROW if query.include_lines else SUMMARY_ROW
     statement = select(columns).where(*conditions)
+    if query.q:
+        statement = statement.where(match_invoice_search(query.q))
     if query.state:
         statement = statement.where(match_state(query.state, context.today))
     page = await fetch_page(
@@ -111,8 +111,10 @@ async def list_invoices(
         descending=True,
         build_item=build_item,
     )
+    # Few invoices are overdue, so their rows are searched directly.
+    is_match = match_search_query(query.q, Invoice.search_text)
     overdue_rows = await context.db_session.execute(
-        OVERDUE_STATEMENT.where(*conditions), {"today": context.today}
+        OVERDUE_STATEMENT.where(*conditions, is_match), {"today": context.today}
     )
     overdue_count, overdue_total_cents = overdue_rows.one()
     return InvoicePage.build_from(
