@@ -1,7 +1,6 @@
 const { checkInAt, setTimeOfDay } = require('./support/checkins');
 const { expect, test } = require('./support/fixtures');
 const {
-  fillField,
   getButton,
   getSheet,
   getVisibleText,
@@ -64,22 +63,4 @@ test('staff correct a session that the closing job ended', async ({
   await expect(getButton(page, /Bruno Alves/)).toHaveCount(0);
   const { items } = await (await createClient('newMember')).get('/sessions');
   expect(items).toMatchObject([{ minutes: 45, priceCents: 1500, isFlagged: false }]);
-});
-
-test('an admin finds a member, adds a package and deletes it', async ({ openApp }) => {
-  const page = await openApp('admin', '/check-ins');
-  await pressButton(page, 'Search members');
-  await page.getByRole('searchbox').fill('CONCEICAO');
-  await pressButton(page, /Marcos Conceição/);
-
-  await pressButton(page, 'Add package');
-  await fillField(page, 'Hours', '7,5');
-  await fillField(page, 'Price', '240');
-  await pressButton(page, 'Add package');
-  await pressButton(page, /7 h 30 left/);
-  await pressButton(page, 'Delete');
-  await expect(getSheet(page)).toContainText('R$ 240,00 is credited');
-  await pressButton(page, 'Delete package');
-
-  await expect(getVisibleText(page, 'No package')).toBeVisible();
 });

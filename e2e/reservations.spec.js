@@ -83,6 +83,49 @@ test('a member changes a booking in the same form', async ({ openApp }) => {
   await expect(getButton(page, /Assinatura 14:30–16:00/)).toContainText('Changed');
 });
 
+test('a member books a weekly series and cancels its later dates', async ({
+  openApp,
+  createClient,
+}) => {
+  const client = await createClient('member');
+  await bookRoom(client, 'Ipê', '18:00', '19:00', '2027-01-19');
+  const page = await openApp(
+    'newMember',
+    await buildReservationPath(client, 'Ipê', '18:00', '19:00'),
+  );
+  const rows = getButton(page, /18:00–19:00 · Ipê Weekly/);
+
+  await page.getByRole('switch', { name: 'Repeat weekly' }).click();
+  await expect(getVisibleText(page, 'Skipped')).toHaveCount(1);
+  await pressButton(page, 'Confirm 3 bookings');
+  await expect(rows).toHaveCount(3);
+  await rows.nth(1).click();
+  await pressButton(page, 'Cancel booking');
+  await selectTab(page, 'This and following');
+  await pressButton(page, 'Cancel 2 bookings');
+
+  await expect(getVisibleText(page, 'Bookings cancelled')).toBeVisible();
+  await expect(rows).toHaveCount(1);
+});
+
+test('a member extends the booking in progress from Home', async ({
+  openApp,
+  createClient,
+  server,
+}) => {
+  await server.setClock('2027-01-12T15:10:00-03:00');
+  const client = await createClient('member');
+  const usedMinutesBefore = await sumUsedMinutes(client);
+  const page = await openApp('member');
+
+  await pressButton(page, /Extend until 16:00/);
+  await expect(getSheet(page)).toContainText('Uses 30 min from your 20 h package');
+  await pressButton(getSheet(page), 'Extend until 16:00');
+
+  await expect(getButton(page, /15:30 16:00 Revisão de contrato/)).toBeVisible();
+  expect(await sumUsedMinutes(client)).toBe(usedMinutesBefore + 30);
+});
+
 test('retrying a booking after a timeout creates one booking', async ({
   openApp,
   createClient,

@@ -1,5 +1,10 @@
 const { checkInAt } = require('../support/checkins');
-const { selectTab } = require('../support/locators');
+const { pressButton, selectTab } = require('../support/locators');
+
+async function openHomeDuringReservation({ server }) {
+  await server.setClock('2027-01-12T15:10:00-03:00');
+  return '/';
+}
 
 module.exports = [
   { name: 'home', account: 'member', path: '/', queryPath: '/me/home' },
@@ -22,5 +27,13 @@ module.exports = [
       await selectTab(page, t('home.title'));
       await page.getByText(t('common.errors.stale')).waitFor();
     },
+  },
+  { name: 'booking-extension-offer', account: 'member', path: openHomeDuringReservation },
+  {
+    name: 'booking-extension',
+    account: 'member',
+    path: openHomeDuringReservation,
+    prepare: ({ page, t }) =>
+      pressButton(page, new RegExp(t('reservations.extension.action', { time: '16:00' }))),
   },
 ];

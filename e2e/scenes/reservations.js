@@ -72,4 +72,30 @@ module.exports = [
       await pressButton(getSheet(page), t('reservations.cancel.action'));
     },
   },
+  {
+    name: 'booking-series',
+    account: 'member',
+    async path({ createClient }) {
+      const client = await createClient('newMember');
+      await bookRoom(client, 'Ipê', '18:00', '19:00', '2027-02-16');
+      return buildReservationPath(client, 'Ipê', '18:00', '19:00', '2027-02-09');
+    },
+    async prepare({ page, t }) {
+      await page.getByRole('switch', { name: t('series.repeat') }).click();
+      await page.getByText(t('series.skipped'), { exact: true }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'booking-series-cancel',
+    account: 'member',
+    async path({ server }) {
+      await server.setClock('2027-01-15T08:00:00-03:00');
+      return '/bookings';
+    },
+    async prepare({ page, t }) {
+      await pressButton(page, /15 Comitê jurídico/);
+      await pressButton(getSheet(page), t('reservations.cancel.action'));
+      await selectTab(page, t('series.cancel.scopes.following'));
+    },
+  },
 ];

@@ -21,7 +21,7 @@ function PayPerUseRow({ hourlyPriceCents, cost }) {
   );
 }
 
-/** How a stay is paid for and, during one, what a check-out would cost. `query` has loaded. */
+/** The package balance or hourly price, and the quote of an open session. `query` has loaded. */
 export function CheckInStatusCard({ query, quoteTitle, onOpenHours }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();

@@ -1,19 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
-import {
-  Card,
-  Column,
-  Icon,
-  ProgressBar,
-  Row,
-  StatusBadge,
-  Text,
-  Touchable,
-} from '../../shared/ui';
-import { useTargetMember } from '../members/useTargetMember';
+import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '../../shared/ui';
 import {
   buildPackageBadge,
   formatPackageName,
@@ -64,23 +53,6 @@ export function PackageCard({ hourPackage, trailing }) {
       </Column>
     </Card>
   );
-}
-
-/**
- * One card per package, each opening that package's usage.
- * @param {{ packages: import('../../shared/api').Schemas['PackageRead'][] }} props
- */
-export function PackageLinks({ packages }) {
-  const navigation = useNavigation();
-  const { params } = useTargetMember();
-  return packages.map((hourPackage) => (
-    <Touchable
-      key={hourPackage.id}
-      onPress={() => navigation.navigate('Package', { ...params, packageId: hourPackage.id })}
-    >
-      <PackageCard hourPackage={hourPackage} trailing={<Icon name="chevron-right" />} />
-    </Touchable>
-  ));
 }
 
 const styles = StyleSheet.create({

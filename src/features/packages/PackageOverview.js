@@ -1,9 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../shared/ui';
+import { Button, Icon, Touchable } from '../../shared/ui';
+import { useTargetMember } from '../members/useTargetMember';
 import { NoPackageBanner } from './NoPackage';
-import { PackageLinks } from './PackageCard';
+import { PackageCard } from './PackageCard';
 import { isPackageUsable } from './packageLabels';
+
+/**
+ * One card per package, each opening that package's usage.
+ * @param {{ packages: import('../../shared/api').Schemas['PackageRead'][] }} props
+ */
+function PackageLinks({ packages }) {
+  const navigation = useNavigation();
+  const { params } = useTargetMember();
+  return packages.map((hourPackage) => (
+    <Touchable
+      key={hourPackage.id}
+      onPress={() => navigation.navigate('Package', { ...params, packageId: hourPackage.id })}
+    >
+      <PackageCard hourPackage={hourPackage} trailing={<Icon name="chevron-right" />} />
+    </Touchable>
+  ));
+}
 
 /** @param {{ packages: import('../../shared/api').Schemas['PackageRead'][] }} props */
 export function UsablePackages({ packages }) {

@@ -1,4 +1,3 @@
-import { isAfter } from 'date-fns/isAfter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatCents, formatDuration } from '../../shared/format';
@@ -6,13 +5,9 @@ import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ConfirmActions, InlineBanner } from '../../shared/ui';
 import { useCancelReservationMutation } from './api';
-import { getDurationMinutes } from './reservationLabels';
+import { getDurationMinutes, isCancellationFree } from './reservationRules';
 
 const CHARGE_APPLIES_CODE = 'cancellation_charge_applies';
-
-export function isCancellationFree({ freeCancellationUntil }, now) {
-  return freeCancellationUntil !== null && !isAfter(now, freeCancellationUntil);
-}
 
 function ConsequenceBanner({ reservation, isFree }) {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { isAfter } from 'date-fns/isAfter';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime, formatLongDay, formatTimeRange, joinDetails } from '../../shared/format';
@@ -7,13 +6,9 @@ import { useOfficeNow } from '../../shared/state/clock';
 import { BottomSheet, ListRow, RowGroup, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
 import { ROOM_ICONS } from '../rooms/roomLabels';
-import { CancellationStep, isCancellationFree } from './CancellationStep';
-import {
-  buildReservationBadge,
-  formatCost,
-  formatSchedule,
-  getDurationMinutes,
-} from './reservationLabels';
+import { CancellationStep } from './CancellationStep';
+import { buildReservationBadge, formatCost, formatSchedule } from './reservationLabels';
+import { canChangeOrCancel, getDurationMinutes, isCancellationFree } from './reservationRules';
 import { SeriesCancellationStep } from './series/SeriesCancellationStep';
 
 function CostRow({ reservation, now }) {
@@ -75,7 +70,7 @@ export function ReservationSheet({ reservation, onClose }) {
         />
         <CostRow reservation={reservation} now={now} />
       </RowGroup>
-      {reservation.state !== 'cancelled' && isAfter(reservation.start, now) && (
+      {canChangeOrCancel(reservation, now) && (
         <>
           <WriteFeedback />
           <WriteButton

@@ -9,14 +9,11 @@ import { useOfficeNow } from '../../shared/state/clock';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { useOpenRooms } from '../rooms/useOpenRooms';
 import { ExtensionBanner, ExtensionSheet } from './ExtensionOffer';
-import { TodayReservationRow } from './ReservationRow';
+import { isInProgress } from './reservationRules';
 import { ReservationSheet } from './ReservationSheet';
+import { TodayReservationRow } from './TodayReservationRow';
 
-function isInProgress({ start, end }, now) {
-  return !isAfter(start, now) && isAfter(end, now);
-}
-
-/** The start of a booking changes no data, so no live event would fetch its extension offer. */
+/** The start of a reservation changes no data, so no live event would fetch its extension offer. */
 function useRefetchOnReservationStart(home, now) {
   const dispatch = useDispatch();
   const hasStartedSinceFetch = home.todayReservations.some(
@@ -28,7 +25,7 @@ function useRefetchOnReservationStart(home, now) {
 }
 
 /**
- * Home's section of the day's bookings.
+ * Home's section of the day's reservations.
  * @param {{ home: import('../../shared/api').Schemas['HomeRead'] }} props
  */
 export function TodayReservations({ home }) {
@@ -55,7 +52,7 @@ export function TodayReservations({ home }) {
           <TodayReservationRow
             key={reservation.id}
             reservation={reservation}
-            isInProgress={isInProgress(reservation, now)}
+            now={now}
             onPress={() => setSelectedReservation(reservation)}
           />
         ))}

@@ -1,6 +1,6 @@
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { formatCents, formatDay, formatDuration, formatTimeRange } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
+import { isInProgress } from './reservationRules';
 
 const STATE_TONES = { booked: 'green', changed: 'blue', cancelled: 'red', completed: 'neutral' };
 
@@ -9,8 +9,9 @@ export function buildReservationBadge({ state, seriesId }) {
   return { label: i18n.t(`reservations.states.${state}`), tone: STATE_TONES[state] };
 }
 
-export function getDurationMinutes({ start, end }) {
-  return differenceInMinutes(end, start);
+export function buildInProgressBadge(interval, now) {
+  if (!isInProgress(interval, now)) return undefined;
+  return { label: i18n.t('reservations.inProgress'), tone: 'green' };
 }
 
 /** "Today, 10:00–11:00". */

@@ -6,7 +6,8 @@ import {
   useQuoteReservationQuery,
   useUpdateReservationMutation,
 } from './api';
-import { formatCost, formatSchedule, getDurationMinutes } from './reservationLabels';
+import { formatCost, formatSchedule } from './reservationLabels';
+import { getDurationMinutes } from './reservationRules';
 
 // Free cancellation can end while the form is open, and the quote carries that warning.
 const QUOTE_POLLING_INTERVAL_MS = 30_000;

@@ -9,9 +9,9 @@ import {
 import { useOfficeNow } from '../../shared/state/clock';
 import { useGetAvailabilityQuery } from '../rooms/api';
 import { buildSlots, countFreeMinutes } from '../rooms/slots';
-import { getDurationMinutes } from './reservationLabels';
+import { getDurationMinutes } from './reservationRules';
 
-/** The room, day and times chosen in the booking form, and the room's slots on that day. */
+/** The room, day and times selected in a form, and the room's slots on that day. */
 export function useSlotSelection({ initialSlot, memberId, reservationId }) {
   const now = useOfficeNow();
   const [choice, setChoice] = useState({

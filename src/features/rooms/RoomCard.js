@@ -4,8 +4,9 @@ import { formatCompactCents, getTimeOfDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../shared/theme';
 import { Card, CARD_PADDING, Column, Icon, Text, Touchable } from '../../shared/ui';
+import { findWaitlistEntry } from '../waitlist/findWaitlistEntry';
 import { RoomSummary } from './RoomSummary';
-import { buildSlots, findWaitlistEntry } from './slots';
+import { buildSlots } from './slots';
 import { Timeline } from './Timeline';
 
 function SlotButton({ room, slot, isWaitlisted, onPress }) {

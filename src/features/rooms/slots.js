@@ -38,7 +38,7 @@ export function countMinutesInStates(slots, states) {
   return Math.min(slotCount * SLOT_MINUTES, MAX_DURATION_MINUTES);
 }
 
-/** Returns how long a booking that starts at `startTime` (HH:mm) can last. */
+/** Returns how long a reservation that starts at `startTime` (HH:mm) can last. */
 export function countFreeMinutes(slots, startTime) {
   const firstIndex = slots.findIndex((slot) => getTimeOfDay(slot.start) === startTime);
   return firstIndex === -1 ? 0 : countMinutesInStates(slots.slice(firstIndex), ['free']);
@@ -52,13 +52,6 @@ export function buildDurationOptions(maxMinutes) {
 export function chooseDefaultEnd(slots, start) {
   const freeMinutes = countFreeMinutes(slots, getTimeOfDay(start));
   return addMinutes(start, Math.min(freeMinutes, DEFAULT_DURATION_MINUTES));
-}
-
-export function findWaitlistEntry(entries, { room, slot }) {
-  if (slot.state !== 'taken') return undefined;
-  return entries.find(
-    ({ roomId, start, end }) => roomId === room.id && start <= slot.start && slot.start < end,
-  );
 }
 
 /** Returns today while it has a future slot, and else the next open day. */

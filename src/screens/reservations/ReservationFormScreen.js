@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { useTargetMember } from '../../features/members/useTargetMember';
 import { useGetReservationQuery } from '../../features/reservations/api';
 import { ReservationForm } from '../../features/reservations/ReservationForm';
-import { getDurationMinutes } from '../../features/reservations/reservationLabels';
+import { getDurationMinutes } from '../../features/reservations/reservationRules';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
 import { RecordLoader, Screen, StateMessage } from '../../shared/ui';
 
-/** Takes `reservationId` to change a booking, or `roomId`, `start` and `end` to make one. */
+/** Takes `reservationId` to change a reservation, or `roomId`, `start` and `end` to create one. */
 export function ReservationFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const targetMember = useTargetMember();

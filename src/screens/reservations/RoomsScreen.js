@@ -4,13 +4,10 @@ import { useTargetMember } from '../../features/members/useTargetMember';
 import { useIsClosedOn, useOffice } from '../../features/office/openingHours';
 import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { RoomCard } from '../../features/rooms/RoomCard';
-import {
-  chooseDefaultEnd,
-  findFirstBookableDay,
-  findWaitlistEntry,
-} from '../../features/rooms/slots';
+import { chooseDefaultEnd, findFirstBookableDay } from '../../features/rooms/slots';
 import { TimelineLegend } from '../../features/rooms/Timeline';
 import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
+import { findWaitlistEntry } from '../../features/waitlist/findWaitlistEntry';
 import { JoinWaitlistSheet } from '../../features/waitlist/JoinWaitlistSheet';
 import { WaitlistEntrySheet } from '../../features/waitlist/WaitlistEntrySheet';
 import { formatLongDay, getDay } from '../../shared/format';

@@ -8,7 +8,7 @@ const DEFAULT_WEEK_COUNT = 4;
 const { minimum, maximum } = inputLimits.SeriesCreate.weekCount;
 const WEEK_COUNTS = Array.from({ length: maximum - minimum + 1 }, (_, index) => minimum + index);
 
-/** `weekCount` is null for a booking that does not repeat. */
+/** `weekCount` is null for a reservation that does not repeat. */
 export function RepeatFields({ firstDay, weekCount, onChange }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
