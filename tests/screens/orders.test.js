@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { AdminItemsScreen } from '../../src/screens/items/AdminItemsScreen';
 import { ItemFormScreen } from '../../src/screens/items/ItemFormScreen';
 import { OrderQueueScreen } from '../../src/screens/orders/OrderQueueScreen';
@@ -7,8 +8,9 @@ import { OrdersScreen } from '../../src/screens/orders/OrdersScreen';
 import { buildPage } from '../factories/account';
 import { buildHome } from '../factories/home';
 import { buildItem, buildOrder, buildQueueCounts } from '../factories/orders';
-import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { fillField, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+import { advanceTime } from '../support/time';
 
 describe('OrderScreen', () => {
   const renderOrder = (params, responses) =>
@@ -177,6 +179,37 @@ describe('OrderQueueScreen', () => {
     await pressControl(label);
 
     expect(server.getRequests('PATCH /orders/order-1')[0].body).toEqual({ state });
+  });
+
+  it('does not deliver the next order on a double tap', async () => {
+    const { server } = await renderQueue();
+    server.setResponse('GET /orders', buildPage([buildOrder({ id: 'order-2' })]));
+    await pressControl('Mark delivered');
+
+    await pressControl('Mark delivered');
+
+    expect(server.getRequests('PATCH /orders/order-2')).toHaveLength(0);
+  });
+
+  it('delivers the next order on a tap one second later', async () => {
+    const { server } = await renderQueue();
+    server.setResponse('GET /orders', buildPage([buildOrder({ id: 'order-2' })]));
+    await pressControl('Mark delivered');
+    await advanceTime(1000);
+
+    await pressControl('Mark delivered');
+
+    expect(server.getRequests('PATCH /orders/order-2')).toHaveLength(1);
+  });
+
+  it('refetches the count on pull to refresh', async () => {
+    const { server } = await renderQueue();
+    server.setResponse('GET /queue-counts', buildQueueCounts({ openOrderCount: 2 }));
+
+    fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+    await settleRequests();
+
+    expect(screen.getByText('To do · 2')).toBeOnTheScreen();
   });
 
   it('explains a lost race after the card has left the queue', async () => {

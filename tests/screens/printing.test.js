@@ -128,7 +128,7 @@ describe('PrintScreen', () => {
 
 describe('PrintQueueScreen', () => {
   async function renderQueue(values) {
-    const { server, services } = await renderScreen(PrintQueueScreen, {
+    const { server, ...view } = await renderScreen(PrintQueueScreen, {
       responses: {
         'GET /print-jobs': buildPage([buildPrintJob(values)]),
         'GET /print-jobs/job-1/file': () => [200, [37], { 'content-type': 'application/pdf' }],
@@ -137,7 +137,7 @@ describe('PrintQueueScreen', () => {
       },
     });
     const getUpdates = () => server.getRequests('PATCH /print-jobs/job-1').map(({ body }) => body);
-    return { services, getUpdates };
+    return { ...view, getUpdates };
   }
 
   it.each([
@@ -190,6 +190,14 @@ describe('PrintQueueScreen', () => {
     await pressControl('Reject print job');
 
     expect(getUpdates()).toEqual([{ state: 'rejected', reason: 'Needs a password' }]);
+  });
+
+  it('disables the file download when offline', async () => {
+    const { goOffline } = await renderQueue();
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: /Procuração\.pdf/ })).toBeDisabled();
   });
 
   it('opens the share sheet with the file under its own name', async () => {

@@ -141,6 +141,24 @@ describe('LogScreen', () => {
     expect(server.getRequests(route)).toHaveLength(1);
   });
 
+  it.each([
+    ['Mail · 1', 'Mark collected', 'POST /alerts/alert-1/collection', 'GET /alerts/mail'],
+    [
+      'Visitors · 1',
+      'Arrived: alert Ana',
+      'POST /visitors/visitor-1/arrival',
+      'GET /visitors/today',
+    ],
+  ])('under %s, explains a lost race', async (sectionLabel, buttonLabel, route, listRoute) => {
+    const { server } = await renderLog({ [route]: refuseWith(409) });
+    await pressControl(sectionLabel, 'tab');
+    server.setResponse(listRoute, buildPage([]));
+
+    await pressControl(buttonLabel);
+
+    expect(screen.getByText('Refused by the server.')).toBeOnTheScreen();
+  });
+
   it('keeps a draft while another section is open', async () => {
     await renderLog();
     await fillField('Who called', 'Dr. Nunes');

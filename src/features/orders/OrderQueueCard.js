@@ -24,8 +24,7 @@ function OrderActions({ order, onCancel }) {
           />
           <NextStateButton
             mutation={prepareMutation}
-            id={order.id}
-            state="preparing"
+            args={{ id: order.id, body: { state: 'preparing' } }}
             variant="tonal"
             label={t('orders.queue.prepare')}
             successMessage={t('orders.queue.preparing', values)}
@@ -34,8 +33,7 @@ function OrderActions({ order, onCancel }) {
       )}
       <NextStateButton
         mutation={deliverMutation}
-        id={order.id}
-        state="delivered"
+        args={{ id: order.id, body: { state: 'delivered' } }}
         icon={order.state === 'preparing' ? 'check' : undefined}
         label={t('orders.queue.deliver')}
         successMessage={t('queues.charged', values)}

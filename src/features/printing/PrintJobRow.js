@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatCents, formatDay, joinDetails } from '../../shared/format';
+import { formatCents, formatDay, joinDetails, joinLines } from '../../shared/format';
 import { FileRow } from '../files/FileRow';
 import { buildPrintJobBadge, formatPrintQuantity } from './printJobLabels';
 
@@ -15,7 +15,7 @@ export function PrintJobRow({ job, today }) {
     <FileRow
       fileType={job.fileType}
       title={job.fileName}
-      subtitle={`${formatPrintQuantity(job)}\n${outcome}`}
+      subtitle={joinLines(formatPrintQuantity(job), outcome)}
       badge={buildPrintJobBadge(job)}
     />
   );

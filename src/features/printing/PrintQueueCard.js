@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useShareDownloadMutation } from '../../shared/api/download';
-import { formatCents, getFirstName, joinDetails } from '../../shared/format';
+import { formatCents, getFirstName, joinDetails, joinLines } from '../../shared/format';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
+import { useIsOnline } from '../../shared/state/network';
 import { useTheme } from '../../shared/theme';
 import { Icon, QuotedNote, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
 import { FileRow } from '../files/FileRow';
@@ -20,6 +21,7 @@ const NEXT_STEPS = {
 function PrintFile({ job, isDeleted }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
   const download = useSnackbarWrite(useShareDownloadMutation());
   const settings = joinDetails(
     job.color ? t('printing.color') : t('printing.mono'),
@@ -27,11 +29,12 @@ function PrintFile({ job, isDeleted }) {
   );
   const downloadProps = {
     accessibilityHint: t('printing.queue.openFile'),
+    disabled: !isOnline,
     onPress: () => download.submit({ url: `/print-jobs/${job.id}/file`, fileName: job.fileName }),
     trailing: download.isPending ? (
       <ActivityIndicator color={colors.primary} />
     ) : (
-      <Icon name="export-variant" color="primary" />
+      <Icon name="export-variant" color={isOnline ? 'primary' : 'textSecondary'} />
     ),
   };
   return (
@@ -39,7 +42,7 @@ function PrintFile({ job, isDeleted }) {
       <FileRow
         fileType={job.fileType}
         title={job.fileName}
-        subtitle={`${formatPrintQuantity(job)}\n${settings}`}
+        subtitle={joinLines(formatPrintQuantity(job), settings)}
         {...(isDeleted ? {} : downloadProps)}
       />
     </RowGroup>
@@ -73,8 +76,7 @@ function PrintJobActions({ job, onEnterPages, onReject }) {
       ) : (
         <NextStateButton
           mutation={mutation}
-          id={job.id}
-          state={state}
+          args={{ id: job.id, body: { state } }}
           label={label}
           successMessage={t(successKey, values)}
         />

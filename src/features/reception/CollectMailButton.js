@@ -1,23 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { useWrite } from '../../shared/hooks/useWrite';
-import { WriteButton, WriteFeedback } from '../../shared/ui';
+import { NextStateButton } from '../queues/NextStateButton';
 import { useCollectMailMutation } from './api';
 
 export function CollectMailButton({ alertId, ...buttonProps }) {
   const { t } = useTranslation();
-  const collection = useWrite(useCollectMailMutation(), {
-    successMessage: t('reception.mail.collected'),
-  });
+  const mutation = useCollectMailMutation();
   return (
-    <>
-      <WriteButton
-        write={collection}
-        icon="check"
-        label={t('reception.mail.collect')}
-        onPress={() => collection.submit({ id: alertId })}
-        {...buttonProps}
-      />
-      <WriteFeedback write={collection} />
-    </>
+    <NextStateButton
+      mutation={mutation}
+      args={{ id: alertId }}
+      icon="check"
+      label={t('reception.mail.collect')}
+      successMessage={t('reception.mail.collected')}
+      {...buttonProps}
+    />
   );
 }

@@ -77,7 +77,8 @@ export function LogEntrySheet({ entry, today, onCopy, onClose }) {
         />
         {entry.phone !== '' && <ListRow icon="phone-outline" tone="neutral" title={entry.phone} />}
       </AlertDetails>
-      {isMailWaiting(entry) ? <CollectMailButton alertId={entry.id} /> : <WriteFeedback />}
+      <WriteFeedback />
+      {isMailWaiting(entry) && <CollectMailButton alertId={entry.id} isCompact={false} />}
       <WriteButton
         variant="plainDanger"
         label={t('reception.withdraw.action')}

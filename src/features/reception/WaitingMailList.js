@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime, joinDetails } from '../../shared/format';
-import { ListRow, QueryList, RowCard, Text } from '../../shared/ui';
+import { ListRow, RowCard, Text } from '../../shared/ui';
 import { ENTRY_ICONS } from '../alerts/alertLabels';
+import { QueueList } from '../queues/QueueList';
 import { CollectMailButton } from './CollectMailButton';
 
 export function WaitingMailList({ query, today, onOpen }) {
   const { t } = useTranslation();
   return (
-    <QueryList
+    <QueueList
       query={query}
-      isCard={() => true}
       renderItem={(entry) => (
         <RowCard
           key={entry.id}
@@ -23,7 +23,7 @@ export function WaitingMailList({ query, today, onOpen }) {
           }
         >
           {entry.detail !== '' && <Text>{entry.detail}</Text>}
-          <CollectMailButton alertId={entry.id} isCompact />
+          <CollectMailButton alertId={entry.id} />
         </RowCard>
       )}
       empty={{

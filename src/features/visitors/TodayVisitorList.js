@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { getFirstName, getTimeOfDay, joinDetails } from '../../shared/format';
-import { useWrite } from '../../shared/hooks/useWrite';
-import {
-  ListRow,
-  QueryList,
-  QuotedNote,
-  RowCard,
-  WriteButton,
-  WriteFeedback,
-} from '../../shared/ui';
+import { ListRow, QuotedNote, RowCard } from '../../shared/ui';
 import { buildReplyBadge, ENTRY_ICONS } from '../alerts/alertLabels';
+import { NextStateButton } from '../queues/NextStateButton';
+import { QueueList } from '../queues/QueueList';
 import { useRecordVisitorArrivalMutation } from './api';
 
 const isPending = (visitor) => visitor.arrivedAt === null;
@@ -17,9 +11,7 @@ const isPending = (visitor) => visitor.arrivedAt === null;
 function PendingVisitorCard({ visitor }) {
   const { t } = useTranslation();
   const name = getFirstName(visitor.memberName);
-  const arrival = useWrite(useRecordVisitorArrivalMutation(), {
-    successMessage: t('reception.form.sent', { name }),
-  });
+  const mutation = useRecordVisitorArrivalMutation();
   return (
     <RowCard
       row={
@@ -32,14 +24,13 @@ function PendingVisitorCard({ visitor }) {
       }
     >
       <QuotedNote note={visitor.note} />
-      <WriteButton
-        isCompact
-        write={arrival}
+      <NextStateButton
+        mutation={mutation}
+        args={{ id: visitor.id }}
         icon="bell-ring-outline"
         label={t('visitors.today.recordArrival', { name })}
-        onPress={() => arrival.submit({ id: visitor.id })}
+        successMessage={t('reception.form.sent', { name })}
       />
-      <WriteFeedback write={arrival} />
     </RowCard>
   );
 }
@@ -67,7 +58,7 @@ export function TodayVisitorList({ query }) {
   const { t } = useTranslation();
   const visitors = query.items ?? [];
   return (
-    <QueryList
+    <QueueList
       query={query}
       items={[...visitors.filter(isPending), ...visitors.filter((visitor) => !isPending(visitor))]}
       isCard={isPending}
