@@ -204,6 +204,6 @@ describe('VisitorFormScreen', () => {
 
     await pressControl('Save changes');
 
-    expect(server.getRequests(route)[0].body.expectedAt).toBe(buildTimestamp('16:30'));
+    expect(server.getRequests(route)[0].body).toEqual({ expectedAt: buildTimestamp('16:30') });
   });
 });

@@ -23,8 +23,8 @@ describe('OrderScreen', () => {
       },
     });
 
-  it('sends the quantities with the total on screen, then opens the history', async () => {
-    const { server, getNavigations } = await renderOrder();
+  it('sends the quantities with the total on screen', async () => {
+    const { server } = await renderOrder();
     await pressControl('More: Espresso');
     await pressControl('More: Espresso');
     await fillField('Note for reception', 'Room Ipê');
@@ -36,6 +36,13 @@ describe('OrderScreen', () => {
       note: 'Room Ipê',
       expectedTotalCents: 1200,
     });
+  });
+
+  it('opens the history after the order is sent', async () => {
+    const { getNavigations } = await renderOrder({ quantities: { 'item-1': 1 } });
+
+    await pressControl('Send order');
+
     expect(getNavigations()).toEqual([{ name: 'Orders', params: {} }]);
   });
 
@@ -260,14 +267,14 @@ describe('item administration', () => {
     });
   });
 
-  it('takes an item off the menu and keeps its price', async () => {
+  it('takes an item off the menu without sending its other fields', async () => {
     const { server } = await renderEditForm();
     await pressControl('On the menu', 'switch');
 
     await pressControl('Save changes');
 
     const [{ body }] = server.getRequests('PATCH /items/item-1');
-    expect(body).toMatchObject({ active: false, priceCents: 600 });
+    expect(body).toEqual({ active: false });
   });
 
   it('says that a deleted item with orders was archived', async () => {

@@ -45,6 +45,13 @@ describe('PrintScreen', () => {
       note: 'Staple',
       expectedPagePriceCents: '150',
     });
+  });
+
+  it('clears the file after the upload', async () => {
+    await renderWithFile();
+
+    await pressControl(SEND_LABEL);
+
     expect(screen.getByText('Choose a file')).toBeOnTheScreen();
   });
 

@@ -27,7 +27,7 @@ describe('LogScreen', () => {
     await fillField('Details (optional)', 'Urgent');
   }
 
-  it('logs a call and clears the form', async () => {
+  it('logs a call', async () => {
     const { server } = await renderLog({ 'POST /alerts': buildLogEntry() });
     await fillEntry();
 
@@ -40,7 +40,27 @@ describe('LogScreen', () => {
       from: 'Dr. Nunes',
       detail: 'Urgent',
     });
+  });
+
+  it('clears the form after an entry is logged', async () => {
+    await renderLog({ 'POST /alerts': buildLogEntry() });
+    await fillEntry();
+
+    await pressControl('Alert Ana');
+
     expect(screen.getByLabelText('Who called')).toHaveDisplayValue('');
+  });
+
+  it('clears the error of a failed call once it is logged as a message', async () => {
+    await renderLog({ 'POST /alerts': refuseWith(500), 'POST /messages': {} });
+    await fillEntry();
+    await pressControl('Alert Ana');
+    await pressControl('Message', 'radio');
+    await pressControl('Alert Ana');
+
+    await pressControl('Call', 'radio');
+
+    expect(screen.queryByText('Refused by the server.')).toBeNull();
   });
 
   it('keeps the typed text when a call turns into a message', async () => {
@@ -196,15 +216,13 @@ describe('NoticeFormScreen', () => {
       responses: { 'GET /notices/notice-1': buildNotice(), [route]: buildNotice() },
     });
 
-  it('keeps the other fields when the title is edited', async () => {
+  it('sends only the edited field', async () => {
     const { server } = await renderEditForm();
     await fillField('Title', 'Postponed');
 
     await pressControl('Save changes');
 
-    const { category, body, eventAt } = buildNotice();
-    const [request] = server.getRequests(route);
-    expect(request.body).toEqual({ category, body, eventAt, title: 'Postponed' });
+    expect(server.getRequests(route)[0].body).toEqual({ title: 'Postponed' });
   });
 
   it('removes the date', async () => {

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { formatDayAndTime } from '../../shared/format';
 import { ListRow, RowGroup, Text } from '../../shared/ui';
-import { buildMailBadge, buildReplyBadge, ENTRY_ICONS, getEntryType } from './alertLabels';
+import { buildMailBadge, buildReplyBadge, ENTRY_ICONS } from './alertLabels';
+import { getEntryType } from './alertState';
 import { MailPhoto } from './MailPhoto';
 
 /**

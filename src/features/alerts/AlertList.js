@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { QueryList, RowCard } from '../../shared/ui';
-import { isAlertUnread, isVisitorWaiting } from './alertLabels';
+import { isAlertUnread, isVisitorWaiting } from './alertState';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';

@@ -1,12 +1,7 @@
 import { formatTimeAgo, joinDetails } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
-import {
-  buildMailBadge,
-  ENTRY_ICONS,
-  formatAlertTitle,
-  getEntryType,
-  isAlertUnread,
-} from './alertLabels';
+import { buildMailBadge, ENTRY_ICONS, formatAlertTitle } from './alertLabels';
+import { getEntryType, isAlertUnread } from './alertState';
 import { UnreadDot } from './UnreadDot';
 
 const MAX_PREVIEW_LENGTH = 60;

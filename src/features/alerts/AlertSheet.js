@@ -2,7 +2,8 @@ import { getDay } from '../../shared/format';
 import { BottomSheet } from '../../shared/ui';
 import { CallBackButton } from '../messages/CallBackButton';
 import { AlertDetails } from './AlertDetails';
-import { formatAlertTitle, isVisitorWaiting } from './alertLabels';
+import { formatAlertTitle } from './alertLabels';
+import { isVisitorWaiting } from './alertState';
 import { VisitorReply } from './VisitorReply';
 
 /** @param {{ alert: import('../../shared/api').Schemas['AlertRead'] }} props */

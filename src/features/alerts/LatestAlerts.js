@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
-import { isAlertUnread } from './alertLabels';
+import { isAlertUnread } from './alertState';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useMarkAlertReadMutation } from './api';

@@ -1,5 +1,5 @@
-import { isBefore } from 'date-fns/isBefore';
 import { i18n } from '../../shared/i18n';
+import { getEntryType, isMailWaiting, isVisitorWaiting } from './alertState';
 
 export const ENTRY_ICONS = {
   call: { icon: 'phone-outline', tone: 'blue' },
@@ -9,23 +9,6 @@ export const ENTRY_ICONS = {
 };
 const REPLY_TONES = { onMyWay: 'green', fiveMinutes: 'orange', notAvailable: 'red' };
 export const REPLIES = Object.keys(REPLY_TONES);
-
-/** Returns the alert's kind, or "message" for the call alert of a message. */
-export function getEntryType(alert) {
-  return alert.messageId ? 'message' : alert.kind;
-}
-
-export function isAlertUnread(alert) {
-  return alert.readAt === null;
-}
-
-export function isVisitorWaiting(alert, now) {
-  return alert.replyUntil !== null && isBefore(now, alert.replyUntil);
-}
-
-export function isMailWaiting(alert) {
-  return alert.kind === 'mail' && alert.collectedAt === null;
-}
 
 export function formatAlertTitle(alert, now) {
   const titleName = isVisitorWaiting(alert, now) ? 'waitingVisitor' : getEntryType(alert);

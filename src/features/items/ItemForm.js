@@ -1,7 +1,8 @@
-import { Controller, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { formatAmount, parseAmountToCents } from '../../shared/format';
+import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   ConfirmedAction,
@@ -14,7 +15,14 @@ import {
 import { useCreateItemMutation, useDeleteItemMutation, useUpdateItemMutation } from './api';
 import { IconPicker } from './IconPicker';
 
-const NEW_ITEM_VALUES = { name: '', priceCents: '', icon: 'coffee', active: true };
+function buildFormValues(item) {
+  return {
+    name: item?.name ?? '',
+    priceCents: item ? formatAmount(item.priceCents) : '',
+    icon: item?.icon ?? 'coffee',
+    active: item?.active ?? true,
+  };
+}
 
 /**
  * Edits `item`, or creates one.
@@ -22,9 +30,9 @@ const NEW_ITEM_VALUES = { name: '', priceCents: '', icon: 'coffee', active: true
  */
 export function ItemForm({ item, onDone }) {
   const { t } = useTranslation();
-  const form = useForm({
-    defaultValues: item ? { ...item, priceCents: formatAmount(item.priceCents) } : NEW_ITEM_VALUES,
-  });
+  const form = useRecordForm(buildFormValues(item));
+  const { field: icon } = useController({ control: form.control, name: 'icon' });
+  const { field: active } = useController({ control: form.control, name: 'active' });
   const createMutation = useCreateItemMutation();
   const updateMutation = useUpdateItemMutation();
   const deleteMutation = useDeleteItemMutation();
@@ -34,12 +42,13 @@ export function ItemForm({ item, onDone }) {
     onSuccess: onDone,
   });
 
-  function saveItem({ id, priceCents, ...values }) {
-    return save.submit({ id, body: { ...values, priceCents: parseAmountToCents(priceCents) } });
+  function submitItem(values) {
+    const priceCents = parseAmountToCents(values.priceCents);
+    return save.submit(buildSaveArgs(item, { ...values, priceCents }));
   }
 
-  function discardForm() {
-    form.reset();
+  function closeAfterDeletion() {
+    discardEdits(form);
     onDone();
   }
 
@@ -49,7 +58,7 @@ export function ItemForm({ item, onDone }) {
       form={form}
       write={save}
       submitLabel={item && t('common.saveChanges')}
-      onSubmit={saveItem}
+      onSubmit={submitItem}
     >
       <FormField
         control={form.control}
@@ -64,25 +73,15 @@ export function ItemForm({ item, onDone }) {
         hint={item && t('items.form.priceHint')}
         limits={inputLimits.ItemCreate.priceCents}
       />
-      <Controller
-        control={form.control}
-        name="icon"
-        render={({ field }) => <IconPicker value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={form.control}
-        name="active"
-        render={({ field }) => (
-          <RowGroup>
-            <SwitchRow
-              title={t('items.active')}
-              subtitle={t('items.form.activeHint')}
-              value={field.value}
-              onChange={field.onChange}
-            />
-          </RowGroup>
-        )}
-      />
+      <IconPicker value={icon.value} onChange={icon.onChange} />
+      <RowGroup>
+        <SwitchRow
+          title={t('items.active')}
+          subtitle={t('items.form.activeHint')}
+          value={active.value}
+          onChange={active.onChange}
+        />
+      </RowGroup>
       {item && (
         <ConfirmedAction
           mutation={deleteMutation}
@@ -93,7 +92,7 @@ export function ItemForm({ item, onDone }) {
           successMessage={({ isArchived }) =>
             isArchived ? t('items.delete.archived') : t('items.delete.deleted')
           }
-          onSuccess={discardForm}
+          onSuccess={closeAfterDeletion}
         />
       )}
     </FormScreen>

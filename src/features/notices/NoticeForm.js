@@ -1,7 +1,8 @@
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { buildTimestamp, getDay, getTimeOfDay, getUtcOffset } from '../../shared/format';
+import { buildSaveArgs, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ChipGroup, FieldFrame, FormField, FormScreen, InlineBanner } from '../../shared/ui';
@@ -9,7 +10,7 @@ import { useCreateNoticeMutation, useUpdateNoticeMutation } from './api';
 import { EventTimeFields } from './EventTimeFields';
 import { ALL_DAY_TIME, NOTICE_ICONS, formatCategory } from './noticeLabels';
 
-function buildDefaultValues({ category = 'notice', title = '', body = '', eventAt } = {}) {
+function buildFormValues({ category = 'notice', title = '', body = '', eventAt } = {}) {
   return {
     category,
     title,
@@ -26,7 +27,7 @@ function buildDefaultValues({ category = 'notice', title = '', body = '', eventA
 export function NoticeForm({ notice, onSaved }) {
   const { t } = useTranslation();
   const utcOffset = getUtcOffset(useOfficeNow());
-  const form = useForm({ defaultValues: buildDefaultValues(notice) });
+  const form = useRecordForm(buildFormValues(notice));
   const { field: category } = useController({ control: form.control, name: 'category' });
   const createMutation = useCreateNoticeMutation();
   const updateMutation = useUpdateNoticeMutation();
@@ -38,7 +39,7 @@ export function NoticeForm({ notice, onSaved }) {
 
   function submitNotice({ day, timeOfDay, ...values }) {
     const eventAt = day && buildTimestamp(day, timeOfDay, utcOffset);
-    return save.submit({ id: notice?.id, body: { ...values, eventAt } });
+    return save.submit(buildSaveArgs(notice, { ...values, eventAt }));
   }
 
   return (

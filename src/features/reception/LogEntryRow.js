@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { getTimeOfDay, joinDetails } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
-import { buildMailBadge, buildReplyBadge, ENTRY_ICONS, getEntryType } from '../alerts/alertLabels';
+import { buildMailBadge, buildReplyBadge, ENTRY_ICONS } from '../alerts/alertLabels';
+import { getEntryType } from '../alerts/alertState';
 
 /** @param {{ entry: import('../../shared/api').Schemas['LogEntryRead'] }} props */
 export function LogEntryRow({ entry, onPress }) {

@@ -12,7 +12,7 @@ import {
   WriteFeedback,
 } from '../../shared/ui';
 import { AlertDetails } from '../alerts/AlertDetails';
-import { isMailWaiting } from '../alerts/alertLabels';
+import { isMailWaiting } from '../alerts/alertState';
 import { useWithdrawAlertMutation } from './api';
 import { CollectMailButton } from './CollectMailButton';
 

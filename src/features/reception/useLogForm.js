@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { getFirstName } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { getEntryType } from '../alerts/alertLabels';
+import { getEntryType } from '../alerts/alertState';
 import { useCreateMessageMutation } from '../messages/api';
 import { useCreateAlertMutation, useCreateMailWithPhotoMutation } from './api';
 
 // `detail` also holds a message's body, so the text survives when a call turns into a message.
 const EMPTY_VALUES = { member: null, from: '', detail: '', phone: '', photo: null };
 
-function buildRequest({ entryType, member, from, detail, phone, photo }) {
-  const entry = { memberId: member.id, from };
-  if (entryType === 'message') return { body: { ...entry, phone, body: detail } };
-  if (entryType === 'mail' && photo) return { body: { ...entry, detail }, file: photo };
-  return { body: { ...entry, detail, kind: entryType } };
+function getMutationName({ entryType, photo }) {
+  if (entryType === 'message') return 'message';
+  return entryType === 'mail' && photo ? 'mailWithPhoto' : 'alert';
 }
 
-function useEntryMutation({ entryType, photo }) {
-  const alertMutation = useCreateAlertMutation();
-  const messageMutation = useCreateMessageMutation();
-  const photoMutation = useCreateMailWithPhotoMutation();
-  if (entryType === 'message') return messageMutation;
-  return entryType === 'mail' && photo ? photoMutation : alertMutation;
+function buildMutationArgs({ entryType, member, from, detail, phone, photo }) {
+  const entry = { memberId: member.id, from };
+  const argsByMutation = {
+    alert: { body: { ...entry, detail, kind: entryType } },
+    mailWithPhoto: { body: { ...entry, detail }, file: photo },
+    message: { body: { ...entry, phone, body: detail } },
+  };
+  return argsByMutation[getMutationName({ entryType, photo })];
 }
 
 /** The state of LogForm. The screen owns it, so that it survives a change of section. */
@@ -33,20 +33,31 @@ export function useLogForm() {
     control: form.control,
     name: ['entryType', 'member', 'photo'],
   });
-  const write = useWrite(useEntryMutation({ entryType, photo }), {
+  const mutations = {
+    alert: useCreateAlertMutation(),
+    mailWithPhoto: useCreateMailWithPhotoMutation(),
+    message: useCreateMessageMutation(),
+  };
+
+  function resetForm(values) {
+    form.reset({ ...EMPTY_VALUES, ...values });
+    for (const [, result] of Object.values(mutations)) result.reset();
+  }
+
+  const write = useWrite(mutations[getMutationName({ entryType, photo })], {
     form,
     successMessage: member && t('reception.form.sent', { name: getFirstName(member.name) }),
     onSuccess() {
       Keyboard.dismiss();
-      form.reset({ ...EMPTY_VALUES, entryType });
+      resetForm({ entryType });
     },
   });
   return {
     form,
     write,
-    submitEntry: form.handleSubmit((values) => write.submit(buildRequest(values))),
+    submitEntry: form.handleSubmit((values) => write.submit(buildMutationArgs(values))),
     copyEntry({ from, detail, phone, ...entry }) {
-      form.reset({ ...EMPTY_VALUES, entryType: getEntryType(entry), from, detail, phone });
+      resetForm({ entryType: getEntryType(entry), from, detail, phone });
     },
   };
 }

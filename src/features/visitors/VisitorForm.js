@@ -1,7 +1,7 @@
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { buildTimestamp, getDay, getTimeOfDay, getUtcOffset } from '../../shared/format';
+import { buildSaveArgs, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeNow } from '../../shared/state/clock';
 import { FormField, FormScreen, InlineBanner } from '../../shared/ui';
@@ -17,13 +17,11 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
   const { t } = useTranslation();
   const now = useOfficeNow();
   const { memberId, subtitle } = useTargetMember();
-  const form = useForm({
-    defaultValues: {
-      name: visitor?.name ?? '',
-      note: visitor?.note ?? '',
-      day: expectedAt ? getDay(expectedAt) : null,
-      timeOfDay: expectedAt ? getTimeOfDay(expectedAt) : '',
-    },
+  const form = useRecordForm({
+    name: visitor?.name ?? '',
+    note: visitor?.note ?? '',
+    day: expectedAt ? getDay(expectedAt) : null,
+    timeOfDay: expectedAt ? getTimeOfDay(expectedAt) : '',
   });
   const createMutation = useCreateVisitorMutation();
   const updateMutation = useUpdateVisitorMutation();
@@ -32,10 +30,11 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
     successMessage: ({ name }) => t('visitors.form.saved', { name }),
     onSuccess: onSaved,
   });
+  const createLabel = memberId ? t('common.save') : t('visitors.form.submit');
 
   function submitVisitor({ day, timeOfDay, ...values }) {
     const timestamp = buildTimestamp(day ?? getDay(now), timeOfDay, getUtcOffset(now));
-    return save.submit({ id: visitor?.id, body: { ...values, memberId, expectedAt: timestamp } });
+    return save.submit(buildSaveArgs(visitor, { ...values, memberId, expectedAt: timestamp }));
   }
 
   return (
@@ -44,7 +43,7 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
       subtitle={subtitle}
       form={form}
       write={save}
-      submitLabel={visitor ? t('common.saveChanges') : t('visitors.form.submit')}
+      submitLabel={visitor ? t('common.saveChanges') : createLabel}
       onSubmit={submitVisitor}
     >
       <FormField
@@ -64,7 +63,7 @@ export function VisitorForm({ visitor, expectedAt = visitor?.expectedAt, onSaved
         placeholder={t('visitors.form.notePlaceholder')}
         limits={inputLimits.VisitorCreate.note}
       />
-      <InlineBanner icon="bell-ring-outline" message={t('visitors.form.hint')} />
+      {!memberId && <InlineBanner icon="bell-ring-outline" message={t('visitors.form.hint')} />}
     </FormScreen>
   );
 }
