@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrowWindow } from '../shared/hooks/useIsNarrowWindow';
 import { createStyleHook, radius, spacing } from '../shared/theme';
-import { Icon, Text, Touchable } from '../shared/ui';
+import { Icon, TAB_LIST_PROPS, TAB_ROLE, Text, Touchable } from '../shared/ui';
 
 const MAX_BADGE_COUNT = 99;
 const useNoBadgeCount = () => 0;
@@ -25,7 +25,7 @@ function TabButton({
   const color = isActive ? 'primary' : 'textSecondary';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isActive}
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount}` : label}
       onPress={onPress}
@@ -58,7 +58,7 @@ export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: bottom }]}>
+    <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: bottom }]}>
       {state.routes.map((route, index) => (
         <TabButton
           key={route.key}

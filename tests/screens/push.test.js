@@ -8,7 +8,7 @@ import { SessionEffects } from '../../src/navigation/SessionEffects';
 import { api } from '../../src/shared/api';
 import { networkChanged } from '../../src/shared/state/network';
 import { buildMember } from '../factories/account';
-import { pressControl, renderScreen, settleRequests } from '../support/renderScreen';
+import { getControl, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
 import { createMockPushService, createMockServer, createMockServices } from '../support/services';
 
 const TOKEN_ROUTE = 'POST /me/push-token';
@@ -136,7 +136,7 @@ describe('a signed-in app', () => {
 
     await emitEvent(push.onOpen, { link });
 
-    expect(screen.getByRole('tab', { name: expectedTab })).toBeSelected();
+    expect(getControl(expectedTab, 'tab')).toBeSelected();
   });
 });
 

@@ -4,6 +4,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppProviders } from '../../src/bootstrap/AppProviders';
 import { createStore } from '../../src/bootstrap/createStore';
 import { networkChanged } from '../../src/shared/state/network';
+import { TAB_ROLE } from '../../src/shared/ui';
 import { buildMember, buildOffice } from '../factories/account';
 import { createMockServer, createMockServices } from './services';
 import { advanceTime } from './time';
@@ -18,8 +19,13 @@ export async function settleRequests() {
   }
 }
 
-export async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
+/** Returns the last match, which is in the topmost sheet. 'tab' stands for the platform's tab role. */
+export function getControl(name, role = 'button') {
+  return screen.getAllByRole(role === 'tab' ? TAB_ROLE : role, { name }).at(-1);
+}
+
+export async function pressControl(name, role) {
+  fireEvent.press(getControl(name, role));
   await settleRequests();
 }
 

@@ -7,9 +7,9 @@ import {
   Button,
   CARD_PADDING,
   Column,
+  FieldRow,
   Icon,
   ListRow,
-  Row,
   RowGroup,
   SegmentedControl,
   SelectField,
@@ -41,26 +41,22 @@ function WeekdayEditor({ hours, onChange, onCopy }) {
       />
       {hours && (
         <>
-          <Row>
-            <Column isFlexible>
-              <SelectField
-                isCompact
-                label={t('office.hours.opensAt')}
-                options={TIME_OPTIONS.slice(0, -1)}
-                value={hours.opensAt}
-                onChange={changeOpening}
-              />
-            </Column>
-            <Column isFlexible>
-              <SelectField
-                isCompact
-                label={t('office.hours.closesAt')}
-                options={listLaterTimes(hours.opensAt)}
-                value={hours.closesAt}
-                onChange={(closesAt) => onChange({ ...hours, closesAt })}
-              />
-            </Column>
-          </Row>
+          <FieldRow>
+            <SelectField
+              isCompact
+              label={t('office.hours.opensAt')}
+              options={TIME_OPTIONS.slice(0, -1)}
+              value={hours.opensAt}
+              onChange={changeOpening}
+            />
+            <SelectField
+              isCompact
+              label={t('office.hours.closesAt')}
+              options={listLaterTimes(hours.opensAt)}
+              value={hours.closesAt}
+              onChange={(closesAt) => onChange({ ...hours, closesAt })}
+            />
+          </FieldRow>
           <Button isCompact variant="tonal" label={t('office.hours.copy')} onPress={onCopy} />
         </>
       )}

@@ -7,15 +7,14 @@ import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/u
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   ChipGroup,
-  Column,
   ConfirmedAction,
   FieldFrame,
+  FieldRow,
   FormField,
   FormScreen,
   IntegerField,
   ListRow,
   MoneyField,
-  Row,
   RowGroup,
   SwitchRow,
 } from '../../shared/ui';
@@ -122,25 +121,21 @@ export function RoomForm({ room, onDone }) {
         autoCapitalize="words"
       />
       <RoomTypeField form={form} isNewRoom={!room} />
-      <Row align="flex-start">
-        <Column isFlexible>
-          <IntegerField
-            control={control}
-            name="capacity"
-            label={t('roomAdmin.form.capacity')}
-            limits={LIMITS.capacity}
-          />
-        </Column>
-        <Column isFlexible>
-          <MoneyField
-            control={control}
-            name="hourlyPrice"
-            label={t('roomAdmin.form.price')}
-            hint={room && t('roomAdmin.form.priceHint')}
-            limits={LIMITS.hourlyPrice}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <IntegerField
+          control={control}
+          name="capacity"
+          label={t('roomAdmin.form.capacity')}
+          limits={LIMITS.capacity}
+        />
+        <MoneyField
+          control={control}
+          name="hourlyPrice"
+          label={t('roomAdmin.form.price')}
+          hint={room && t('roomAdmin.form.priceHint')}
+          limits={LIMITS.hourlyPrice}
+        />
+      </FieldRow>
       <EquipmentField control={control} />
       <RowGroup>
         <RoomSwitch control={control} name="packageEligible" />

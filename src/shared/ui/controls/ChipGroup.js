@@ -80,11 +80,13 @@ const useStyles = createStyleHook(({ colors }) => ({
   gridCell: { padding: spacing.xs },
   gridChip: { paddingHorizontal: 0, borderRadius: radius.control },
   chip: {
+    flexShrink: 1,
     minWidth: 52,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: 13,
+    paddingVertical: spacing.xs,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.border,

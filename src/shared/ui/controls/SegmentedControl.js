@@ -1,23 +1,26 @@
 import { View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
 import { Text } from '../display/Text';
+import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Touchable } from './Touchable';
 
-/** `options` are { value, label }. */
+/** `options` are { value, label }. With large text, a segment's width follows its label. */
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
   const { tones } = useTheme();
+  const isLargeText = useIsLargeText();
   return (
-    <View role="tablist" style={styles.track}>
+    <View {...TAB_LIST_PROPS} style={styles.track}>
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, !isLargeText && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selected]}>
               <Text
@@ -38,7 +41,8 @@ export function SegmentedControl({ options, value, onChange }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   track: { flexDirection: 'row', borderRadius: radius.control, backgroundColor: colors.border },
-  segment: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: MIN_TOUCH_SIZE, padding: 3 },
+  equalSegment: { flexBasis: 0 },
   thumb: { flexGrow: 1, justifyContent: 'center', padding: spacing.xs, borderRadius: 10 },
   selected: { backgroundColor: colors.selectedSegment },
 }));

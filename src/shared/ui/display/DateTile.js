@@ -7,10 +7,10 @@ export function DateTile({ day }) {
   const styles = useStyles();
   return (
     <View style={styles.tile}>
-      <Text variant="caption" color="primary">
+      <Text variant="caption" color="primary" maxFontSizeMultiplier={1.2}>
         {formatDate(day, 'shortMonth').toUpperCase()}
       </Text>
-      <Text variant="header" color="primary">
+      <Text variant="header" color="primary" maxFontSizeMultiplier={1.2}>
         {formatDate(day, 'dayOfMonth')}
       </Text>
     </View>

@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
 import { LinkButton } from '../controls/LinkButton';
 import { Touchable } from '../controls/Touchable';
 import { Icon } from './Icon';
 import { Text } from './Text';
+
+// A link that would leave the texts less than this, times the font scale, wraps below them.
+const MIN_TEXT_WIDTH = 140;
 
 /**
  * A red banner is announced as an alert. `onPress` makes the whole banner a button;
@@ -12,6 +15,7 @@ import { Text } from './Text';
  */
 export function InlineBanner({ tone = 'blue', icon, title, message, action, onPress }) {
   const { fill, text } = useTheme().tones[tone];
+  const { fontScale } = useWindowDimensions();
   const isAlert = tone === 'red' && !onPress;
   const Container = onPress ? Touchable : View;
 
@@ -30,7 +34,7 @@ export function InlineBanner({ tone = 'blue', icon, title, message, action, onPr
         color={text}
       />
       <View style={styles.content}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
           {Boolean(title) && (
             <Text variant="bodyStrong" color={text}>
               {title}
@@ -59,6 +63,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
-  // A link that would leave the texts less than their flexBasis wraps below them.
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: spacing.md },
+  texts: { flexGrow: 1, flexShrink: 1, paddingVertical: spacing.md },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
 import { Icon } from './Icon';
@@ -10,6 +11,7 @@ import { Text } from './Text';
 /**
  * A row of a card. Left: `icon` with `tone`, or `leading`. Right: `value`, `badge`
  * ({ label, tone }) and `trailing`; a pressable row with none of them shows a chevron.
+ * With large text, `value` and `badge` move below the subtitle.
  */
 export function ListRow({
   icon,
@@ -24,28 +26,30 @@ export function ListRow({
   ...pressableProps
 }) {
   const isNarrow = useIsNarrowWindow();
-  const hasSummary = Boolean(value || badge);
+  const isLargeText = useIsLargeText();
+  const summary = Boolean(value || badge) && (
+    <View style={isLargeText ? styles.summaryBelow : styles.summaryBeside}>
+      {Boolean(value) && (
+        <Text variant="bodyStrong" align={isLargeText ? 'left' : 'right'} isTabular>
+          {value}
+        </Text>
+      )}
+      {badge && <StatusBadge {...badge} />}
+    </View>
+  );
   const content = (
     <View style={[styles.row, isNarrow && styles.narrowRow]}>
       {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={3}>
+        <Text variant="bodyStrong" numberOfLines={isLargeText ? 6 : 3}>
           {title}
         </Text>
         {Boolean(subtitle) && <Text variant="secondary">{subtitle}</Text>}
+        {isLargeText && summary}
       </View>
-      {hasSummary && (
-        <View style={styles.summary}>
-          {Boolean(value) && (
-            <Text variant="bodyStrong" align="right" isTabular>
-              {value}
-            </Text>
-          )}
-          {badge && <StatusBadge {...badge} />}
-        </View>
-      )}
+      {!isLargeText && summary}
       {trailing}
-      {onPress && !hasSummary && trailing === undefined && <Icon name="chevron-right" />}
+      {onPress && !summary && trailing === undefined && <Icon name="chevron-right" />}
     </View>
   );
   if (!onPress) return content;
@@ -67,5 +71,12 @@ const styles = StyleSheet.create({
   },
   narrowRow: { gap: spacing.sm },
   texts: { flex: 1 },
-  summary: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  summaryBeside: { maxWidth: '45%', alignItems: 'flex-end', gap: 2 },
+  summaryBelow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
 });

@@ -1,18 +1,19 @@
 import { StyleSheet } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 import { useTheme } from '../../theme';
+import { useMaxFontScale } from '../../theme/fontScale';
 
 const SECONDARY_VARIANTS = ['secondary', 'caption'];
-const LARGE_VARIANTS = ['display', 'figure', 'title'];
 
 /** `color` is a key of `theme.colors`, or a value from the theme such as a tone's `text`. */
 export function Text({ variant = 'body', color, align, isTabular, style, ...props }) {
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale(variant);
   const defaultColor = SECONDARY_VARIANTS.includes(variant) ? colors.textSecondary : colors.text;
   return (
     <PaperText
       variant={variant}
-      maxFontSizeMultiplier={LARGE_VARIANTS.includes(variant) ? 1.2 : 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         { color: colors[color] ?? color ?? defaultColor },
         align && { textAlign: align },

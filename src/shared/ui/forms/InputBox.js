@@ -1,14 +1,20 @@
-import { useState } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { createStyleHook, useTheme } from '../../theme';
+import { useMaxFontScale } from '../../theme/fontScale';
+import { useSheetAutoFocus } from '../sheets/useSheetAutoFocus';
 import { useFieldStyles } from './FieldFrame';
 
 /** A bordered TextInput, with optional `leading` and `trailing` elements. */
-export function InputBox({ leading, trailing, isInvalid, onBlur, ...inputProps }) {
+export function InputBox({ ref, leading, trailing, isInvalid, autoFocus, onBlur, ...inputProps }) {
   const { colors, dark } = useTheme();
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const maxFontScale = useMaxFontScale('input');
+  const inputRef = useRef(null);
+  const focusesOnMount = useSheetAutoFocus(inputRef, autoFocus);
+  useImperativeHandle(ref, () => inputRef.current, []);
   return (
     <View
       style={[
@@ -19,10 +25,12 @@ export function InputBox({ leading, trailing, isInvalid, onBlur, ...inputProps }
     >
       {leading}
       <TextInput
+        ref={inputRef}
+        autoFocus={focusesOnMount}
         placeholderTextColor={colors.textSecondary}
         selectionColor={colors.accent}
         keyboardAppearance={dark ? 'dark' : 'light'}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={maxFontScale}
         onFocus={() => setIsFocused(true)}
         onBlur={() => {
           setIsFocused(false);

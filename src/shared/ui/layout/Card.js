@@ -1,6 +1,7 @@
 import { Children, Fragment } from 'react';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createStyleHook, radius, spacing } from '../../theme';
 import { Text } from '../display/Text';
@@ -15,16 +16,21 @@ export function Card({ style, ...props }) {
   );
 }
 
+/** With large text, a `trailing` that is wider than an icon wraps below the subtitle. */
 export function CardHeader({ leading, title, subtitle, trailing }) {
-  const isNarrow = useIsNarrowWindow();
+  const styles = useStyles();
+  const gap = useIsNarrowWindow() ? 'sm' : 'md';
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap={isNarrow ? 'sm' : 'md'}>
+    <Row gap={gap}>
       {leading}
-      <Column isFlexible>
-        <Text variant="bodyStrong">{title}</Text>
-        <Text variant="secondary">{subtitle}</Text>
-      </Column>
-      {trailing}
+      <Row gap={isLargeText ? 'xs' : gap} isWrapping={isLargeText} style={styles.headerContent}>
+        <Column isFlexible style={isLargeText && styles.largeHeaderTexts}>
+          <Text variant="bodyStrong">{title}</Text>
+          <Text variant="secondary">{subtitle}</Text>
+        </Column>
+        {trailing}
+      </Row>
     </Row>
   );
 }
@@ -85,6 +91,8 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderBottomRightRadius: radius.card,
   },
   padded: { padding: CARD_PADDING, gap: spacing.md },
+  headerContent: { flex: 1 },
+  largeHeaderTexts: { flexBasis: '80%' },
   belowRow: { paddingHorizontal: CARD_PADDING, paddingBottom: CARD_PADDING },
   divider: { marginHorizontal: CARD_PADDING },
 }));

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
 import { createStyleHook, spacing } from '../../theme';
+import { FixedAreaFontScale } from '../../theme/fontScale';
 import { OfflineBar } from '../states/OfflineBar';
 import { WithoutBottomInset } from './insets';
 import { ScreenHeader } from './ScreenHeader';
@@ -22,13 +23,15 @@ export function Screen({ header, title, subtitle, actions, query, toolbar, foote
   useRefetchOnFocus(query);
   return (
     <View style={styles.screen}>
-      {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={actions} />}
-      <OfflineBar updatedAtMs={query?.fulfilledTimeStamp} isInset={Boolean(header)} />
-      {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      <FixedAreaFontScale>
+        {header ?? <ScreenHeader title={title} subtitle={subtitle} actions={actions} />}
+        <OfflineBar updatedAtMs={query?.fulfilledTimeStamp} isInset={Boolean(header)} />
+        {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
+      </FixedAreaFontScale>
       <WithoutBottomInset isEnabled={Boolean(footer)}>
         <View style={styles.body}>{children}</View>
       </WithoutBottomInset>
-      {footer}
+      <FixedAreaFontScale>{footer}</FixedAreaFontScale>
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme';
 import { LinkButton } from '../controls/LinkButton';
 import { Text } from '../display/Text';
@@ -7,18 +7,22 @@ import { Row } from './Stack';
 /** `action` is { label, onPress }. */
 export function SectionHeader({ title, action }) {
   return (
-    <Row style={action ? styles.withAction : styles.withoutAction}>
+    <Row style={styles.header}>
       <Text role="heading" variant="section" style={styles.title}>
         {title}
       </Text>
-      {action && <LinkButton {...action} />}
+      {action && (
+        <View style={styles.link}>
+          <LinkButton {...action} />
+        </View>
+      )}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  withoutAction: { marginTop: spacing.xs },
-  // The link's touch target overlaps the gaps, so both variants take the same height.
-  withAction: { marginTop: -7, marginBottom: -11 },
+  header: { marginTop: spacing.xs },
+  // The link's touch target overlaps the gaps, so that it adds no height to the header.
+  link: { marginVertical: -11 },
   title: { flex: 1 },
 });

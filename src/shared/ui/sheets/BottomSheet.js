@@ -1,13 +1,16 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { createStyleHook, radius, spacing } from '../../theme';
+import { FixedAreaFontScale, FullFontScale } from '../../theme/fontScale';
 import { useAnimation } from '../../theme/motion';
 import { Text } from '../display/Text';
 import { useWindowInsets } from '../layout/insets';
 import { SheetSnackbar } from '../states/Snackbar';
+import { SheetShownContext } from './useSheetAutoFocus';
 import { ParentSheetIdContext, useSheetPresentation } from './useSheetPresentation';
 
 const DISMISS_DISTANCE = 80;
@@ -18,6 +21,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
   const styles = useStyles();
   const { top, bottom } = useWindowInsets();
   const { id, isVisible } = useSheetPresentation(onClose);
+  const [isShown, setIsShown] = useState(false);
   const slideInAnimation = useAnimation('slideIn');
   const dragDistance = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragDistance.get() }] }));
@@ -36,6 +40,7 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={() => onClose()}>
@@ -51,17 +56,23 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
               <GestureDetector gesture={dragGesture}>
                 <View collapsable={false} style={styles.header}>
                   <View style={styles.handle} />
-                  <Text role="heading" variant="header">
-                    {title}
-                  </Text>
-                  {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}
+                  <FixedAreaFontScale>
+                    <Text role="heading" variant="header">
+                      {title}
+                    </Text>
+                    {Boolean(subtitle) && <Text color="textSecondary">{subtitle}</Text>}
+                  </FixedAreaFontScale>
                 </View>
               </GestureDetector>
               <ScrollView
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
               >
-                <ParentSheetIdContext value={id}>{children}</ParentSheetIdContext>
+                <ParentSheetIdContext value={id}>
+                  <SheetShownContext value={isShown}>
+                    <FullFontScale>{children}</FullFontScale>
+                  </SheetShownContext>
+                </ParentSheetIdContext>
               </ScrollView>
             </Animated.View>
           </Animated.View>

@@ -8,6 +8,7 @@ import { useCurrentMember } from '../../state/session';
 import { useMountedSheets } from '../../state/sheets';
 import { snackbarDismissed } from '../../state/snackbar';
 import { createStyleHook, radius, spacing } from '../../theme';
+import { FixedAreaFontScale } from '../../theme/fontScale';
 import { useAnimation } from '../../theme/motion';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -22,9 +23,11 @@ function SnackbarMessage({ snackbar: { message, isError }, style }) {
   return (
     <Animated.View role="status" style={[styles.snackbar, style]}>
       <Icon name={isError ? 'alert-circle' : 'check-circle'} color="background" />
-      <Text variant="bodyStrong" color="background" style={styles.message}>
-        {message}
-      </Text>
+      <FixedAreaFontScale>
+        <Text variant="bodyStrong" color="background" style={styles.message}>
+          {message}
+        </Text>
+      </FixedAreaFontScale>
     </Animated.View>
   );
 }
