@@ -132,11 +132,13 @@ describe('MemberImportScreen', () => {
     previewRows: [{ line: 2, name: 'Inês', email: 'ines@example.com', isNew: true }],
   };
 
-  async function pickFile(response, sizeBytes = 80) {
+  const CSV_FILE = { name: 'members.csv', sizeBytes: 80, formPart: '' };
+
+  async function pickFile(response, fileValues) {
     const view = await renderScreen(MemberImportScreen, {
       responses: { [IMPORT_ROUTE]: response },
     });
-    view.services.files.pickDocument.mockResolvedValue({ name: 'a.csv', sizeBytes, formPart: '' });
+    view.services.files.pickDocument.mockResolvedValue({ ...CSV_FILE, ...fileValues });
     await pressControl('Choose a CSV file');
     return view;
   }
@@ -161,10 +163,32 @@ describe('MemberImportScreen', () => {
     expect(screen.getByText('Name: This is required.')).toBeVisible();
   });
 
-  it('does not upload a file that cannot be read', async () => {
-    const { server } = await pickFile(PREVIEW, 0);
+  it('retries a failed preview with the picked file', async () => {
+    const { server, services } = await pickFile(refuseWith(503));
+    server.setResponse(IMPORT_ROUTE, PREVIEW);
 
-    expect(screen.getByText('This file is empty or cannot be read.')).toBeVisible();
+    await pressControl('Try again');
+
+    expect(screen.getByText('1 new member')).toBeVisible();
+    expect(services.files.pickDocument).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    [{ sizeBytes: 0 }, 'This file is empty or could not be read. Choose another.'],
+    [{ name: 'members.xlsx' }, 'members.xlsx cannot be sent. Accepted types: CSV.'],
+  ])('refuses a file with %j before the upload', async (fileValues, expectedMessage) => {
+    const { server } = await pickFile(PREVIEW, fileValues);
+
+    expect(screen.getByText(expectedMessage)).toBeVisible();
     expect(server.getRequests(IMPORT_ROUTE)).toEqual([]);
+  });
+
+  it('cannot import after a previewed file is changed for a refused one', async () => {
+    const { services } = await pickFile(PREVIEW);
+    services.files.pickDocument.mockResolvedValue({ ...CSV_FILE, sizeBytes: 0 });
+
+    await pressControl('Change');
+
+    expect(screen.queryByText('Import 1 member')).toBeNull();
   });
 });

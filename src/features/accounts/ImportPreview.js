@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '../../shared/api/apiError';
-import { joinDetails } from '../../shared/format';
+import { joinDetails, joinLines } from '../../shared/format';
 import { InlineBanner, ListRow, RowGroup, SectionHeader, SwitchRow, Text } from '../../shared/ui';
 
 function OmittedRowCount({ count }) {
@@ -72,7 +72,7 @@ export function ImportPreview({ result, shouldInvite, onShouldInviteChange }) {
           <ListRow
             key={row.line}
             title={row.name}
-            subtitle={`${row.email}\n${joinDetails(row.phone, row.company)}`.trim()}
+            subtitle={joinLines(row.email, joinDetails(row.phone, row.company))}
             badge={!row.isNew && { label: t('accounts.import.skipped') }}
           />
         ))}

@@ -18,12 +18,13 @@ import { useGetOfficeQuery } from '../office/api';
 import { useCreatePrintJobMutation } from './api';
 import { PrintOptions } from './PrintOptions';
 
+const PRINT_FILE_TYPES = ['pdf', 'docx', 'jpg', 'png'];
 const DEFAULT_OPTIONS = { copies: 1, color: false, duplex: false };
 
 export function PrintForm({ memberId }) {
   const { t } = useTranslation();
   const { data: office, isError: isOfficeError, refetch: refetchOffice } = useGetOfficeQuery();
-  const { file, errorMessage, pickFile, clearFile } = useFilePicker();
+  const { file, errorMessage, pickFile, clearFile } = useFilePicker(PRINT_FILE_TYPES);
   const [options, setOptions] = useState(DEFAULT_OPTIONS);
   const [uploadedFraction, setUploadedFraction] = useState(0);
   const form = useForm({ defaultValues: { note: '' } });

@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ImportInstructions } from '../../features/accounts/ImportInstructions';
 import { ImportErrors, ImportPreview } from '../../features/accounts/ImportPreview';
 import { useMemberImport } from '../../features/accounts/useMemberImport';
+import { FileRow } from '../../features/files/FileRow';
 import {
   ActionBar,
+  InlineBanner,
   LinkButton,
-  ListRow,
   RowGroup,
   Screen,
   ScrollBody,
@@ -17,10 +18,11 @@ import {
 export function MemberImportScreen({ navigation }) {
   const { t } = useTranslation();
   const [shouldInvite, setShouldInvite] = useState(true);
-  const { file, preview, confirmation, pickFile, previewFile, confirmImport } = useMemberImport({
+  const { picker, preview, confirmation, retryPreview, confirmImport } = useMemberImport({
     onImported: () => navigation.popTo('AdminMembers'),
   });
-  const newMemberCount = preview.isSuccess ? preview.data.newMemberCount : 0;
+  const { file, errorMessage, pickFile } = picker;
+  const newMemberCount = file && preview.isSuccess ? preview.data.newMemberCount : 0;
 
   return (
     <Screen
@@ -38,39 +40,41 @@ export function MemberImportScreen({ navigation }) {
               write={preview}
               icon="file-upload-outline"
               label={t('accounts.import.pick')}
-              onPress={preview.error?.isRetryable ? previewFile : pickFile}
+              onPress={preview.error?.isRetryable ? retryPreview : pickFile}
             />
           )}
         </ActionBar>
       }
     >
       <ScrollBody>
+        {errorMessage && <InlineBanner tone="red" title={errorMessage} />}
         {file ? (
-          <RowGroup>
-            <ListRow
-              icon="file-delimited-outline"
-              tone="purple"
-              title={file.name}
-              trailing={
-                <LinkButton
-                  label={t('common.change')}
-                  disabled={preview.isPending || confirmation.isPending}
-                  onPress={pickFile}
-                />
-              }
-            />
-          </RowGroup>
+          <>
+            <RowGroup>
+              <FileRow
+                fileType="csv"
+                title={file.name}
+                trailing={
+                  <LinkButton
+                    label={t('common.change')}
+                    disabled={preview.isPending || confirmation.isPending}
+                    onPress={pickFile}
+                  />
+                }
+              />
+            </RowGroup>
+            {preview.isPending && <Skeleton />}
+            {preview.error && <ImportErrors error={preview.error} />}
+            {preview.isSuccess && (
+              <ImportPreview
+                result={preview.data}
+                shouldInvite={shouldInvite}
+                onShouldInviteChange={setShouldInvite}
+              />
+            )}
+          </>
         ) : (
           <ImportInstructions />
-        )}
-        {preview.isPending && <Skeleton />}
-        {preview.error && <ImportErrors error={preview.error} />}
-        {preview.isSuccess && (
-          <ImportPreview
-            result={preview.data}
-            shouldInvite={shouldInvite}
-            onShouldInviteChange={setShouldInvite}
-          />
         )}
       </ScrollBody>
     </Screen>

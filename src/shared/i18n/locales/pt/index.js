@@ -6,6 +6,7 @@ export { default as charges } from './charges.json';
 export { default as checkins } from './checkins.json';
 export { default as common } from './common.json';
 export { default as daySchedule } from './daySchedule.json';
+export { default as files } from './files.json';
 export { default as home } from './home.json';
 export { default as invoices } from './invoices.json';
 export { default as items } from './items.json';
