@@ -27,6 +27,14 @@ test('a member is still signed in after a restart without the server', async ({
   await expect(getVisibleText(page, 'Revisão de contrato')).toBeVisible();
 });
 
+test('a link that is opened while signed out opens after the sign-in', async ({ openApp }) => {
+  const page = await openApp(null, '/bookings');
+
+  await submitSignIn(page, ACCOUNTS.member);
+
+  await expect(page.getByRole('heading', { name: 'My bookings' })).toBeVisible();
+});
+
 test('an expired sign-in returns to Sign-in with a message', async ({ openApp, server }) => {
   const beforeLoad = () => server.setClock('2027-06-01T09:00:00-03:00');
 

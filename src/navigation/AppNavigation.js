@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useCurrentMember } from '../shared/state/session';
 import { useTheme } from '../shared/theme';
 import { createTabNavigator } from './createTabNavigator';
+import { buildLinking } from './linking';
+import { createPendingLink } from './pendingLink';
 import { SIGNED_OUT } from './roles';
-import { buildLinking, selectRoutes } from './routeTable';
+import { selectRoutes } from './routeTable';
 import { SessionEffects, SignedOutEffects } from './SessionEffects';
 
 const Stack = createNativeStackNavigator();
@@ -26,7 +28,8 @@ export function AppNavigation({ onReady }) {
   const { colors, dark } = useTheme();
   const member = useCurrentMember();
   const role = member?.role ?? SIGNED_OUT;
-  const linking = useMemo(() => buildLinking(role), [role]);
+  const [pendingLink] = useState(createPendingLink);
+  const linking = useMemo(() => buildLinking(role, pendingLink), [role, pendingLink]);
   const theme = { ...DefaultTheme, dark, colors: { ...DefaultTheme.colors, ...colors } };
   return (
     <NavigationContainer linking={linking} theme={theme} onReady={onReady}>
@@ -38,7 +41,7 @@ export function AppNavigation({ onReady }) {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      {member ? <SessionEffects /> : <SignedOutEffects />}
+      {member ? <SessionEffects pendingLink={pendingLink} /> : <SignedOutEffects />}
     </NavigationContainer>
   );
 }

@@ -12,16 +12,16 @@ import {
 import { PushPermissionSheet } from '../features/push/PushPermissionSheet';
 import { useReservationPages } from '../features/reservations/api';
 import { useIsStaff } from '../shared/state/session';
-import { usePushNavigation } from './usePushNavigation';
+import { useLinkNavigation } from './useLinkNavigation';
 
 /** Runs for as long as someone is signed in. */
-export function SessionEffects() {
+export function SessionEffects({ pendingLink }) {
   useGetOfficeQuery();
   useGetProfileQuery();
   useLanguageSync();
   useLiveUpdates();
   usePushRegistration();
-  usePushNavigation();
+  useLinkNavigation(pendingLink);
   useRefetchOnPush();
   useAppIconBadge(useUnreadCount());
   // Keeps My bookings readable offline, even if it was never opened.

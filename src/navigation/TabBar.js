@@ -57,6 +57,13 @@ function TabButton({
 export function TabBar({ state, descriptors, navigation }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
+
+  function selectTab(route) {
+    // On this event, useScrollToTop scrolls the tab that is already active.
+    navigation.emit({ type: 'tabPress', target: route.key });
+    navigation.navigate(route.name);
+  }
+
   return (
     <View {...TAB_LIST_PROPS} style={[styles.bar, { paddingBottom: bottom }]}>
       {state.routes.map((route, index) => (
@@ -64,7 +71,7 @@ export function TabBar({ state, descriptors, navigation }) {
           key={route.key}
           {...descriptors[route.key].options}
           isActive={index === state.index}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => selectTab(route)}
         />
       ))}
     </View>

@@ -1,22 +1,26 @@
-import { act, render, screen } from '@testing-library/react-native';
-import { AppProviders } from '../../src/bootstrap/AppProviders';
-import { createStore } from '../../src/bootstrap/createStore';
+import { act, screen } from '@testing-library/react-native';
 import { signOut } from '../../src/features/auth/session';
 import { NotificationsOffBanner } from '../../src/features/push/NotificationsOffBanner';
 import { AppNavigation } from '../../src/navigation/AppNavigation';
-import { SessionEffects } from '../../src/navigation/SessionEffects';
 import { api } from '../../src/shared/api';
 import { networkChanged } from '../../src/shared/state/network';
-import { buildMember } from '../factories/account';
-import { getControl, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
-import { createMockPushService, createMockServer, createMockServices } from '../support/services';
+import {
+  dispatchAction,
+  getControl,
+  pressControl,
+  renderScreen,
+  renderWithProviders,
+  settleRequests,
+} from '../support/renderScreen';
+import { createMockPushService } from '../support/services';
 
 const TOKEN_ROUTE = 'POST /me/push-token';
 const PROMPT_TITLE = 'Know when someone arrives';
 
-async function renderWithPush(Component, pushOptions) {
+async function renderApp({ launchLink, ...pushOptions } = {}) {
   const push = createMockPushService(pushOptions);
-  const view = await renderScreen(Component, {
+  push.onOpen.mockImplementationOnce((handler) => handler({ link: launchLink }));
+  const view = await renderWithProviders(<AppNavigation />, {
     services: { push },
     responses: { [TOKEN_ROUTE]: {}, 'GET /me/unread': { alerts: 2, notices: 1 } },
   });
@@ -24,22 +28,9 @@ async function renderWithPush(Component, pushOptions) {
   return { ...view, push, getSentTokens };
 }
 
-async function renderApp({ launchLink } = {}) {
-  const services = createMockServices({ server: createMockServer({}), member: buildMember() });
-  services.push.onOpen.mockImplementationOnce((handler) => handler({ link: launchLink }));
-  const store = await createStore(services);
-  render(
-    <AppProviders store={store} services={services}>
-      <AppNavigation />
-    </AppProviders>,
-  );
-  await settleRequests();
-  return { push: services.push, store };
-}
-
-async function dispatchAction(store, action) {
-  await act(async () => store.dispatch(action));
-  await settleRequests();
+function renderBanner(permission) {
+  const push = createMockPushService({ permission });
+  return renderScreen(NotificationsOffBanner, { services: { push } });
 }
 
 async function emitEvent(subscribe, value) {
@@ -49,7 +40,7 @@ async function emitEvent(subscribe, value) {
 
 describe('the permission prompt', () => {
   it('gives the reason before the system asks', async () => {
-    const { push } = await renderWithPush(SessionEffects, { permission: 'undetermined' });
+    const { push } = await renderApp({ permission: 'undetermined' });
 
     expect(screen.getByText(PROMPT_TITLE)).toBeVisible();
     expect(push.register).not.toHaveBeenCalled();
@@ -60,7 +51,7 @@ describe('the permission prompt', () => {
     ['Turn on notifications', 'denied', []],
     ['Not now', 'granted', []],
   ])('closes after "%s" with answer=%s and sends %j', async (label, answer, expectedTokens) => {
-    const view = await renderWithPush(SessionEffects, { permission: 'undetermined', answer });
+    const view = await renderApp({ permission: 'undetermined', answer });
 
     await pressControl(label);
 
@@ -69,7 +60,7 @@ describe('the permission prompt', () => {
   });
 
   it.each(['granted', 'denied'])('does not appear when permission is %s', async (permission) => {
-    await renderWithPush(SessionEffects, { permission });
+    await renderApp({ permission });
 
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
   });
@@ -77,7 +68,7 @@ describe('the permission prompt', () => {
 
 describe('NotificationsOffBanner', () => {
   it("opens the phone's settings when permission is denied", async () => {
-    const { services } = await renderWithPush(NotificationsOffBanner, { permission: 'denied' });
+    const { services } = await renderBanner('denied');
 
     await pressControl('Settings');
 
@@ -85,7 +76,7 @@ describe('NotificationsOffBanner', () => {
   });
 
   it('asks for permission while the app still can', async () => {
-    await renderWithPush(NotificationsOffBanner, { permission: 'undetermined' });
+    await renderBanner('undetermined');
 
     await pressControl('Turn on');
 
@@ -93,9 +84,9 @@ describe('NotificationsOffBanner', () => {
   });
 
   it('disappears on return from the settings with permission granted', async () => {
-    const { push, store } = await renderWithPush(NotificationsOffBanner, { permission: 'denied' });
+    const { services, store } = await renderBanner('denied');
     await dispatchAction(store, api.internalActions.onFocusLost());
-    push.getPermission.mockResolvedValue('granted');
+    services.push.getPermission.mockResolvedValue('granted');
 
     await dispatchAction(store, api.internalActions.onFocus());
 
@@ -105,7 +96,7 @@ describe('NotificationsOffBanner', () => {
 
 describe('a signed-in app', () => {
   it('sends a token again only when it has changed', async () => {
-    const { push, getSentTokens } = await renderWithPush(SessionEffects);
+    const { push, getSentTokens } = await renderApp();
 
     await emitEvent(push.onTokenChange, 'device-token');
     await emitEvent(push.onTokenChange, 'rotated-token');
@@ -114,7 +105,7 @@ describe('a signed-in app', () => {
   });
 
   it('sets the app icon badge to the unread count after a push', async () => {
-    const { push, server } = await renderWithPush(SessionEffects);
+    const { push, server } = await renderApp();
     server.setResponse('GET /me/unread', { alerts: 3, notices: 1 });
 
     await emitEvent(push.onReceive, { title: 'Call', body: '' });

@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { act, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, ScrollView, StyleSheet, TextInput } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { snackbarShown } from '../../src/shared/state/snackbar';
-import { BottomSheet, Button, WithoutBottomInset } from '../../src/shared/ui';
+import { BottomSheet, Button, SearchField, WithoutBottomInset } from '../../src/shared/ui';
 import { pressControl, renderScreen } from '../support/renderScreen';
+import { advanceTime } from '../support/time';
 
 function SheetButton({ title, children }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -76,4 +77,28 @@ it('a sheet opened above a tab bar clears the home indicator', async () => {
 
   const { contentContainerStyle } = screen.UNSAFE_getByType(ScrollView).props;
   expect(StyleSheet.flatten(contentContainerStyle).paddingBottom).toBeGreaterThan(insets.bottom);
+});
+
+describe('an autoFocus field in a sheet', () => {
+  beforeEach(async () => {
+    TextInput.prototype.focus.mockClear();
+    await renderScreen(() => (
+      <SheetButton title="first">
+        <SearchField autoFocus label="Search" value="" />
+      </SheetButton>
+    ));
+    await pressControl('Open first');
+  });
+
+  it('is not focused before the Modal is shown', () => {
+    expect(screen.getByLabelText('Search')).toHaveProp('autoFocus', false);
+    expect(TextInput.prototype.focus).not.toHaveBeenCalled();
+  });
+
+  it('is focused after the Modal is shown', async () => {
+    fireEvent(screen.UNSAFE_getByType(Modal), 'show');
+    await advanceTime(1000);
+
+    expect(TextInput.prototype.focus).toHaveBeenCalledTimes(1);
+  });
 });

@@ -29,17 +29,19 @@ export async function pressControl(name, role) {
   await settleRequests();
 }
 
+export async function dispatchAction(store, action) {
+  await act(async () => store.dispatch(action));
+  await settleRequests();
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settleRequests();
 }
 
-/**
- * Renders one screen with the real store and HTTP client, against `responses` (see
- * createMockServer). `getNavigations()` lists the { name, params } that it navigated to.
- */
-export async function renderScreen(Screen, options = {}) {
-  const { member = buildMember(), params, responses } = options;
+/** Renders `element` with the real store and HTTP client, against `responses` (see createMockServer). */
+export async function renderWithProviders(element, options = {}) {
+  const { member = buildMember(), responses } = options;
   const server = createMockServer({
     'GET /office': buildOffice(),
     'GET /me': member,
@@ -47,14 +49,9 @@ export async function renderScreen(Screen, options = {}) {
   });
   const services = { ...createMockServices({ server, member }), ...options.services };
   const store = await createStore(services);
-  const actions = [];
   render(
     <AppProviders store={store} services={services}>
-      <NavigationContainer onUnhandledAction={(action) => actions.push(action)}>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
-        </Stack.Navigator>
-      </NavigationContainer>
+      {element}
     </AppProviders>,
   );
   await settleRequests();
@@ -62,11 +59,22 @@ export async function renderScreen(Screen, options = {}) {
     server,
     services,
     store,
-    getNavigations: () =>
-      actions.map(({ type, payload }) => ({
-        name: payload?.name ?? type,
-        params: payload?.params,
-      })),
     goOffline: () => act(async () => store.dispatch(networkChanged(false))),
   };
+}
+
+/** Renders one screen. `getNavigations()` lists the { name, params } that it navigated to. */
+export async function renderScreen(Screen, { params, ...options } = {}) {
+  const actions = [];
+  const view = await renderWithProviders(
+    <NavigationContainer onUnhandledAction={(action) => actions.push(action)}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ScreenUnderTest" component={Screen} initialParams={params} />
+      </Stack.Navigator>
+    </NavigationContainer>,
+    options,
+  );
+  const getNavigations = () =>
+    actions.map(({ type, payload }) => ({ name: payload?.name ?? type, params: payload?.params }));
+  return { ...view, getNavigations };
 }

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { MemberPicker } from '../members/MemberPicker';
+import { MemberPicker } from './MemberPicker';
 
 /** A required MemberPicker for the form value `member`. */
 export function MemberField({ control, label, requiredMessage }) {

@@ -1,4 +1,4 @@
-import { formatCents, formatShortDate, joinDetails } from '../../shared/format';
+import { formatCents, formatShortDate, joinDetails, joinLines } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 import { ClosedDatesFields } from './ClosedDatesFields';
 import { formatOpeningWeek, formatTimeZone } from './officeLabels';
@@ -27,10 +27,7 @@ function summarizePrices(office) {
 }
 
 function summarizeContact({ receptionPhone, helpUrl, privacyUrl }) {
-  return [receptionPhone, helpUrl, privacyUrl]
-    .filter(Boolean)
-    .map((text) => text.replace(/^https?:\/\//, ''))
-    .join('\n');
+  return joinLines(receptionPhone, helpUrl, privacyUrl).replace(/^https?:\/\//gm, '');
 }
 
 /** Each section is one row of the settings screen, and one form of `fieldNames`. */
@@ -42,7 +39,7 @@ export const SETTINGS_SECTIONS = [
     fieldNames: ['name', 'city', 'timeZone'],
     Fields: DetailsFields,
     buildSummary: ({ name, city, timeZone }) =>
-      `${joinDetails(name, city)}\n${formatTimeZone(timeZone)}`,
+      joinLines(joinDetails(name, city), formatTimeZone(timeZone)),
   },
   {
     name: 'hours',

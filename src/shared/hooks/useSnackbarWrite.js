@@ -1,6 +1,6 @@
 import { getErrorMessage } from '../api/apiError';
-import { useWrite } from '../hooks/useWrite';
 import { useShowSnackbar } from '../state/snackbar';
+import { useWrite } from './useWrite';
 
 /** A `useWrite` that reports failure in the snackbar, for a control that has no WriteFeedback. */
 export function useSnackbarWrite(mutation, options) {

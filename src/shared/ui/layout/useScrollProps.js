@@ -1,13 +1,16 @@
-import { useState } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
 
-/** Returns the props that every scrolling body shares: padding and pull to refresh. */
+/** Returns the props that every scrolling body shares: padding, pull to refresh and scroll to top. */
 export function useScrollProps(query) {
   const { colors } = useTheme();
   const { bottom } = useSafeAreaInsets();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const ref = useRef(null);
+  useScrollToTop(ref);
 
   async function refreshQuery() {
     setIsRefreshing(true);
@@ -16,6 +19,7 @@ export function useScrollProps(query) {
   }
 
   return {
+    ref,
     contentContainerStyle: {
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
