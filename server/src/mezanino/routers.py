@@ -27,7 +27,6 @@ from mezanino.printing.router import router as printing_router
 from mezanino.privacy.router import router as privacy_router
 from mezanino.reports.router import router as reports_router
 from mezanino.reservations.blocks.router import router as reservations_blocks_router
-from mezanino.reservations.day_schedule.router import router as reservations_day_schedule_router
 from mezanino.reservations.router import router as reservations_router
 from mezanino.reservations.series.router import router as reservations_series_router
 from mezanino.reservations.waitlist.router import router as reservations_waitlist_router
@@ -40,7 +39,6 @@ ROUTERS = (
     home_router,
     reservations_router,
     reservations_blocks_router,
-    reservations_day_schedule_router,
     reservations_series_router,
     reservations_waitlist_router,
     checkins_router,

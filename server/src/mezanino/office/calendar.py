@@ -17,6 +17,9 @@ class Interval(NamedTuple):
     def duration_minutes(self) -> int:
         return (self.end - self.start) // timedelta(minutes=1)
 
+    def contains(self, other: "Interval") -> bool:
+        return self.start <= other.start and other.end <= self.end
+
 
 def convert_to_office_time(office: OfficeSettings, timestamp: datetime) -> datetime:
     return timestamp.astimezone(ZoneInfo(office.time_zone))

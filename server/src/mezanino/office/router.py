@@ -6,12 +6,12 @@ from mezanino.core.pagination import Page
 from mezanino.office import service
 from mezanino.office.context import ContextDep
 from mezanino.office.schemas import (
-    AffectedReservationRead,
     OfficeRead,
     OfficeUpdate,
+    ScheduleEntryRead,
     UpdatedOfficeRead,
 )
-from mezanino.reservations.office_impact import list_reservations_outside_opening_hours
+from mezanino.reservations.room_schedule import list_reservations_outside_opening_hours
 
 router = APIRouter(prefix="/office", tags=["office"])
 
@@ -38,6 +38,6 @@ async def update_office(
 @router.get("/affected-reservations")
 async def list_affected_reservations(
     context: ContextDep, _actor: AdminDep
-) -> Page[AffectedReservationRead]:
+) -> Page[ScheduleEntryRead]:
     """List, in one page, the upcoming reservations that are outside opening hours."""
     return Page(items=await list_reservations_outside_opening_hours(context), next_cursor=None)

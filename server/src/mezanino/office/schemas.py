@@ -153,8 +153,8 @@ class OfficeRead(ResponseModel):
     now: OfficeTimestamp
 
 
-class AffectedReservationRead(ResponseModel):
-    """An upcoming reservation that conflicts with the opening hours or a room deletion."""
+class ScheduleEntryRead(ResponseModel):
+    """A reservation as staff list it: who has which room, and when."""
 
     id: UUID
     member_id: UUID
@@ -165,4 +165,4 @@ class AffectedReservationRead(ResponseModel):
 
 
 class UpdatedOfficeRead(OfficeRead):
-    affected_reservations: list[AffectedReservationRead]
+    affected_reservations: list[ScheduleEntryRead]

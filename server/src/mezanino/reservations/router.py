@@ -3,13 +3,15 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from mezanino.auth.dependencies import ActorDep, IdempotencyDep
+from mezanino.auth.dependencies import ActorDep, IdempotencyDep, StaffDep
 from mezanino.core.pagination import Page
 from mezanino.office.context import ContextDep
-from mezanino.reservations import availability, cancellation, queries, service
+from mezanino.office.schemas import ScheduleEntryRead
+from mezanino.reservations import availability, cancellation, queries, room_schedule, service
 from mezanino.reservations.schemas import (
     AvailabilityQuery,
     AvailabilityRead,
+    DayScheduleQuery,
     QuoteQuery,
     QuoteRead,
     ReservationCreate,
@@ -29,6 +31,14 @@ async def get_availability(
     return await availability.get_availability(
         context, member_id=actor.resolve_member_id(query.member_id), day=query.date or context.today
     )
+
+
+@router.get("/day-schedule")
+async def list_day_schedule(
+    query: Annotated[DayScheduleQuery, Query()], context: ContextDep, _actor: StaffDep
+) -> Page[ScheduleEntryRead]:
+    day = query.date or context.today
+    return await room_schedule.list_day_schedule(context, day=day, query=query)
 
 
 @router.get("/reservations", response_model=Page[ReservationRead | TakenSlotRead])

@@ -22,7 +22,7 @@ def validate_steps(office: OfficeSettings, interval: Interval) -> None:
 
 def validate_interval(office: OfficeSettings, interval: Interval, *, now: datetime) -> None:
     """Raise unless `interval` is on the step grid, of a valid length, future, and in open hours."""
-    start, end = (convert_to_office_time(office, timestamp) for timestamp in interval)
+    start = convert_to_office_time(office, interval.start)
     validate_steps(office, interval)
     if interval.duration_minutes < STEP_MINUTES:
         raise errors.DurationTooShortError(duration_minutes=interval.duration_minutes)
@@ -35,7 +35,7 @@ def validate_interval(office: OfficeSettings, interval: Interval, *, now: dateti
     opening = get_opening_interval(office, start.date())
     if opening is None:
         raise errors.OfficeClosedError(day=start.date())
-    if start < opening.start or end > opening.end:
+    if not opening.contains(interval):
         raise errors.OutsideOpeningHoursError(
             opens_at=convert_to_office_time(office, opening.start),
             closes_at=convert_to_office_time(office, opening.end),

@@ -5,6 +5,7 @@ from uuid import UUID
 from typing_extensions import TypedDict
 
 from mezanino.core.fields import CalendarDate, Cents, ShortText, Timestamp
+from mezanino.core.pagination import PageQuery
 from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel, UpdateModel
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.reservations.models import ReservationState
@@ -20,6 +21,10 @@ class Period(StrEnum):
 class ReservationQuery(MemberPageQuery):
     period: Period | None = None
     room_id: UUID | None = None
+    date: CalendarDate | None = None
+
+
+class DayScheduleQuery(PageQuery):
     date: CalendarDate | None = None
 
 

@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
 from mezanino.core.pagination import Page, PageQuery
 from mezanino.office.context import ContextDep
-from mezanino.office.schemas import AffectedReservationRead
-from mezanino.reservations.office_impact import get_room_usage, list_upcoming_room_reservations
+from mezanino.office.schemas import ScheduleEntryRead
+from mezanino.reservations.room_schedule import get_room_usage, list_upcoming_room_reservations
 from mezanino.rooms import service
 from mezanino.rooms.schemas import DeletedRoomRead, RoomCreate, RoomQuery, RoomRead, RoomUpdate
 
@@ -37,7 +37,7 @@ async def get_room(id: UUID, context: ContextDep, _actor: ActorDep) -> RoomRead:
 @router.get("/{id}/reservations")
 async def list_room_reservations(
     id: UUID, query: Annotated[PageQuery, Query()], context: ContextDep, _actor: AdminDep
-) -> Page[AffectedReservationRead]:
+) -> Page[ScheduleEntryRead]:
     """List the room's upcoming reservations, which prevent its deletion."""
     room = await service.get_room(context, room_id=id)
     return await list_upcoming_room_reservations(context, room_id=room.id, query=query)
