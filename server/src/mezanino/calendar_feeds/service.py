@@ -23,7 +23,6 @@ async def get_feed_link(context: ServiceContext, *, member_id: UUID) -> Calendar
     token = await context.db_session.scalar(
         select(CalendarFeed.token).where(CalendarFeed.member_id == member_id)
     )
-    # The token is a query parameter because request logs record the path.
     url = token and context.settings.build_public_url(f"{FEED_PATH}?token={token}")
     return CalendarFeedRead(url=url)
 

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from mezanino.checkins.models import CheckInSession
-from mezanino.checkins.service import close_session, lock_open_session
+from mezanino.checkins.service import close_overdue_session
 from mezanino.core.jobs import Job
 from mezanino.core.runtime import Runtime
 from mezanino.office.context import open_context
@@ -18,10 +18,7 @@ async def auto_close_check_in_sessions(runtime: Runtime) -> None:
         member_ids = (await context.db_session.scalars(statement)).all()
     for member_id in member_ids:
         async with open_context(runtime) as context:
-            # The member may have checked out, or in again, since the first query.
-            session = await lock_open_session(context, member_id=member_id)
-            if session and session.auto_close_at <= context.now:
-                await close_session(context, session)
+            await close_overdue_session(context, member_id=member_id)
 
 
 JOBS = (Job(auto_close_check_in_sessions, timedelta(minutes=1)),)

@@ -13,7 +13,7 @@ from mezanino.checkins.service import set_session_end
 from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_owner
 from mezanino.office.calendar import convert_to_office_time
 from mezanino.office.context import ServiceContext
 from mezanino.packages.usage import release_minutes
@@ -27,11 +27,9 @@ async def get_session(context: ServiceContext, *, session_id: UUID) -> CheckInSe
 
 
 async def lock_session(context: ServiceContext, *, session_id: UUID) -> CheckInSession:
-    """Lock the session's member, and read the session again under that lock."""
-    session = await get_session(context, session_id=session_id)
-    await lock_member(context, member_id=session.member_id)
-    await context.db_session.refresh(session)
-    return session
+    """Return a session as read under its member's lock."""
+    await lock_owner(context, CheckInSession, record_id=session_id)
+    return await get_session(context, session_id=session_id)
 
 
 def require_auto_closed(session: CheckInSession) -> None:

@@ -91,6 +91,16 @@ async def close_session(context: ServiceContext, session: CheckInSession) -> Non
     publish_event(context.db_session, Topic.SESSIONS, member_id=session.member_id)
 
 
+async def close_overdue_session(context: ServiceContext, *, member_id: UUID) -> None:
+    """Close the member's session if it is past `auto_close_at`.
+
+    Call it before a change to their packages, so that a late job alters no session's cost.
+    """
+    session = await lock_open_session(context, member_id=member_id)
+    if session and session.auto_close_at <= context.now:
+        await close_session(context, session)
+
+
 async def check_in_member(
     context: ServiceContext, *, actor: Actor, member_id: UUID
 ) -> CheckInSession:

@@ -16,7 +16,7 @@ from mezanino.reservations.models import IS_ACTIVE, Reservation
 
 
 async def record_due_charges(bearer: BearerDep, runtime: RuntimeDep) -> None:
-    """Run the jobs that write charges, so that a late job alters no invoice or package.
+    """Run the jobs that write charges, so that a late job alters no invoice or deletion.
 
     It runs before the request's transaction opens and so checks the role itself: requests that
     hold one connection while they wait for a second would exhaust the pool.

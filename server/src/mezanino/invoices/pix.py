@@ -2,6 +2,7 @@
 
 from binascii import crc_hqx
 
+from mezanino.core.money import convert_cents_to_reais
 from mezanino.core.search import strip_accents
 
 MAX_NAME_LENGTH = 25
@@ -28,13 +29,12 @@ def build_pix_code(
     *, key: str, merchant_name: str, merchant_city: str, amount_cents: int, transaction_id: str
 ) -> str:
     """`transaction_id` is 1 to 25 ASCII letters and digits."""
-    reais, cents = divmod(amount_cents, 100)
     fields = {
         "00": "01",  # payload format
         "26": encode_field("00", "br.gov.bcb.pix") + encode_field("01", key),
         "52": "0000",  # no merchant category
         "53": "986",  # ISO 4217 code of BRL
-        "54": f"{reais}.{cents:02}",
+        "54": str(convert_cents_to_reais(amount_cents)),
         "58": "BR",
         "59": truncate_to_ascii(merchant_name, MAX_NAME_LENGTH),
         "60": truncate_to_ascii(merchant_city, MAX_CITY_LENGTH),

@@ -2,14 +2,12 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
-
 from mezanino.audit.service import AuditAction
 from mezanino.charges.models import ChargeKind
 from mezanino.core.errors import NotFoundError
 from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member
+from mezanino.members.service import lock_owner
 from mezanino.office.context import ServiceContext
 from mezanino.packages.errors import PackageUsedError, TotalBelowUsedError
 from mezanino.packages.models import HourPackage
@@ -33,10 +31,8 @@ PACKAGE_DELETED = AuditAction(
 
 
 async def lock_package(context: ServiceContext, *, package_id: UUID) -> HourPackage:
-    """Lock the package's member, then read the package, which may be deleted in between."""
-    statement = select(HourPackage.member_id).where(HourPackage.id == package_id)
-    if member_id := await context.db_session.scalar(statement):
-        await lock_member(context, member_id=member_id)
+    """Return a package as read under its member's lock, which the changes below require."""
+    await lock_owner(context, HourPackage, record_id=package_id)
     package = await context.db_session.get(HourPackage, package_id)
     if package is None:
         raise NotFoundError(package_id=package_id)
@@ -49,27 +45,22 @@ def adjust_price(context: ServiceContext, package: HourPackage, *, amount_cents:
         charge_package(context, package, kind=kind, amount_cents=amount_cents)
 
 
-async def update_package(
-    context: ServiceContext, *, actor: Actor, package_id: UUID, update: PackageUpdate
-) -> HourPackage:
-    package = await lock_package(context, package_id=package_id)
+def update_package(
+    context: ServiceContext, package: HourPackage, *, actor: Actor, update: PackageUpdate
+) -> None:
     if update.total_minutes and update.total_minutes < package.used_minutes:
         raise TotalBelowUsedError(
             total_minutes=update.total_minutes, used_minutes=package.used_minutes
         )
     previous = build_package_read(context, package)
-    apply_changes(package, update.get_changes())
-    if context.db_session.is_modified(package):
+    if apply_changes(package, update.get_changes()):
         adjust_price(context, package, amount_cents=package.price_cents - previous.price_cents)
         record_package_change(context, PACKAGE_CHANGED, package, actor=actor, previous=previous)
-    return package
 
 
-async def delete_package(context: ServiceContext, *, actor: Actor, package_id: UUID) -> HourPackage:
-    package = await lock_package(context, package_id=package_id)
+async def delete_package(context: ServiceContext, package: HourPackage, *, actor: Actor) -> None:
     if package.used_minutes:
-        raise PackageUsedError(package_id=package_id, used_minutes=package.used_minutes)
+        raise PackageUsedError(package_id=package.id, used_minutes=package.used_minutes)
     adjust_price(context, package, amount_cents=-package.price_cents)
     record_package_change(context, PACKAGE_DELETED, package, actor=actor)
     await context.db_session.delete(package)
-    return package

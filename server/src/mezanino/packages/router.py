@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from mezanino.auth.dependencies import ActorDep, AdminDep, IdempotencyDep
 from mezanino.checkins import usage_history
 from mezanino.checkins.schemas import PackageUsageRead, UsageQuery
+from mezanino.checkins.service import close_overdue_session
 from mezanino.core.pagination import Page
-from mezanino.invoices.dependencies import RECORD_DUE_CHARGES
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 from mezanino.packages import amendments, directory, service
@@ -30,10 +30,11 @@ async def list_packages(
     return await service.list_packages(context, member_id=member_id, query=query)
 
 
-@router.post("", status_code=201, dependencies=[RECORD_DUE_CHARGES])
+@router.post("", status_code=201)
 async def create_package(
     body: PackageCreate, context: ContextDep, actor: AdminDep, idempotency: IdempotencyDep
 ) -> PackageRead:
+    await close_overdue_session(context, member_id=body.member_id)
     package = await service.create_package(context, actor=actor, create=body)
     return await idempotency.save_result(service.build_package_read(context, package))
 
@@ -58,15 +59,19 @@ async def get_package(id: UUID, context: ContextDep, actor: ActorDep) -> MemberP
     return await directory.get_package_read(context, actor=actor, package_id=id)
 
 
-@router.patch("/{id}", dependencies=[RECORD_DUE_CHARGES])
+@router.patch("/{id}")
 async def update_package(
     id: UUID, body: PackageUpdate, context: ContextDep, actor: AdminDep
 ) -> PackageRead:
-    package = await amendments.update_package(context, actor=actor, package_id=id, update=body)
+    package = await amendments.lock_package(context, package_id=id)
+    await close_overdue_session(context, member_id=package.member_id)
+    amendments.update_package(context, package, actor=actor, update=body)
     return service.build_package_read(context, package)
 
 
-@router.delete("/{id}", dependencies=[RECORD_DUE_CHARGES])
+@router.delete("/{id}")
 async def delete_package(id: UUID, context: ContextDep, actor: AdminDep) -> PackageRead:
-    package = await amendments.delete_package(context, actor=actor, package_id=id)
+    package = await amendments.lock_package(context, package_id=id)
+    await close_overdue_session(context, member_id=package.member_id)
+    await amendments.delete_package(context, package, actor=actor)
     return service.build_package_read(context, package)
