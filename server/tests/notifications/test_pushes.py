@@ -191,6 +191,32 @@ async def test_long_text_is_truncated_to_the_payload_limit(runtime, member, sent
     assert len(json.dumps(payload, ensure_ascii=False).replace("<", r"\u003c").encode()) <= 4096
 
 
+async def test_push_committed_during_the_batch_delay_is_left_to_that_delivery(
+    runtime, member, sent
+):
+    async with runtime.push_batch_lock:
+        await commit_pushes(runtime, build_push(member))
+    count_before_delivery = len(sent)
+
+    await deliver_pushes(runtime)
+
+    assert (count_before_delivery, len(sent)) == (0, 1)
+
+
+async def test_delivery_in_progress_does_not_delay_a_later_push(runtime, member, fakes):
+    bodies = []
+
+    async def send_with_nested_commit(_token, *, body, **_options):
+        if body == "Slow":
+            await commit_pushes(runtime, build_push(member, text="Later"))
+        bodies.append(body)
+
+    with patch.object(fakes.push_sender, "send", send_with_nested_commit):
+        await commit_pushes(runtime, build_push(member, text="Slow"))
+
+    assert bodies == ["Later", "Slow"]
+
+
 async def test_backlog_is_sent_in_order_of_expiry(runtime, member, sent):
     notices = [build_push(member, text="Notice", time_to_live=timedelta(days=1))] * 150
 

@@ -1,8 +1,9 @@
 """The resources of one process, and the transaction boundary of requests and jobs."""
 
+import asyncio
 from collections.abc import AsyncIterator, Awaitable, Callable
 from contextlib import asynccontextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 import structlog
@@ -22,6 +23,7 @@ class Runtime:
     settings: Settings
     services: Services
     engine: AsyncEngine
+    push_batch_lock: asyncio.Lock = field(default_factory=asyncio.Lock)
 
 
 TransactionCallback = Callable[[Runtime], Awaitable[None]]

@@ -14,6 +14,7 @@ from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 
 # The entries of a batch are sent concurrently. Each e-mail opens its own SMTP connection.
 BATCH_SIZES = {OutboxKind.EMAIL: 20, OutboxKind.PUSH: 100}
+PUSH_BATCH_DELAY_SECONDS = 0.05
 FIRST_RETRY_DELAY = timedelta(seconds=30)
 MAX_BACKOFF_EXPONENT = 5
 DUE_ENTRIES_STATEMENT = (
@@ -105,6 +106,15 @@ async def deliver_emails(runtime: Runtime) -> None:
 
 async def deliver_pushes(runtime: Runtime) -> None:
     await deliver_entries(runtime, OutboxKind.PUSH)
+
+
+async def deliver_pushes_after_delay(runtime: Runtime) -> None:
+    """The transactions that commit within PUSH_BATCH_DELAY_SECONDS share one delivery."""
+    if runtime.push_batch_lock.locked():
+        return
+    async with runtime.push_batch_lock:
+        await asyncio.sleep(PUSH_BATCH_DELAY_SECONDS)
+    await deliver_pushes(runtime)
 
 
 async def delete_expired_outbox_entries(runtime: Runtime) -> None:

@@ -14,7 +14,7 @@ from mezanino.core.i18n import Language, LocalizedText
 from mezanino.core.runtime import run_after_commit
 from mezanino.core.services import PushPlatform
 from mezanino.members.models import Member
-from mezanino.notifications.delivery import deliver_emails, deliver_pushes
+from mezanino.notifications.delivery import deliver_emails, deliver_pushes_after_delay
 from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
 from mezanino.office.context import ServiceContext
 
@@ -129,7 +129,7 @@ async def enqueue_pushes(
     if rows:
         parameters = {"kind": OutboxKind.PUSH, "now": context.now, "rows": to_json(rows).decode()}
         await context.db_session.execute(INSERT_PUSHES_STATEMENT, parameters)
-        run_after_commit(context.db_session, deliver_pushes)
+        run_after_commit(context.db_session, deliver_pushes_after_delay)
 
 
 async def cancel_pushes(context: ServiceContext, *, record_id: UUID) -> None:
