@@ -1,9 +1,12 @@
 """Describes a charge in the reader's language."""
 
+from functools import lru_cache
+
 from mezanino.charges.models import CATEGORIES_BY_KIND, Charge, ChargeKind
 from mezanino.charges.schemas import ChargeDetails, ChargeRead
 from mezanino.core.i18n import Language, LocalizedText
 
+LABEL_CACHE_SIZE = 2048
 DESCRIPTION_LABEL = LocalizedText(en="{description}", pt="{description}")
 SINGLE_PAGE_LABEL = LocalizedText(en="Printing, 1 page", pt="Impressão, 1 página")
 LABELS = {
@@ -51,10 +54,11 @@ KIND_LABELS = {
 }
 
 
-def render_label(charge: Charge | ChargeDetails, language: Language) -> str:
-    is_single_page = charge.kind is ChargeKind.PRINT_JOB and charge.quantity == 1
-    label = SINGLE_PAGE_LABEL if is_single_page else LABELS[charge.kind]
-    return label.render(language, description=charge.description, quantity=charge.quantity)
+@lru_cache(maxsize=LABEL_CACHE_SIZE)
+def render_label(kind: ChargeKind, description: str, quantity: int, language: Language) -> str:
+    is_single_page = kind == ChargeKind.PRINT_JOB and quantity == 1
+    label = SINGLE_PAGE_LABEL if is_single_page else LABELS[kind]
+    return label.render(language, description=description, quantity=quantity)
 
 
 def render_kind_label(charge: Charge | ChargeDetails, language: Language) -> str:
@@ -66,6 +70,6 @@ def build_charge_read(charge: Charge | ChargeDetails, language: Language) -> Cha
     return ChargeRead.build_from(
         charge,
         category=CATEGORIES_BY_KIND[charge.kind],
-        label=render_label(charge, language),
+        label=render_label(charge.kind, charge.description, charge.quantity, language),
         kind_label=render_kind_label(charge, language),
     )

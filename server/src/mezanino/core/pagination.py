@@ -17,6 +17,7 @@ from mezanino.core.fields import CalendarDate, Note, Timestamp, Token
 from mezanino.core.i18n import LocalizedText
 from mezanino.core.schemas import RequestModel, ResponseModel
 
+DEFAULT_PAGE_SIZE = 20
 MAX_PAGE_SIZE = 100
 SORT_KEY_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     date: TypeAdapter(CalendarDate),
@@ -40,7 +41,7 @@ class PageQuery(RequestModel):
     """Base of a list route's query parameters."""
 
     cursor: Token | None = None
-    limit: int = Field(default=30, ge=1, le=MAX_PAGE_SIZE)
+    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
 
 
 class Page(ResponseModel, Generic[ItemT]):

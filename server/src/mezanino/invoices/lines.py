@@ -2,10 +2,7 @@
 
 from collections.abc import Sequence
 from datetime import timedelta
-from typing import Any
 from uuid import UUID
-
-from sqlalchemy import Row
 
 from mezanino.charges.models import ChargeKind
 from mezanino.charges.schemas import ChargeDetails, ManualLine
@@ -20,7 +17,7 @@ class InvoiceLine(ChargeDetails):
     is_editable: bool = False
 
 
-def load_lines(invoice: Invoice | Row[Any]) -> list[InvoiceLine]:
+def load_lines(invoice: Invoice) -> list[InvoiceLine]:
     return [InvoiceLine.model_validate(line) for line in invoice.lines]
 
 

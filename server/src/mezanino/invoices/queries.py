@@ -10,7 +10,6 @@ from mezanino.charges.labels import render_label
 from mezanino.core.i18n import Language
 from mezanino.core.pagination import fetch_page
 from mezanino.core.search import match_search_query
-from mezanino.invoices.lines import load_lines
 from mezanino.invoices.models import IS_UNPAID, Invoice, InvoiceState
 from mezanino.invoices.schemas import (
     InvoiceListItemRead,
@@ -58,8 +57,11 @@ def build_invoice_summary(context: ServiceContext, row: Row[Any]) -> InvoiceSumm
 
 def summarize_lines(row: Row[Any], language: Language) -> list[LineSummaryRead]:
     return [
-        LineSummaryRead.build_from(line, label=render_label(line, language))
-        for line in load_lines(row)
+        LineSummaryRead(
+            **line,
+            label=render_label(line["kind"], line["description"], line["quantity"], language),
+        )
+        for line in row.lines
     ]
 
 
