@@ -4,6 +4,8 @@ import {
   formatDate,
   formatDuration,
   formatTimeAgo,
+  getNextMonth,
+  joinDetails,
   parseAmountToCents,
 } from '../../src/shared/format';
 import { i18n } from '../../src/shared/i18n';
@@ -44,12 +46,19 @@ describe('formatDate in Portuguese', () => {
   it('keeps the accent in the abbreviation of Saturday', () => {
     expect(formatDate('2027-01-16', 'shortWeekday')).toBe('Sáb');
   });
+
+  it.each([
+    ['2026-12-01', '1º de dezembro'],
+    ['2026-12-21', '21 de dezembro'],
+  ])('writes %s as %p', (day, expectedText) => {
+    expect(formatDate(day, 'long')).toBe(expectedText);
+  });
 });
 
 it.each([
-  [30, '30 min'],
-  [60, '1 h'],
-  [65, '1 h 05'],
+  [30, '30\u00a0min'],
+  [60, '1\u00a0h'],
+  [65, '1\u00a0h\u00a005'],
 ])('formatDuration writes %i minutes as %p', (minutes, expectedText) => {
   expect(formatDuration(minutes)).toBe(expectedText);
 });
@@ -64,4 +73,15 @@ it.each([
 
 it('addMinutes keeps the UTC offset across midnight', () => {
   expect(addMinutes('2027-01-31T23:30:00-03:00', 60)).toBe('2027-02-01T00:30:00-03:00');
+});
+
+it.each([
+  ['2026-12', '2027-01'],
+  ['2027-02', '2027-03'],
+])('getNextMonth of %s is %s', (month, expectedMonth) => {
+  expect(getNextMonth(month)).toBe(expectedMonth);
+});
+
+it('joinDetails allows no line break before a dot', () => {
+  expect(joinDetails('TV', 'Video')).toBe('TV\u00a0· Video');
 });

@@ -40,7 +40,7 @@ function SearchResults({ searchText, onSelect }) {
 }
 
 /** A field that picks one active member by search. `value` is the member, or null. */
-export function MemberPicker({ label, value, errorMessage, onChange }) {
+export function MemberPicker({ label, value, errorMessage, autoFocus, onChange }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const [searchText, setSearchText] = useState('');
@@ -71,6 +71,8 @@ export function MemberPicker({ label, value, errorMessage, onChange }) {
         <SearchField
           label={t('members.searchPlaceholder')}
           value={searchText}
+          autoFocus={autoFocus}
+          isInvalid={Boolean(errorMessage)}
           onChange={setSearchText}
         />
       )}

@@ -4,7 +4,7 @@ import { DateTile, ListRow } from '../../shared/ui';
 
 /**
  * Opens the reservation among those of its member, where the admin can move or cancel it.
- * @param {{ reservation: import('../../shared/api').Schemas['AffectedReservationRead'] }} props
+ * @param {{ reservation: import('../../shared/api').Schemas['ScheduleEntryRead'] }} props
  */
 export function AffectedReservationRow({ reservation }) {
   const navigation = useNavigation();

@@ -61,6 +61,9 @@ export function SignInScreen({ navigation }) {
             label={t('auth.forgotPassword')}
             onPress={() => navigation.navigate('PasswordReset', { email: form.getValues('email') })}
           />
+          <Text variant="secondary" align="center">
+            {t('auth.noAccount')}
+          </Text>
         </Column>
       </Column>
     </KeyboardScrollView>

@@ -28,6 +28,9 @@ export function PasswordChangeScreen({ navigation }) {
         name="currentPassword"
         label={t('profile.password.current')}
         limits={LIMITS.currentPassword}
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('newPassword')}
       />
       <PasswordField
         control={form.control}

@@ -9,9 +9,14 @@ import { getDay, getTimeOfDay } from './officeTime';
 
 // date-fns abbreviates "sábado" without its accent.
 const localizeWeekday = (...args) => ptBR.localize.day(...args).replace('sab', 'sáb');
+// In Brazil, only the first day of a month is an ordinal.
+const localizeDayOfMonth = (day) => (day === 1 ? '1º' : String(day));
 const LOCALES = {
   en: enGB,
-  pt: { ...ptBR, localize: { ...ptBR.localize, day: localizeWeekday } },
+  pt: {
+    ...ptBR,
+    localize: { ...ptBR.localize, day: localizeWeekday, ordinalNumber: localizeDayOfMonth },
+  },
 };
 const RELATIVE_DAY_KEYS = {
   '-1': 'common.days.yesterday',
@@ -79,10 +84,11 @@ export function formatTimeAgo(timestamp, now) {
   return formatDayAndTime(timestamp, now);
 }
 
-/** "30 min", "1 h" or "1 h 30". */
+/** "30 min", "1 h" or "1 h 30", with no-break spaces. */
 export function formatDuration(totalMinutes) {
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
+  if (hours === 0) return `${minutes}\u00a0min`;
+  if (minutes === 0) return `${hours}\u00a0h`;
+  return `${hours}\u00a0h\u00a0${String(minutes).padStart(2, '0')}`;
 }

@@ -12,6 +12,10 @@ export function getPreviousMonth(month) {
   return getMonth(addDays(`${month}-01`, -1));
 }
 
+export function getNextMonth(month) {
+  return getMonth(addDays(`${month}-01`, 31));
+}
+
 /** Returns the recent months as options of a picker, newest first. */
 export function buildMonthOptions(today) {
   const months = [getMonth(today)];

@@ -1,6 +1,6 @@
-/** Joins the non-empty `parts` with a middle dot. */
+/** Joins the non-empty `parts` with a middle dot, which never starts a line. */
 export function joinDetails(...parts) {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00a0· ');
 }
 
 export function getFirstName(name) {

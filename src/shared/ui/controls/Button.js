@@ -1,4 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
@@ -13,7 +14,10 @@ const COLOR_NAMES = {
   header: { fill: 'headerButton', text: 'onHeaderButton' },
 };
 
-/** `isFlexible` makes buttons share the width of a wrapping Row. The label wraps, never clips. */
+/**
+ * `isFlexible` makes buttons share the width of a wrapping Row. The label wraps, never clips, and
+ * with large text it takes the width of the icon too.
+ */
 export function Button({
   label,
   icon,
@@ -26,6 +30,7 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { fill, text } = COLOR_NAMES[variant];
   const backgroundColor = fill && colors[disabled ? 'border' : fill];
   const textColor = colors[disabled ? 'textSecondary' : text];
@@ -44,7 +49,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator aria-hidden color={textColor} />}
-      {!isLoading && icon && <Icon name={icon} size={20} color={textColor} />}
+      {!isLoading && !isLargeText && icon && <Icon name={icon} size={20} color={textColor} />}
       <Text
         variant={isCompact ? 'bodyStrong' : 'section'}
         color={textColor}

@@ -49,6 +49,8 @@ const useStyles = createStyleHook(({ colors, fonts }) => ({
     ...fonts.input,
     flex: 1,
     minWidth: 0,
+    // Android would otherwise add its theme's padding.
+    paddingHorizontal: 0,
     paddingVertical: 14,
     color: colors.text,
     outlineStyle: 'solid',

@@ -44,7 +44,11 @@ export function BottomSheet({ title, subtitle, onClose, children }) {
       onRequestClose={() => onClose()}
     >
       <GestureHandlerRootView style={styles.backdrop} onAccessibilityEscape={() => onClose()}>
-        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: top + 44 }]}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.frame, { paddingTop: top + 44 }]}
+        >
           <Pressable
             role="button"
             aria-label={t('common.close')}
