@@ -1,6 +1,6 @@
 const { getButton } = require('../support/locators');
 
-const memberPath = async ({ createClient }) =>
+const buildMemberPath = async ({ createClient }) =>
   `/members/${(await createClient('member')).member.id}`;
 
 module.exports = [
@@ -11,11 +11,11 @@ module.exports = [
     queryPath: '/members',
     emptyResponse: { items: [], nextCursor: null },
   },
-  { name: 'member-page', account: 'staff', path: memberPath, queryPath: /^\/members\// },
+  { name: 'member-page', account: 'staff', path: buildMemberPath, queryPath: /^\/members\// },
   {
     name: 'member-page-end',
     account: 'admin',
-    path: memberPath,
+    path: buildMemberPath,
     prepare: ({ page, t }) => getButton(page, t('staff.records.invoices')).scrollIntoViewIfNeeded(),
   },
 ];
