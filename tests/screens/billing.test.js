@@ -18,15 +18,30 @@ describe('BillingScreen', () => {
       responses: { 'GET /invoices': invoicePage, 'GET /statement': buildStatement() },
     });
 
-  it("shows the server's overdue total, not the sum of the loaded page", async () => {
-    const invoices = [buildInvoice({ state: 'overdue', dueDate: '2026-12-15' })];
-    const page = buildInvoicePage(invoices, { overdueTotalCents: 123456, overdueCount: 2 });
-
-    const { server } = await renderBilling(page, { filter: 'overdue' });
+  it('requests the filter that a link selects', async () => {
+    const { server } = await renderBilling(buildInvoicePage([]), { filter: 'overdue' });
 
     expect(server.getRequests('GET /invoices')[0].params.state).toBe('overdue');
+  });
+
+  it("shows the server's overdue total, not the sum of the loaded page", async () => {
+    const invoices = [buildInvoice({ state: 'overdue', dueDate: '2026-12-15' })];
+
+    await renderBilling(buildInvoicePage(invoices, { overdueTotalCents: 123456, overdueCount: 2 }));
+
     expect(screen.getByText('R$ 1.234,56')).toBeVisible();
-    expect(screen.getByText('28 days late')).toBeVisible();
+  });
+
+  it.each([
+    [{ dueDate: '2027-01-15' }, 'Due 15 Jan'],
+    [{ dueDate: '2027-01-12' }, 'Due today'],
+    [{ state: 'overdue', dueDate: '2026-12-15' }, '28 days late'],
+    [{ state: 'paid', paidOn: '2026-12-30' }, 'Paid 30 Dec 2026'],
+    [{ state: 'void' }, 'Nothing to pay'],
+  ])('describes an invoice with %j as "%s"', async (values, expectedText) => {
+    await renderBilling(buildInvoicePage([buildInvoice(values)]));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it('leads from an empty list to the statement', async () => {
@@ -74,6 +89,16 @@ describe('StatementScreen', () => {
 
     expect(server.getRequests('GET /statement/export')[0].params.month).toBe('2026-12');
     expect(services.files.shareFile.mock.lastCall[0].fileName).toBe('statement-2026-12.csv');
+  });
+
+  it('leads from an empty current month to the rooms', async () => {
+    const { getNavigations } = await renderScreen(StatementScreen, {
+      responses: { 'GET /statement': buildStatement({ lines: [], totalCents: 0 }) },
+    });
+
+    await pressControl('See rooms');
+
+    expect(getNavigations()).toEqual([{ name: 'Rooms' }]);
   });
 
   it('shows no total for a month that failed to load', async () => {
@@ -127,6 +152,25 @@ describe('InvoiceScreen', () => {
 
     expect(screen.getByText(NO_SLIP_MESSAGE)).toBeVisible();
     expect(screen.queryByText('Second copy of slip')).toBeNull();
+  });
+
+  it('does not tell reception to contact reception', async () => {
+    await renderInvoice({ slip: null }, { member: buildMember({ role: 'staff' }) });
+
+    expect(screen.getByText(/An admin can attach one/)).toBeVisible();
+    expect(screen.queryByText(NO_SLIP_MESSAGE)).toBeNull();
+  });
+
+  it('names the due date of a paid invoice', async () => {
+    await renderInvoice({ state: 'paid', paidOn: '2027-01-08', slip: null, pixCode: null });
+
+    expect(screen.getByText(/due on 15 January 2027/)).toBeVisible();
+  });
+
+  it('says that the charges of a void invoice move to a later one', async () => {
+    await renderInvoice({ state: 'void', slip: null, pixCode: null });
+
+    expect(screen.getByText(/Its charges move to a later invoice/)).toBeVisible();
   });
 
   it('opens no share sheet when the download answers 404', async () => {

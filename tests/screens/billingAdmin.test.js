@@ -18,6 +18,7 @@ import { refuseWith } from '../support/services';
 
 const INVOICE_PARAMS = { invoiceId: 'invoice-1' };
 const MEMBER_PARAMS = { memberId: 'member-1', memberName: 'Ana Souza' };
+const MEMBER_MONTH_PARAMS = { ...MEMBER_PARAMS, month: '2026-12' };
 
 function renderAsAdmin(Screen, params, responses) {
   return renderScreen(Screen, {
@@ -34,12 +35,15 @@ async function enterCredit(label, amount) {
 }
 
 describe('ChargeFormScreen', () => {
-  it('lets staff charge for a service, without the option of a credit', async () => {
-    const { server } = await renderScreen(ChargeFormScreen, {
+  const renderAsStaff = () =>
+    renderScreen(ChargeFormScreen, {
       member: buildMember({ role: 'staff' }),
       params: MEMBER_PARAMS,
       responses: { 'POST /charges': buildCharge() },
     });
+
+  it('charges for a suggested service', async () => {
+    const { server } = await renderAsStaff();
     await pressControl('Scanning', 'radio');
     await fillField('Amount', '5,50');
 
@@ -48,6 +52,12 @@ describe('ChargeFormScreen', () => {
     expect(server.getRequests('POST /charges').map(({ body }) => body)).toEqual([
       { memberId: 'member-1', label: 'Scanning', amountCents: 550 },
     ]);
+  });
+
+  it('offers no credit to staff', async () => {
+    await renderAsStaff();
+
+    expect(screen.getByLabelText('Amount')).toBeVisible();
     expect(screen.queryByText('Credit')).toBeNull();
   });
 
@@ -137,9 +147,27 @@ describe('InvoiceScreen', () => {
 
     expect(server.getRequests(route)).toHaveLength(1);
   });
+
+  it('opens a new invoice for the member and month of a void one', async () => {
+    const { getNavigations } = await renderAsAdmin(InvoiceScreen, INVOICE_PARAMS, {
+      'GET /invoices/invoice-1': buildInvoice({ state: 'void', slip: null, pixCode: null }),
+    });
+
+    await pressControl('Issue a new invoice');
+
+    expect(getNavigations()).toEqual([{ name: 'InvoiceForm', params: MEMBER_MONTH_PARAMS }]);
+  });
 });
 
 describe('InvoiceFormScreen', () => {
+  it('previews the month that it was opened for', async () => {
+    const { server } = await renderAsAdmin(InvoiceFormScreen, MEMBER_MONTH_PARAMS, {
+      'GET /invoices/preview': { lines: [], totalCents: 0 },
+    });
+
+    expect(server.getRequests('GET /invoices/preview')[0].params.month).toBe('2026-12');
+  });
+
   it('issues an invoice for the total on screen', async () => {
     const { server } = await renderAsAdmin(InvoiceFormScreen, MEMBER_PARAMS, {
       'GET /invoices/preview': { lines: [buildCharge()], totalCents: 58830 },
@@ -183,6 +211,9 @@ describe('InvoiceFormScreen', () => {
 describe('SlipFormScreen', () => {
   const route = 'PUT /invoices/invoice-1/slip';
 
+  const getSentConfirmations = (server) =>
+    server.getRequests(route).map(({ body }) => body.get('confirmHigherAmount'));
+
   async function submitRefusedSlip(code) {
     const message = 'This slip is for R$ 600,00, but the invoice is for R$ 588,30.';
     const rendered = await renderAsAdmin(SlipFormScreen, INVOICE_PARAMS, {
@@ -210,16 +241,33 @@ describe('SlipFormScreen', () => {
     await submitRefusedSlip('slip_amount_mismatch');
 
     expect(screen.getByText(/This slip is for/)).toBeVisible();
-    expect(screen.queryByText('Confirm')).toBeNull();
+    expect(screen.queryByText('Yes, attach it')).toBeNull();
   });
 
   it('sends a higher amount again once it is confirmed', async () => {
     const { server } = await submitRefusedSlip('slip_amount_unconfirmed');
 
-    await pressControl('Confirm');
+    await pressControl('Yes, attach it');
 
-    const sentValues = server.getRequests(route).map(({ body }) => body.get('confirmHigherAmount'));
-    expect(sentValues).toEqual([null, 'true']);
+    expect(getSentConfirmations(server)).toEqual([null, 'true']);
+  });
+
+  it('keeps the confirmation of a higher amount across a retry', async () => {
+    const { server } = await submitRefusedSlip('slip_amount_unconfirmed');
+    server.setResponse(route, refuseWith(503));
+    await pressControl('Yes, attach it');
+
+    await pressControl('Try again');
+
+    expect(getSentConfirmations(server)).toEqual([null, 'true', 'true']);
+  });
+
+  it('disables the confirmation of a higher amount when offline', async () => {
+    const { goOffline } = await submitRefusedSlip('slip_amount_unconfirmed');
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: 'Yes, attach it' })).toBeDisabled();
   });
 });
 
@@ -241,17 +289,18 @@ describe('MonthCloseScreen', () => {
     ]);
   });
 
-  it('warns of flagged check-ins and uncollected prints', async () => {
-    await renderMonthClose({ flaggedSessionCount: 2, uncollectedPrintCount: 1 });
+  it("opens a member's row as the invoice that it would become", async () => {
+    const { getNavigations } = await renderMonthClose();
 
-    expect(screen.getByText('2 missed check-outs')).toBeVisible();
-    expect(screen.getByText('1 uncollected print')).toBeVisible();
+    await pressControl(/Ana Souza/);
+
+    expect(getNavigations()).toEqual([{ name: 'InvoiceForm', params: MEMBER_MONTH_PARAMS }]);
   });
 
   it.each([
-    [/missed check-outs/, { name: 'SessionReview' }],
+    [/2 missed check-outs/, { name: 'SessionReview' }],
     [
-      /uncollected print/,
+      /1 uncollected print/,
       { name: 'Tabs', params: { screen: 'PrintQueue', params: { view: 'ready' } } },
     ],
   ])('links the warning %s to its list', async (label, expectedNavigation) => {

@@ -13,9 +13,10 @@ export function InvoiceAdminActions({ invoice }) {
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState(null);
   const Sheet = SHEETS[sheetName];
+  const { memberId, memberName, month } = invoice;
   const params = { invoiceId: invoice.id };
 
-  if (!invoice.memberId)
+  if (!memberId)
     return <InlineBanner tone="neutral" message={t('invoices.details.memberDeleted')} />;
   return (
     <>
@@ -54,6 +55,15 @@ export function InvoiceAdminActions({ invoice }) {
             tone="orange"
             title={t('invoices.changes.reversal.action')}
             onPress={() => setSheetName('reversal')}
+          />
+        </RowGroup>
+      )}
+      {invoice.state === 'void' && (
+        <RowGroup>
+          <ListRow
+            icon="text-box-plus-outline"
+            title={t('invoices.form.reissue')}
+            onPress={() => navigation.navigate('InvoiceForm', { memberId, memberName, month })}
           />
         </RowGroup>
       )}

@@ -1,6 +1,7 @@
 import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { formatCents } from '../../shared/format';
+import { useOfficeToday } from '../../shared/state/clock';
 import {
   ActionBar,
   DateField,
@@ -11,15 +12,16 @@ import {
 } from '../../shared/ui';
 import { convertValuesToLine } from '../charges/manualLines';
 import { AddedLineFields } from './AddedLineFields';
+import { getDefaultDueDate } from './dueDates';
 
 function sumCents(lines) {
   return lines.reduce((totalCents, line) => totalCents + line.amountCents, 0);
 }
 
 /**
- * The screen that issues or edits an invoice. `form` has `dueDate` and `lines`. `statementLines`
- * are the invoice's other lines, or undefined while they are unknown. `onSubmit` receives
- * `{ dueDate, lines }` and the total on screen.
+ * The screen that issues or edits an invoice. `form` has `lines` and `dueDate`, which is null for
+ * the default. `statementLines` are the invoice's other lines, or undefined while they are unknown.
+ * `onSubmit` receives `{ dueDate, lines }` and the total on screen.
  */
 export function InvoiceForm({
   form,
@@ -32,9 +34,11 @@ export function InvoiceForm({
   ...screenProps
 }) {
   const { t } = useTranslation();
+  const today = useOfficeToday();
   const { control } = form;
   const { isDirty } = useFormState({ control });
-  const { value: dueDate, onChange } = useController({ control, name: 'dueDate' }).field;
+  const dueDateField = useController({ control, name: 'dueDate' }).field;
+  const dueDate = dueDateField.value ?? getDefaultDueDate(today);
   const lines = useWatch({ control, name: 'lines' }).map(convertValuesToLine);
   const totalCents = statementLines && sumCents([...statementLines, ...lines]);
   return (
@@ -57,7 +61,7 @@ export function InvoiceForm({
     >
       <ScrollBody>
         {leadingFields}
-        <DateField label={t('invoices.dueDate')} value={dueDate} onChange={onChange} />
+        <DateField label={t('invoices.dueDate')} value={dueDate} onChange={dueDateField.onChange} />
         <AddedLineFields control={control} />
         {children}
       </ScrollBody>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { formatCents, formatDate } from '../../shared/format';
+import { formatCents, formatDate, joinLines } from '../../shared/format';
 import { ListRow } from '../../shared/ui';
 import { buildInvoiceBadge, formatPaymentStatus, STATE_ICONS } from './invoiceLabels';
 
@@ -18,7 +18,7 @@ export function InvoiceRow({ invoice, today, showsMember, ...rowProps }) {
   });
   const status = formatPaymentStatus(invoice, today);
   const contentProps = showsMember
-    ? { title: invoice.memberName, subtitle: `${reference}\n${status}` }
+    ? { title: invoice.memberName, subtitle: joinLines(reference, status) }
     : {
         ...STATE_ICONS[invoice.state],
         title: formatDate(invoice.month, 'monthWithYear'),

@@ -4,7 +4,8 @@ import { formatCents, joinDetails } from '../../shared/format';
 import { Avatar, ListRow } from '../../shared/ui';
 
 /**
- * One member of the month close preview. It opens the member's statement of `month`.
+ * One member of the month close preview. It opens the form of the member's invoice for `month`,
+ * whose lines add up to the row's total. A statement would miss charges of earlier months.
  * @param {{ member: import('../../shared/api').Schemas['MemberTotalRead'] }} props
  */
 export function MemberTotalRow({ member, month }) {
@@ -25,7 +26,7 @@ export function MemberTotalRow({ member, month }) {
       value={formatCents(member.totalCents)}
       badge={warnings ? { label: t('invoices.close.review'), tone: 'orange' } : undefined}
       onPress={() =>
-        navigation.navigate('Statement', { memberId: member.id, memberName: member.name, month })
+        navigation.navigate('InvoiceForm', { memberId: member.id, memberName: member.name, month })
       }
     />
   );

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { formatCents, formatDate } from '../../shared/format';
+import { formatCents, formatDate, formatShortDate } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ConfirmSheet, ListRow, RowGroup, Text } from '../../shared/ui';
 import { useCreateBillingRunMutation } from './api';
-import { formatDueDate } from './invoiceLabels';
 
 /** @param {{ preview: import('../../shared/api').Schemas['BillingPreviewRead'] }} props */
 export function MonthCloseSheet({ month, dueDate, preview, onIssued, onClose }) {
@@ -31,7 +30,7 @@ export function MonthCloseSheet({ month, dueDate, preview, onIssued, onClose }) 
         <ListRow
           icon="receipt-text-outline"
           title={t('invoices.count', { count: preview.invoiceCount })}
-          subtitle={formatDueDate(dueDate, today)}
+          subtitle={t('invoices.labelledDueDate', { date: formatShortDate(dueDate, today) })}
           value={formatCents(preview.totalCents)}
         />
       </RowGroup>

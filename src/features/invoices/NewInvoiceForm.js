@@ -1,14 +1,13 @@
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { buildMonthOptions, getMonth } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { QueryContent, SectionHeader, SelectField, Text } from '../../shared/ui';
+import { useMonthParam } from '../charges/useMonthParam';
 import { MemberField } from '../members/MemberField';
 import { useTargetMember } from '../members/useTargetMember';
 import { useCreateInvoiceMutation, usePreviewInvoiceQuery } from './api';
-import { getDefaultDueDate } from './dueDates';
 import { InvoiceForm } from './InvoiceForm';
 import { InvoiceLines } from './InvoiceLines';
 
@@ -16,10 +15,8 @@ export function NewInvoiceForm({ onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
   const targetMember = useTargetMember();
-  const [month, setMonth] = useState(getMonth(today));
-  const form = useForm({
-    defaultValues: { member: null, dueDate: getDefaultDueDate(today), lines: [] },
-  });
+  const [month, setMonth] = useMonthParam(getMonth(today));
+  const form = useForm({ defaultValues: { member: null, dueDate: null, lines: [] } });
   const selectedMember = useWatch({ control: form.control, name: 'member' });
   const memberId = targetMember.memberId ?? selectedMember?.id;
   const previewQuery = usePreviewInvoiceQuery({ memberId, month }, { skip: !memberId });

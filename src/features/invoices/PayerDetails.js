@@ -12,7 +12,10 @@ export function PayerDetails({ invoice }) {
         <ListRow title={invoice.payerName} subtitle={formatTaxId(invoice.payerTaxId)} />
       </RowGroup>
       <Text variant="secondary">
-        {t('invoices.details.issued', { date: formatDate(invoice.issuedAt, 'longWithYear') })}
+        {t('invoices.details.issued', {
+          issueDate: formatDate(invoice.issuedAt, 'longWithYear'),
+          dueDate: formatDate(invoice.dueDate, 'longWithYear'),
+        })}
       </Text>
     </>
   );

@@ -14,7 +14,7 @@ function CopyRow(rowProps) {
     <ListRow
       {...rowProps}
       trailing={
-        <Text variant="bodyStrong" color="primary">
+        <Text variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.3}>
           {t('invoices.details.copy')}
         </Text>
       }
@@ -76,6 +76,7 @@ export function PaymentOptions({ invoice }) {
           />
         )}
       </RowGroup>
+      <Text variant="secondary">{t('invoices.details.afterPayment')}</Text>
       {isPixSheetOpen && pixCode && (
         <PixSheet invoice={invoice} onClose={() => setIsPixSheetOpen(false)} />
       )}

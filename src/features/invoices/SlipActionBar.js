@@ -1,27 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useShareDownloadMutation } from '../../shared/api/download';
-import { buildPhoneUrl, useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { ActionBar, InlineBanner, WriteButton } from '../../shared/ui';
-import { useGetOfficeQuery } from '../office/api';
-
-export function NoSlipBanner() {
-  const { t } = useTranslation();
-  const openUrl = useOpenUrl();
-  const phone = useGetOfficeQuery().data?.receptionPhone;
-  const callAction = {
-    label: t('invoices.slip.callReception'),
-    onPress: () => openUrl(buildPhoneUrl(phone)),
-  };
-  return (
-    <InlineBanner
-      tone="neutral"
-      icon="barcode-off"
-      message={t('invoices.slip.unavailable')}
-      action={phone ? callAction : undefined}
-    />
-  );
-}
+import { ActionBar, WriteButton } from '../../shared/ui';
 
 /**
  * Downloads the slip of `invoice` and opens the share sheet.

@@ -1,9 +1,12 @@
+import { useState } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { inputLimits } from '../../shared/api';
-import { formatCents, formatDate, formatTaxId, joinLines } from '../../shared/format';
+import { formatCents, formatDate, formatTaxId, joinDetails, joinLines } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
+  ConfirmSheet,
   FieldFrame,
   FormField,
   FormScreen,
@@ -48,63 +51,81 @@ export function SlipForm({ invoice, onSaved }) {
   const { t } = useTranslation();
   const { file, errorMessage, pickFile } = useFilePicker(SLIP_FILE_TYPES);
   const form = useForm({ defaultValues: { slipBarcode: '' } });
-  const { errors, isSubmitted } = useFormState({ control: form.control });
-  const [attachSlip, result] = useAttachSlipMutation();
-  const save = useWrite([attachSlip, result], {
+  const { isSubmitted } = useFormState({ control: form.control });
+  const [higherAmountMessage, setHigherAmountMessage] = useState(null);
+  const save = useWrite(useAttachSlipMutation(), {
     form,
     successMessage: t('invoices.slipForm.done'),
-    onSuccess: onSaved,
+    onSuccess() {
+      setHigherAmountMessage(null);
+      onSaved();
+    },
+    onError({ code, message, isRetryable }) {
+      if (code === 'slip_amount_unconfirmed') {
+        Keyboard.dismiss();
+        setHigherAmountMessage(message);
+      } else if (!isRetryable) {
+        setHigherAmountMessage(null);
+      }
+    },
   });
-  // Editing the number clears its error, so only the refused amount can be confirmed.
-  const needsConfirmation = errors.slipBarcode && result.error?.code === 'slip_amount_unconfirmed';
 
   function submitSlip(body) {
     if (file) save.submit({ id: invoice.id, file, body }, { body, uri: file.uri });
   }
 
   return (
-    <FormScreen
-      title={invoice.slip ? t('invoices.slipForm.replace') : t('invoices.slipForm.attach')}
-      subtitle={t('invoices.numbered', { number: invoice.number })}
-      form={form}
-      write={save}
-      onSubmit={submitSlip}
-    >
-      <RowGroup>
-        <ListRow
-          title={invoice.payerName}
-          subtitle={joinLines(
-            formatTaxId(invoice.payerTaxId),
-            `${t('invoices.dueDate')}: ${formatDate(invoice.dueDate, 'shortWithYear')}`,
-          )}
-          value={formatCents(invoice.totalCents)}
+    <>
+      <FormScreen
+        title={invoice.slip ? t('invoices.slipForm.replace') : t('invoices.slipForm.attach')}
+        subtitle={joinDetails(invoice.number, invoice.memberName)}
+        form={form}
+        write={save}
+        onSubmit={submitSlip}
+      >
+        <RowGroup>
+          <ListRow
+            title={invoice.payerName}
+            subtitle={joinLines(
+              formatTaxId(invoice.payerTaxId),
+              t('invoices.labelledDueDate', { date: formatDate(invoice.dueDate, 'shortWithYear') }),
+            )}
+            value={formatCents(invoice.totalCents)}
+          />
+        </RowGroup>
+        <SlipFileField
+          file={file}
+          errorMessage={errorMessage ?? (isSubmitted && !file && t('common.validation.required'))}
+          onPress={pickFile}
         />
-      </RowGroup>
-      <SlipFileField
-        file={file}
-        errorMessage={errorMessage ?? (isSubmitted && !file && t('common.validation.required'))}
-        onPress={pickFile}
-      />
-      <FormField
-        control={form.control}
-        name="slipBarcode"
-        label={t('invoices.slip.number')}
-        hint={t('invoices.slipForm.numberHint')}
-        limits={inputLimits.SlipUpload.slipBarcode}
-        inputMode="numeric"
-        autoCorrect={false}
-        multiline
-      />
-      {needsConfirmation && (
-        <InlineBanner
-          tone="orange"
-          message={t('invoices.slipForm.interestQuestion')}
-          action={{
-            label: t('invoices.slipForm.confirmAmount'),
-            onPress: () => submitSlip({ ...form.getValues(), confirmHigherAmount: true }),
-          }}
+        <FormField
+          control={form.control}
+          name="slipBarcode"
+          label={t('invoices.slip.number')}
+          hint={t('invoices.slipForm.numberHint')}
+          limits={inputLimits.SlipUpload.slipBarcode}
+          inputMode="numeric"
+          autoCorrect={false}
+          multiline
         />
+      </FormScreen>
+      {higherAmountMessage && (
+        <ConfirmSheet
+          title={t('invoices.slipForm.interest.title')}
+          variant="primary"
+          write={save}
+          confirmLabel={t('invoices.slipForm.interest.confirm')}
+          dismissLabel={t('invoices.slipForm.interest.dismiss')}
+          onConfirm={() => submitSlip({ ...form.getValues(), confirmHigherAmount: true })}
+          onClose={() => setHigherAmountMessage(null)}
+        >
+          <InlineBanner
+            tone="orange"
+            title={higherAmountMessage}
+            message={t('invoices.slipForm.interest.consequence')}
+          />
+        </ConfirmSheet>
       )}
-    </FormScreen>
+    </>
   );
 }

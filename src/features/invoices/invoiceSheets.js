@@ -63,7 +63,12 @@ export function VoidSheet(props) {
   const { t } = useTranslation();
   const mutation = useVoidInvoiceMutation();
   return (
-    <StateChangeSheet {...props} changeName="void" mutation={mutation}>
+    <StateChangeSheet
+      {...props}
+      changeName="void"
+      mutation={mutation}
+      dismissLabel={t('invoices.changes.void.dismiss')}
+    >
       <InlineBanner tone="orange" message={t('invoices.changes.void.consequence')} />
       {props.invoice.slip && (
         <InlineBanner

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { formatCents } from '../../shared/format';
 import { radius, spacing, useTheme } from '../../shared/theme';
 import { Row, Text } from '../../shared/ui';
 import { CATEGORY_ICONS } from './categories';
+
+// The widest label and an amount below LONG_AMOUNT_CENTS fit in this width.
+const MIN_LEGEND_COLUMN_WIDTH = 155;
+const LONG_AMOUNT_CENTS = 100_000;
 
 /**
  * A statement's split by category, as a bar with a legend.
@@ -12,11 +16,20 @@ import { CATEGORY_ICONS } from './categories';
 export function CategoryTotals({ categories }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const getFill = (category) => ({ backgroundColor: tones[CATEGORY_ICONS[category].tone].solid });
   const segments = categories.filter(({ totalCents }) => totalCents > 0);
   const legendEntries = categories.filter(
     ({ category, totalCents }) => category !== 'other' || totalCents !== 0,
   );
+  const hasLongAmount = categories.some(
+    ({ totalCents }) => Math.abs(totalCents) >= LONG_AMOUNT_CENTS,
+  );
+  const columnStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: hasLongAmount ? '100%' : MIN_LEGEND_COLUMN_WIDTH * fontScale,
+  };
   return (
     <>
       <View
@@ -29,7 +42,7 @@ export function CategoryTotals({ categories }) {
       </View>
       <View style={styles.legend}>
         {legendEntries.map(({ category, totalCents }) => (
-          <Row key={category} accessible gap="sm" style={styles.legendEntry}>
+          <Row key={category} accessible gap="sm" style={[styles.legendEntry, columnStyle]}>
             <View style={[styles.dot, getFill(category)]} />
             <Text variant="secondary" style={styles.legendLabel}>
               {t(`statement.categories.${category}`)}
@@ -40,7 +53,7 @@ export function CategoryTotals({ categories }) {
           </Row>
         ))}
         {/* Keeps an odd last entry in its column. */}
-        <View style={[styles.legendEntry, styles.filler]} />
+        <View style={columnStyle} />
       </View>
     </>
   );
@@ -50,8 +63,7 @@ const styles = StyleSheet.create({
   bar: { height: 10, flexDirection: 'row', gap: 2, overflow: 'hidden', borderRadius: radius.pill },
   segment: { minWidth: spacing.xs },
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg },
-  legendEntry: { minWidth: 145, flexGrow: 1, flexBasis: '40%', paddingVertical: 3 },
-  filler: { paddingVertical: 0 },
+  legendEntry: { paddingVertical: 3 },
   legendLabel: { flex: 1 },
   dot: { width: 9, height: 9, borderRadius: radius.pill },
 });

@@ -3,7 +3,10 @@ import { EditInvoiceForm } from '../../features/invoices/EditInvoiceForm';
 import { InvoiceLoader } from '../../features/invoices/InvoiceLoader';
 import { NewInvoiceForm } from '../../features/invoices/NewInvoiceForm';
 
-/** Takes `invoiceId` to edit an invoice. Without it, issues one to the target or a picked member. */
+/**
+ * Takes `invoiceId` to edit an invoice. Without it, issues one for `month` to the target or a
+ * picked member.
+ */
 export function InvoiceFormScreen({ navigation, route }) {
   const { t } = useTranslation();
   const invoiceId = route.params?.invoiceId;

@@ -4,11 +4,12 @@ import { InvoiceAdminActions } from '../../features/invoices/InvoiceAdminActions
 import { InvoiceHeader } from '../../features/invoices/InvoiceHeader';
 import { isPayable } from '../../features/invoices/invoiceLabels';
 import { InvoiceLines } from '../../features/invoices/InvoiceLines';
+import { NoSlipBanner } from '../../features/invoices/NoSlipBanner';
 import { PayerDetails } from '../../features/invoices/PayerDetails';
 import { PaymentOptions } from '../../features/invoices/PaymentOptions';
-import { NoSlipBanner, SlipActionBar } from '../../features/invoices/SlipActionBar';
+import { SlipActionBar } from '../../features/invoices/SlipActionBar';
 import { useIsAdmin } from '../../shared/state/session';
-import { QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
+import { InlineBanner, QueryContent, Screen, ScrollBody, SectionHeader } from '../../shared/ui';
 
 export function InvoiceScreen({ route }) {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function InvoiceScreen({ route }) {
         <QueryContent query={query} errorTitle={t('invoices.details.error')}>
           {() => (
             <>
+              {invoice.state === 'void' && <InlineBanner message={t('invoices.details.voided')} />}
               {isAdmin && <InvoiceAdminActions invoice={invoice} />}
               <PaymentOptions invoice={invoice} />
               {isPayable(invoice) && noSlipBanner}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { MonthCard } from '../../features/charges/MonthCard';
 import { useMonthParam } from '../../features/charges/useMonthParam';
@@ -13,12 +14,14 @@ import { QueryList, Screen } from '../../shared/ui';
 /** Takes `month`. The Billing tab passes its own `title` and `toolbar`. */
 export function StatementScreen({ title, toolbar }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useOfficeToday();
   const { memberId, subtitle } = useTargetMember();
   const [month, setMonth] = useMonthParam(getMonth(today));
   const query = useGetStatementQuery({ month, memberId });
   const statement = query.currentData;
   const hasLines = statement?.lines.length > 0;
+  const isOwnCurrentStatement = !memberId && month === getMonth(today);
   return (
     <Screen
       title={title ?? t('invoices.sections.statement')}
@@ -41,6 +44,10 @@ export function StatementScreen({ title, toolbar }) {
           icon: 'text-box-outline',
           title: t('statement.empty.title'),
           message: t('statement.empty.message'),
+          action: isOwnCurrentStatement && {
+            label: t('statement.empty.action'),
+            onPress: () => navigation.navigate('Rooms'),
+          },
         }}
         errorTitle={t('statement.error')}
       />
