@@ -110,6 +110,21 @@ describe('AdminCompaniesScreen', () => {
 });
 
 describe('CompanyFormScreen', () => {
+  it.each([
+    [2, 0],
+    [0, 1],
+  ])('with %i members, has %i Delete buttons', async (memberCount, expectedCount) => {
+    await renderScreen(CompanyFormScreen, {
+      params: { companyId: COMPANY.id },
+      responses: {
+        'GET /companies/company-1': { ...COMPANY, memberCount },
+        'GET /members': buildPage([]),
+      },
+    });
+
+    expect(screen.queryAllByText('Delete company')).toHaveLength(expectedCount);
+  });
+
   it('shows an invalid CNPJ beside its field', async () => {
     const refusal = refuseWith(422, { fields: { taxId: 'This is not a valid CNPJ.' } });
     await renderScreen(CompanyFormScreen, { responses: { 'POST /companies': refusal } });

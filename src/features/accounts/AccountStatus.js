@@ -1,15 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { Card, InlineBanner, WriteButton, WriteFeedback } from '../../shared/ui';
+import {
+  Card,
+  CardHeader,
+  IconCircle,
+  InlineBanner,
+  WriteButton,
+  WriteFeedback,
+} from '../../shared/ui';
 import { useResendInvitationMutation, useUpdateMemberMutation } from './api';
 
-function StatusCard({ write, args, label, ...bannerProps }) {
+function StatusCard({ write, args, label, icon, tone, title, message }) {
   return (
     <Card>
-      <InlineBanner {...bannerProps} />
-      <WriteButton write={write} variant="tonal" label={label} onPress={() => write.submit(args)} />
+      <CardHeader
+        leading={<IconCircle icon={icon} tone={tone} />}
+        title={title}
+        subtitle={message}
+      />
       <WriteFeedback write={write} />
+      <WriteButton write={write} variant="tonal" label={label} onPress={() => write.submit(args)} />
     </Card>
   );
 }

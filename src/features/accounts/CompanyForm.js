@@ -3,57 +3,16 @@ import { inputLimits } from '../../shared/api';
 import { formatTaxId } from '../../shared/format';
 import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
-import {
-  Button,
-  ConfirmedAction,
-  FormField,
-  FormScreen,
-  QueryContent,
-  RowGroup,
-  SectionHeader,
-  Text,
-} from '../../shared/ui';
-import { useMemberPages } from '../members/api';
-import { AccountRow } from './AccountRow';
+import { ConfirmedAction, FormField, FormScreen, Text } from '../../shared/ui';
 import {
   useCreateCompanyMutation,
   useDeleteCompanyMutation,
   useUpdateCompanyMutation,
 } from './api';
+import { CompanyMembers } from './CompanyMembers';
 import { TaxIdField } from './TaxIdField';
 
 const LIMITS = inputLimits.CompanyCreate;
-
-function CompanyMembers({ companyId }) {
-  const { t } = useTranslation();
-  const query = useMemberPages({ companyId });
-  return (
-    <>
-      <SectionHeader title={t('accounts.members.title')} />
-      <QueryContent query={query} errorTitle={t('members.error')} skeletonRowCount={2}>
-        {() =>
-          query.items.length === 0 ? (
-            <Text color="textSecondary">{t('accounts.companies.noMembers')}</Text>
-          ) : (
-            <RowGroup>
-              {query.items.map((member) => (
-                <AccountRow key={member.id} member={member} subtitle={member.phone} />
-              ))}
-            </RowGroup>
-          )
-        }
-      </QueryContent>
-      {query.hasNextPage && (
-        <Button
-          variant="plain"
-          label={t('accounts.companies.moreMembers')}
-          isLoading={query.isFetchingNextPage}
-          onPress={query.fetchNextPage}
-        />
-      )}
-    </>
-  );
-}
 
 /**
  * Edits `company`, or creates one.
@@ -95,19 +54,20 @@ export function CompanyForm({ company, onDone }) {
         autoCapitalize="words"
       />
       <TaxIdField control={form.control} label="CNPJ" limits={LIMITS.taxId} />
-      {company && (
-        <>
-          <CompanyMembers companyId={company.id} />
-          <ConfirmedAction
-            mutation={deleteMutation}
-            args={{ id: company.id }}
-            label={t('accounts.companies.delete')}
-            title={t('accounts.companies.deleteTitle', { name: company.name })}
-            consequence={t('accounts.companies.deleteConsequence')}
-            successMessage={t('accounts.companies.deleted')}
-            onSuccess={closeAfterDeletion}
-          />
-        </>
+      {company && <CompanyMembers companyId={company.id} />}
+      {company?.memberCount > 0 && (
+        <Text variant="secondary">{t('accounts.companies.deleteBlocked')}</Text>
+      )}
+      {company?.memberCount === 0 && (
+        <ConfirmedAction
+          mutation={deleteMutation}
+          args={{ id: company.id }}
+          label={t('accounts.companies.delete')}
+          title={t('accounts.companies.deleteTitle', { name: company.name })}
+          consequence={t('accounts.companies.deleteConsequence')}
+          successMessage={t('accounts.companies.deleted')}
+          onSuccess={closeAfterDeletion}
+        />
       )}
     </FormScreen>
   );

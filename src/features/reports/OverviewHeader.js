@@ -22,12 +22,11 @@ function Figure({ value, label, onPress }) {
 export function OverviewHeader({ overview }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openReports = () => navigation.navigate('Reports');
   return (
     <GradientHeader title={t('overview.title')}>
       {overview && (
         <>
-          <Touchable onPress={openReports}>
+          <Touchable onPress={() => navigation.navigate('Reports')}>
             <Text variant="secondary" color="onHeader">
               {t('overview.consumption', { month: formatDate(overview.now, 'month') })}
             </Text>
@@ -44,7 +43,7 @@ export function OverviewHeader({ overview }) {
             <Figure
               value={`${overview.roomUsePercent}%`}
               label={t('overview.roomUse')}
-              onPress={openReports}
+              onPress={() => navigation.navigate('DaySchedule')}
             />
             <Figure
               value={overview.presentCount}

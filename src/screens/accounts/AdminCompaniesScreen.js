@@ -6,10 +6,13 @@ import { ActionBar, ListRow, QueryList, Screen, SearchField, WriteButton } from 
 
 export function AdminCompaniesScreen({ navigation }) {
   const { t } = useTranslation();
-  const { searchQuery, searchFieldProps } = useSearch();
+  const { searchQuery, searchFieldProps, clearSearch } = useSearch();
   const query = useCompanyPages({ q: searchQuery });
-  const emptyTexts = searchQuery
-    ? { title: t('accounts.companies.noMatch') }
+  const emptyState = searchQuery
+    ? {
+        title: t('accounts.companies.noMatch'),
+        action: { variant: 'tonal', label: t('common.clearSearch'), onPress: clearSearch },
+      }
     : { title: t('accounts.companies.emptyTitle'), message: t('accounts.companies.emptyMessage') };
 
   return (
@@ -40,7 +43,7 @@ export function AdminCompaniesScreen({ navigation }) {
             onPress={() => navigation.navigate('CompanyForm', { companyId: company.id })}
           />
         )}
-        empty={{ icon: 'domain', ...emptyTexts }}
+        empty={{ icon: 'domain', ...emptyState }}
         errorTitle={t('accounts.companies.error')}
       />
     </Screen>

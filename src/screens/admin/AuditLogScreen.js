@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useAuditEntryPages } from '../../features/reports/api';
-import { formatDayHeading, getTimeOfDay, joinDetails } from '../../shared/format';
+import { formatDayHeading, getTimeOfDay, joinDetails, joinLines } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { Avatar, ListRow, QueryList, Screen } from '../../shared/ui';
 
@@ -14,7 +14,7 @@ function AuditEntryRow({ entry: { actorName, memberName, description, createdAt 
         ? { leading: <Avatar name={actorName} /> }
         : { icon: 'account-off-outline', tone: 'neutral' })}
       title={actorName ?? t('reports.audit.deletedAccount')}
-      subtitle={`${description}\n${joinDetails(target, getTimeOfDay(createdAt))}`}
+      subtitle={joinLines(description, joinDetails(target, getTimeOfDay(createdAt)))}
     />
   );
 }

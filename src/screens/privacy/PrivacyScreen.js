@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { DataExportCard, DeletionRequestCard } from '../../features/privacy/PrivacyCards';
+import { DataExportCard } from '../../features/privacy/DataExportCard';
+import { DeletionRequestCard } from '../../features/privacy/DeletionRequestCard';
 import { useGetProfileQuery } from '../../features/profile/api';
 import { Screen, ScrollBody } from '../../shared/ui';
 

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useShareDownloadMutation } from '../../shared/api/download';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useCurrentMember } from '../../shared/state/session';
 import {
   Card,
+  CardHeader,
   Column,
   ConfirmedAction,
   Icon,
@@ -18,43 +18,6 @@ import { useRequestDeletionMutation, useWithdrawDeletionRequestMutation } from '
 
 const DELETION_STEPS = ['settle', 'erase', 'retain'];
 
-function CardHeading({ icon, tone, title, message }) {
-  return (
-    <Row>
-      <IconCircle icon={icon} tone={tone} />
-      <Column isFlexible>
-        <Text role="heading" variant="section">
-          {title}
-        </Text>
-        <Text variant="secondary">{message}</Text>
-      </Column>
-    </Row>
-  );
-}
-
-export function DataExportCard() {
-  const { t } = useTranslation();
-  const download = useWrite(useShareDownloadMutation());
-  return (
-    <Card>
-      <CardHeading
-        icon="folder-account-outline"
-        title={t('privacy.export.title')}
-        message={t('privacy.export.message')}
-      />
-      <WriteFeedback write={download} />
-      <WriteButton
-        write={download}
-        icon="tray-arrow-down"
-        label={t('privacy.export.action')}
-        onPress={() =>
-          download.submit({ url: '/me/export', fileName: t('privacy.export.fileName') })
-        }
-      />
-    </Card>
-  );
-}
-
 function RequestWithdrawal() {
   const { t } = useTranslation();
   const withdrawal = useWrite(useWithdrawDeletionRequestMutation(), {
@@ -65,7 +28,6 @@ function RequestWithdrawal() {
       <InlineBanner
         tone="orange"
         icon="clock-outline"
-        title={t('privacy.request.pendingTitle')}
         message={t('privacy.request.pendingMessage')}
       />
       <WriteFeedback write={withdrawal} />
@@ -85,11 +47,10 @@ export function DeletionRequestCard() {
   const requestMutation = useRequestDeletionMutation();
   return (
     <Card>
-      <CardHeading
-        icon="account-remove-outline"
-        tone="red"
-        title={t('privacy.request.title')}
-        message={t('privacy.request.message')}
+      <CardHeader
+        leading={<IconCircle icon="account-remove-outline" tone="red" />}
+        title={deletionRequested ? t('privacy.request.pendingTitle') : t('privacy.request.title')}
+        subtitle={t('privacy.request.message')}
       />
       {DELETION_STEPS.map((step, index) => (
         <Row key={step} align="flex-start">
