@@ -2,7 +2,8 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { AxeBuilder } = require('@axe-core/playwright');
 const { expect, test } = require('./support/fixtures');
-const { waitForRender } = require('./support/scenes');
+const { getSheet } = require('./support/locators');
+const { SCENES, openScene, waitForRender } = require('./support/scenes');
 const { SCREENS_BY_ACCOUNT, SIGNED_OUT_SCREENS, openScreens } = require('./support/screens');
 
 const ROUTE_DIRECTORY = path.resolve(__dirname, '../src/navigation/routes');
@@ -14,6 +15,14 @@ const SCREEN_GROUPS = [
     screens: { ...lists, ...others },
   })),
 ];
+// One scene for each kind of shared sheet.
+const SHEET_SCENE_NAMES = {
+  calendar: 'rooms-calendar',
+  'option list': 'profile-theme',
+  'option grid': 'booking-form-start-time',
+  form: 'office-room-equipment',
+  'refused confirmation': 'office-room-deletion-refused',
+};
 
 function readRouteNames() {
   return fs.readdirSync(ROUTE_DIRECTORY).flatMap((fileName) => {
@@ -36,6 +45,12 @@ async function findViolations(page, colorScheme) {
   );
 }
 
+async function expectNoViolations(page, label) {
+  for (const colorScheme of ['light', 'dark']) {
+    expect.soft(await findViolations(page, colorScheme), `${label}, ${colorScheme}`).toEqual([]);
+  }
+}
+
 test('the accessibility check visits every route', () => {
   const visitedRouteNames = SCREEN_GROUPS.flatMap(({ screens }) => Object.keys(screens));
 
@@ -53,10 +68,22 @@ for (const { accountName, screens } of SCREEN_GROUPS) {
     for (const routeName of Object.keys(screens)) {
       await app.showScreen(routeName);
       await app.waitForNetworkIdle();
-      for (const colorScheme of ['light', 'dark']) {
-        const violations = await findViolations(app.page, colorScheme);
-        expect.soft(violations, `${routeName}, ${colorScheme}`).toEqual([]);
-      }
+      await expectNoViolations(app.page, routeName);
     }
+  });
+}
+
+for (const [sheetKind, sceneName] of Object.entries(SHEET_SCENE_NAMES)) {
+  test(`the ${sheetKind} sheet meets WCAG 2.1 AA in both themes`, async ({
+    openApp,
+    createClient,
+    server,
+  }) => {
+    const scene = SCENES.find(({ name }) => name === sceneName);
+
+    const page = await openScene(scene, { language: 'en', openApp, createClient, server });
+
+    await expect(getSheet(page)).toBeVisible();
+    await expectNoViolations(page, sceneName);
   });
 }
