@@ -8,8 +8,8 @@ module.exports = [
     beforeLoad: setPushPermission('undetermined'),
   },
   {
-    name: 'push-prompt-staff',
-    account: 'staff',
+    name: 'push-prompt-admin',
+    account: 'admin',
     path: '/',
     beforeLoad: setPushPermission('undetermined'),
   },

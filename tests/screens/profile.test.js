@@ -47,6 +47,12 @@ describe('ProfileScreen', () => {
     expect(screen.getAllByRole('switch', { disabled: true })).toHaveLength(5);
   });
 
+  it.each(['staff', 'admin'])('shows role=%s no toggle for member notifications', async (role) => {
+    await renderScreen(ProfileScreen, { member: buildMember({ role }) });
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
   it('stores the chosen theme', async () => {
     const { store } = await renderScreen(ProfileScreen);
     await pressControl(/^Theme/);

@@ -4,6 +4,7 @@ import { NotificationsOffBanner } from '../../src/features/push/NotificationsOff
 import { AppNavigation } from '../../src/navigation/AppNavigation';
 import { api } from '../../src/shared/api';
 import { networkChanged } from '../../src/shared/state/network';
+import { buildMember } from '../factories/account';
 import {
   dispatchAction,
   getControl,
@@ -17,10 +18,11 @@ import { createMockPushService } from '../support/services';
 const TOKEN_ROUTE = 'POST /me/push-token';
 const PROMPT_TITLE = 'Know when someone arrives';
 
-async function renderApp({ launchLink, ...pushOptions } = {}) {
+async function renderApp({ launchLink, role = 'member', ...pushOptions } = {}) {
   const push = createMockPushService(pushOptions);
   push.onOpen.mockImplementationOnce((handler) => handler({ link: launchLink }));
   const view = await renderWithProviders(<AppNavigation />, {
+    member: buildMember({ role }),
     services: { push },
     responses: { [TOKEN_ROUTE]: {}, 'GET /me/unread': { alerts: 2, notices: 1 } },
   });
@@ -57,6 +59,15 @@ describe('the permission prompt', () => {
 
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
     expect(view.getSentTokens()).toEqual(expectedTokens);
+  });
+
+  it.each([
+    ['admin', 1],
+    ['staff', 0],
+  ])('appears for role=%s %i times', async (role, expectedCount) => {
+    await renderApp({ permission: 'undetermined', role });
+
+    expect(screen.queryAllByText('Turn on notifications')).toHaveLength(expectedCount);
   });
 
   it.each(['granted', 'denied'])('does not appear when permission is %s', async (permission) => {

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
-import { useCurrentMember, useIsStaff } from '../../shared/state/session';
+import { useCurrentMember } from '../../shared/state/session';
 import { RowGroup, SectionHeader, SwitchRow, WriteFeedback } from '../../shared/ui';
 import { NotificationsOffBanner } from '../push/NotificationsOffBanner';
 import { useUpdateProfileMutation } from './api';
 
-const STAFF_CATEGORIES = ['frontDesk', 'notices'];
-const MEMBER_CATEGORIES = [
-  ...STAFF_CATEGORIES,
+const CATEGORIES = [
+  'frontDesk',
+  'notices',
   'reservationStart',
   'cancellationDeadline',
   'packageBalance',
@@ -34,13 +34,12 @@ function NotificationSwitch({ category }) {
 
 export function NotificationSettings() {
   const { t } = useTranslation();
-  const categories = useIsStaff() ? STAFF_CATEGORIES : MEMBER_CATEGORIES;
   return (
     <>
       <SectionHeader title={t('profile.sections.notifications')} />
       <NotificationsOffBanner />
       <RowGroup>
-        {categories.map((category) => (
+        {CATEGORIES.map((category) => (
           <NotificationSwitch key={category} category={category} />
         ))}
       </RowGroup>

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
-import { useIsStaff } from '../../shared/state/session';
+import { useCurrentMember } from '../../shared/state/session';
 import { BottomSheet, Button, ListRow, RowGroup } from '../../shared/ui';
 import { pushPromptAnswered, requestPushPermission, usePushPermission } from './permission';
 
+// The server sends no push to role 'staff'.
+const RECIPIENT_ROLES = ['member', 'admin'];
 const MEMBER_REASONS = [
   { name: 'frontDesk', icon: 'account-outline', tone: 'green' },
   { name: 'services', icon: 'calendar-clock-outline', tone: 'blue' },
@@ -14,7 +16,7 @@ const MEMBER_REASONS = [
 export function PushPermissionSheet() {
   const { t } = useTranslation();
   const dispatch = useDispatch();
-  const isMember = !useIsStaff();
+  const { role } = useCurrentMember();
   const permission = usePushPermission();
   const isAnswered = useSelector((state) => state.pushPrompt.isAnswered);
   const closeSheet = () => dispatch(pushPromptAnswered());
@@ -24,14 +26,14 @@ export function PushPermissionSheet() {
     dispatch(requestPushPermission());
   }
 
-  if (permission !== 'undetermined' || isAnswered) return null;
+  if (permission !== 'undetermined' || isAnswered || !RECIPIENT_ROLES.includes(role)) return null;
   return (
     <BottomSheet
-      title={t(isMember ? 'push.prompt.title' : 'push.prompt.staffTitle')}
-      subtitle={t(isMember ? 'push.prompt.message' : 'push.prompt.staffMessage')}
+      title={t('push.prompt.title', { context: role })}
+      subtitle={t('push.prompt.message', { context: role })}
       onClose={closeSheet}
     >
-      {isMember && (
+      {role === 'member' && (
         <RowGroup>
           {MEMBER_REASONS.map(({ name, icon, tone }) => (
             <ListRow key={name} icon={icon} tone={tone} title={t(`push.prompt.reasons.${name}`)} />

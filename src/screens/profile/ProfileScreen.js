@@ -6,6 +6,7 @@ import { DevicePreferences } from '../../features/profile/DevicePreferences';
 import { HelpLinks } from '../../features/profile/HelpLinks';
 import { NotificationSettings } from '../../features/profile/NotificationSettings';
 import { ProfileDetails } from '../../features/profile/ProfileDetails';
+import { NotificationsOffBanner } from '../../features/push/NotificationsOffBanner';
 import { useCurrentMember } from '../../shared/state/session';
 import {
   InlineBanner,
@@ -55,7 +56,8 @@ export function ProfileScreen({ navigation }) {
         )}
         <ProfileDetails member={member} />
         {member.role === 'member' && <RowGroup>{SCHEDULE_LINKS.map(renderLink)}</RowGroup>}
-        <NotificationSettings />
+        {member.role === 'member' && <NotificationSettings />}
+        {member.role === 'admin' && <NotificationsOffBanner />}
         <DevicePreferences />
         <SectionHeader title={t('profile.sections.security')} />
         <RowGroup>{SECURITY_LINKS.map(renderLink)}</RowGroup>
