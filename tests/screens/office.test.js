@@ -8,6 +8,7 @@ import { RoomReservationsScreen } from '../../src/screens/office/RoomReservation
 import { buildOffice, buildPage } from '../factories/account';
 import { buildReservation, buildRoom } from '../factories/reservations';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
+import { refuseWith } from '../support/services';
 
 const AFFECTED_RESERVATION = buildReservation({ memberName: 'Ana Souza' });
 
@@ -52,6 +53,23 @@ describe('RoomFormScreen', () => {
     await pressControl('Delete room');
 
     expect(screen.getByText('Room archived, with its history')).toBeVisible();
+  });
+
+  it('links a refused deletion to the reservations that prevent it', async () => {
+    const refusal = { code: 'room_has_future_reservations', message: 'It has future bookings.' };
+    const { getNavigations } = await renderScreen(RoomFormScreen, {
+      params: { roomId: 'room-1' },
+      responses: {
+        'GET /rooms/room-1': buildRoom(),
+        'DELETE /rooms/room-1': refuseWith(409, refusal),
+      },
+    });
+    await pressControl('Delete room');
+    await pressControl('Delete room');
+
+    await pressControl('See bookings');
+
+    expect(getNavigations()).toEqual([{ name: 'RoomReservations', params: { roomId: 'room-1' } }]);
   });
 });
 

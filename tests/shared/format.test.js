@@ -64,7 +64,7 @@ it.each([
 });
 
 it.each([
-  ['2027-01-12T09:32:00-03:00', '9 min ago'],
+  ['2027-01-12T09:32:00-03:00', '9\u00a0min\u00a0ago'],
   ['2027-01-12T08:00:00-03:00', '08:00'],
   ['2027-01-11T23:30:00-03:00', 'Yesterday, 23:30'],
 ])('formatTimeAgo writes %s in office time as %p', (timestamp, expectedText) => {

@@ -6,7 +6,7 @@ import { MemberPicker } from './MemberPicker';
 export function MemberField({ control, label, requiredMessage }) {
   const { t } = useTranslation();
   const {
-    field: { value, onChange },
+    field: { ref, value, onChange },
     fieldState: { error },
   } = useController({
     control,
@@ -15,6 +15,7 @@ export function MemberField({ control, label, requiredMessage }) {
   });
   return (
     <MemberPicker
+      ref={ref}
       label={label ?? t('members.member')}
       value={value}
       errorMessage={error?.message}

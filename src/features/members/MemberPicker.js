@@ -40,7 +40,7 @@ function SearchResults({ searchText, onSelect }) {
 }
 
 /** A field that picks one active member by search. `value` is the member, or null. */
-export function MemberPicker({ label, value, errorMessage, autoFocus, onChange }) {
+export function MemberPicker({ ref, label, value, errorMessage, autoFocus, onChange }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowWindow();
   const [searchText, setSearchText] = useState('');
@@ -69,6 +69,7 @@ export function MemberPicker({ label, value, errorMessage, autoFocus, onChange }
         </RowGroup>
       ) : (
         <SearchField
+          ref={ref}
           label={t('members.searchPlaceholder')}
           value={searchText}
           autoFocus={autoFocus}

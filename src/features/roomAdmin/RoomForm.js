@@ -7,7 +7,6 @@ import { buildSaveArgs, discardEdits, useRecordForm } from '../../shared/hooks/u
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   ChipGroup,
-  ConfirmedAction,
   FieldFrame,
   FieldRow,
   FormField,
@@ -18,8 +17,9 @@ import {
   RowGroup,
   SwitchRow,
 } from '../../shared/ui';
-import { useCreateRoomMutation, useDeleteRoomMutation, useUpdateRoomMutation } from './api';
+import { useCreateRoomMutation, useUpdateRoomMutation } from './api';
 import { EquipmentField } from './EquipmentField';
+import { RoomDeletionButton } from './RoomDeletionButton';
 
 const LIMITS = inputLimits.RoomCreate;
 const DEFAULT_EQUIPMENT = { meeting: ['tv', 'projector', 'conferencing'], executive: [] };
@@ -87,7 +87,6 @@ export function RoomForm({ room, onDone }) {
   const { control } = form;
   const createMutation = useCreateRoomMutation();
   const updateMutation = useUpdateRoomMutation();
-  const deleteMutation = useDeleteRoomMutation();
   const save = useWrite(room ? updateMutation : createMutation, {
     form,
     successMessage: t('roomAdmin.form.saved'),
@@ -98,6 +97,10 @@ export function RoomForm({ room, onDone }) {
     const capacity = Number(values.capacity);
     const hourlyPrice = parseAmountToCents(values.hourlyPrice);
     return save.submit(buildSaveArgs(room, { ...values, capacity, hourlyPrice }));
+  }
+
+  function openReservations() {
+    navigation.navigate('RoomReservations', { roomId: room.id });
   }
 
   function closeAfterDeletion() {
@@ -140,24 +143,13 @@ export function RoomForm({ room, onDone }) {
       <RowGroup>
         <RoomSwitch control={control} name="packageEligible" />
         {room && <RoomSwitch control={control} name="active" />}
-        {room && (
-          <ListRow
-            title={t('roomAdmin.reservations.title')}
-            onPress={() => navigation.navigate('RoomReservations', { roomId: room.id })}
-          />
-        )}
+        {room && <ListRow title={t('roomAdmin.reservations.title')} onPress={openReservations} />}
       </RowGroup>
       {room && (
-        <ConfirmedAction
-          mutation={deleteMutation}
-          args={{ id: room.id }}
-          label={t('roomAdmin.deletion.action')}
-          title={t('roomAdmin.deletion.title', { name: room.name })}
-          consequence={t('roomAdmin.deletion.consequence')}
-          successMessage={({ isArchived }) =>
-            isArchived ? t('roomAdmin.deletion.archived') : t('roomAdmin.deletion.deleted')
-          }
-          onSuccess={closeAfterDeletion}
+        <RoomDeletionButton
+          room={room}
+          onOpenReservations={openReservations}
+          onDeleted={closeAfterDeletion}
         />
       )}
     </FormScreen>

@@ -4,11 +4,11 @@ import { useUpdateProfileMutation } from '../../features/profile/api';
 import { inputLimits } from '../../shared/api';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useCurrentMember } from '../../shared/state/session';
-import { FormField, FormScreen, PhoneField } from '../../shared/ui';
+import { FormField, FormScreen, PhoneField, Text } from '../../shared/ui';
 
 export function ProfileFormScreen({ navigation }) {
   const { t } = useTranslation();
-  const { name, phone } = useCurrentMember();
+  const { name, phone, email } = useCurrentMember();
   const form = useForm({ defaultValues: { name, phone } });
   const save = useWrite(useUpdateProfileMutation(), {
     form,
@@ -31,6 +31,7 @@ export function ProfileFormScreen({ navigation }) {
         autoCapitalize="words"
       />
       <PhoneField control={form.control} name="phone" limits={inputLimits.ProfileUpdate.phone} />
+      <Text variant="secondary">{t('profile.emailHint', { email })}</Text>
     </FormScreen>
   );
 }

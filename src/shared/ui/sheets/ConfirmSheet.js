@@ -9,6 +9,7 @@ export function ConfirmActions({
   write,
   confirmLabel,
   dismissLabel,
+  errorAction,
   variant = 'danger',
   onConfirm,
   onClose,
@@ -16,7 +17,7 @@ export function ConfirmActions({
   const { t } = useTranslation();
   return (
     <>
-      <WriteFeedback write={write} />
+      <WriteFeedback write={write} errorAction={errorAction} />
       <WriteButton write={write} variant={variant} label={confirmLabel} onPress={onConfirm} />
       <Button variant="tonal" label={dismissLabel ?? t('common.notNow')} onPress={onClose} />
     </>

@@ -12,6 +12,7 @@ export function ConfirmedAction({
   title,
   consequence,
   dismissLabel,
+  errorAction,
   successMessage,
   onSuccess,
 }) {
@@ -38,10 +39,11 @@ export function ConfirmedAction({
           write={write}
           confirmLabel={label}
           dismissLabel={dismissLabel}
+          errorAction={errorAction}
           onConfirm={() => write.submit(args)}
           onClose={() => setIsConfirming(false)}
         >
-          <InlineBanner tone="orange" message={consequence} />
+          <InlineBanner tone="orange" icon="alert-outline" message={consequence} />
         </ConfirmSheet>
       )}
     </>

@@ -4,8 +4,11 @@ import { useIsOnline } from '../../state/network';
 import { InlineBanner } from '../display/InlineBanner';
 import { Text } from '../display/Text';
 
-/** Says why a WriteButton is disabled offline, or why `write` failed. */
-export function WriteFeedback({ write, offlineMessage }) {
+/**
+ * Says why a WriteButton is disabled offline, or why `write` failed.
+ * `errorAction` ({ label, onPress }) links to where the error can be resolved.
+ */
+export function WriteFeedback({ write, offlineMessage, errorAction }) {
   const { t } = useTranslation();
   if (!useIsOnline()) {
     return (
@@ -14,5 +17,6 @@ export function WriteFeedback({ write, offlineMessage }) {
       </Text>
     );
   }
-  return write?.error ? <InlineBanner tone="red" title={getErrorMessage(write.error)} /> : null;
+  if (!write?.error) return null;
+  return <InlineBanner tone="red" title={getErrorMessage(write.error)} action={errorAction} />;
 }
