@@ -15,9 +15,9 @@ async function issueInvoiceToNewMember(createClient, dueDate) {
 }
 
 /** In the browser preview, a download stands in for the share sheet. */
-async function shareSecondCopy(page) {
+async function shareFile(page, buttonName) {
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Second copy of slip');
+  await pressButton(page, buttonName);
   return download;
 }
 
@@ -40,7 +40,7 @@ test('acceptance check 6: second copy of slip', async ({ openApp, createClient }
   await expect(getButton(adminPage, 'Replace slip')).toBeVisible();
   const page = await openApp('newMember', `/invoices/${invoice.id}`);
 
-  const download = await shareSecondCopy(page);
+  const download = await shareFile(page, 'Second copy of slip');
 
   expect(download.suggestedFilename()).toBe(`boleto-${invoice.number}.pdf`);
   expect(await fs.readFile(await download.path())).toEqual(SLIP_FILE.buffer);
@@ -51,7 +51,7 @@ test('a member shares an overdue slip in 3 taps from Home', async ({ openApp }) 
 
   await pressButton(page, /overdue · 1 invoice/);
   await pressButton(page, /November 2026/);
-  const download = await shareSecondCopy(page);
+  const download = await shareFile(page, 'Second copy of slip');
 
   expect(download.suggestedFilename()).toMatch(/^boleto-2026-\d+\.pdf$/);
 });
@@ -69,4 +69,36 @@ test('an admin closes a month and marks one of its invoices as paid', async ({ o
   await pressButton(getSheet(page), 'Mark as paid');
 
   await expect(getVisibleText(page, 'Paid 12 Jan')).toBeVisible();
+});
+
+test('a row of the month close includes the charges of earlier months', async ({ openApp }) => {
+  const page = await openApp('admin', '/admin/month-close?month=2027-01');
+
+  await pressButton(page, /Lia Martins R\$\s170,00/);
+
+  await expect(getVisibleText(page, 'Invoice total').locator('..')).toContainText('R$ 170,00');
+});
+
+test('an admin voids an invoice and issues its charges again', async ({
+  openApp,
+  createClient,
+}) => {
+  const invoice = await issueInvoiceToNewMember(createClient, '2027-01-11');
+  const page = await openApp('admin', `/invoices/${invoice.id}`);
+  await pressButton(page, 'Void invoice');
+  await pressButton(getSheet(page), 'Void invoice');
+  await pressButton(page, 'Issue a new invoice');
+
+  await pressButton(page, 'Issue invoice');
+
+  await expect(getVisibleText(page, 'Due 22 Jan').locator('..')).toContainText('R$ 588,30');
+});
+
+test("an admin exports a month's invoices", async ({ openApp }) => {
+  const page = await openApp('admin', '/admin/invoices');
+  await pressButton(page, 'Export for the accountant');
+
+  const download = await shareFile(page, 'Share spreadsheet');
+
+  expect(await fs.readFile(await download.path(), 'utf8')).toContain('Ana Souza;Souza Advocacia');
 });

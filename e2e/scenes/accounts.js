@@ -1,5 +1,5 @@
 const { pickCsvFile } = require('../support/accountAdmin');
-const { getSheet, pressButton } = require('../support/locators');
+const { fillField, getButton, getSheet, pressButton } = require('../support/locators');
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const INVALID_CSV = 'Nome;E-mail;Telefone\nInês;ines@example;\n;joao@example.com;1,19E+10';
@@ -26,6 +26,22 @@ module.exports = [
     name: 'accounts-pending',
     path: '/admin/members',
     prepare: ({ page }) => pressButton(page, /Otávio Nóbrega/),
+  },
+  {
+    name: 'accounts-warnings',
+    path: '/admin/members',
+    async prepare({ page, t }) {
+      await pressButton(page, /Marcos Conceição/);
+      await fillField(page, t('common.email'), 'conceicao@example.com');
+    },
+  },
+  {
+    name: 'accounts-actions',
+    path: '/admin/members',
+    async prepare({ page, t }) {
+      await pressButton(page, /Caio Reis/);
+      await getButton(page, t('accounts.deactivation.action')).scrollIntoViewIfNeeded();
+    },
   },
   { name: 'accounts-deactivation', path: '/admin/members', prepare: openDeactivation },
   {
@@ -64,5 +80,14 @@ module.exports = [
     name: 'companies-form',
     path: '/admin/companies',
     prepare: ({ page }) => pressButton(page, /Nuvem Contábil/),
+  },
+  {
+    name: 'companies-deletion',
+    async path({ createClient }) {
+      const adminClient = await createClient('admin');
+      const { id } = await adminClient.post('/companies', { name: 'Ateliê Três Marias' });
+      return `/admin/company?companyId=${id}`;
+    },
+    prepare: ({ page, t }) => pressButton(page, t('accounts.companies.delete')),
   },
 ].map((scene) => ({ ...scene, account: 'admin' }));

@@ -3,9 +3,11 @@ const { pressButton } = require('../support/locators');
 const EMPTY_PAGE = { items: [], nextCursor: null };
 
 const buildDeletionPath =
-  (q) =>
+  (searchQuery) =>
   async ({ createClient }) => {
-    const { items } = await (await createClient('admin')).get('/members', { params: { q } });
+    const { items } = await (
+      await createClient('admin')
+    ).get('/members', { params: { q: searchQuery } });
     return `/admin/deletions/${items[0].id}`;
   };
 
@@ -59,6 +61,12 @@ module.exports = [
     emptyResponse: EMPTY_PAGE,
   },
   { name: 'privacy', account: 'member', path: '/privacy' },
+  {
+    name: 'privacy-confirm',
+    account: 'member',
+    path: '/privacy',
+    prepare: ({ page, t }) => pressButton(page, t('privacy.request.action')),
+  },
   {
     name: 'privacy-requested',
     account: 'member',

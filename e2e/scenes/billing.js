@@ -1,5 +1,5 @@
 const { fillSlipForm, issueInvoice } = require('../support/invoices');
-const { pressButton } = require('../support/locators');
+const { getButton, getSheet, pressButton } = require('../support/locators');
 
 const EMPTY_PAGE = { items: [], nextCursor: null, overdueTotalCents: 0, overdueCount: 0 };
 
@@ -30,8 +30,17 @@ function issueOverdueInvoicePath(prefix) {
   };
 }
 
-const overdueInvoicePath = findInvoicePath({ q: 'Ana Souza', state: 'overdue' });
-const paidInvoicePath = findInvoicePath({ q: 'Ana Souza', state: 'paid' });
+async function submitHigherSlip({ page, t }) {
+  await fillSlipForm(page, {
+    fileLabel: t('invoices.slipForm.chooseFile'),
+    numberLabel: t('invoices.slip.number'),
+  });
+  await pressButton(page, t('common.save'));
+  await getSheet(page).waitFor();
+}
+
+const findOverdueInvoicePath = findInvoicePath({ q: 'Ana Souza', state: 'overdue' });
+const findPaidInvoicePath = findInvoicePath({ q: 'Ana Souza', state: 'paid' });
 
 const memberScenes = [
   {
@@ -40,9 +49,14 @@ const memberScenes = [
     queryPath: '/invoices',
     emptyResponse: EMPTY_PAGE,
   },
-  { name: 'invoice', path: overdueInvoicePath, queryPath: /^\/invoices\/./ },
-  { name: 'invoice-pix', path: overdueInvoicePath, prepare: buildPressStep('invoices.pix.qrCode') },
-  { name: 'invoice-paid', path: paidInvoicePath },
+  { name: 'invoice', path: findOverdueInvoicePath, queryPath: /^\/invoices\/./ },
+  {
+    name: 'invoice-pix',
+    path: findOverdueInvoicePath,
+    prepare: buildPressStep('invoices.pix.qrCode'),
+  },
+  { name: 'invoice-open', path: findInvoicePath({ q: 'Ana Souza', state: 'open' }) },
+  { name: 'invoice-paid', path: findPaidInvoicePath },
   { name: 'invoice-no-slip', account: 'newMember', path: issueOverdueInvoicePath('/invoices/') },
   {
     name: 'statement',
@@ -52,8 +66,14 @@ const memberScenes = [
   },
 ];
 
+const staffScenes = [
+  { name: 'charge-form', path: findMemberPath('/charge') },
+  { name: 'invoices-staff', path: findMemberPath('/invoices') },
+  { name: 'invoice-staff-no-slip', path: findInvoicePath({ awaitingSlip: true }) },
+  { name: 'statement-staff', path: findMemberPath('/statement') },
+];
+
 const adminScenes = [
-  { name: 'charge-form', account: 'staff', path: findMemberPath('/charge') },
   {
     name: 'charge-form-invalid',
     path: '/charge',
@@ -66,6 +86,7 @@ const adminScenes = [
     emptyResponse: EMPTY_PAGE,
   },
   { name: 'invoices-admin-overdue', path: '/admin/invoices?filter=overdue' },
+  { name: 'invoices-admin-no-slip', path: '/admin/invoices?filter=awaitingSlip' },
   {
     name: 'invoices-month',
     path: '/admin/invoices',
@@ -76,23 +97,32 @@ const adminScenes = [
     path: '/admin/invoices',
     prepare: buildPressStep('invoices.export.title'),
   },
-  { name: 'invoice-admin', path: overdueInvoicePath },
+  { name: 'invoice-admin', path: findOverdueInvoicePath },
   {
     name: 'invoice-payment',
-    path: overdueInvoicePath,
+    path: findOverdueInvoicePath,
     prepare: buildPressStep('invoices.changes.payment.action'),
   },
   {
     name: 'invoice-void',
-    path: overdueInvoicePath,
+    path: findOverdueInvoicePath,
     prepare: buildPressStep('invoices.changes.void.action'),
   },
   {
+    name: 'invoice-voided',
+    async path({ createClient }) {
+      const invoicePath = await findOverdueInvoicePath({ createClient });
+      await (await createClient('admin')).delete(invoicePath);
+      return invoicePath;
+    },
+  },
+  {
     name: 'invoice-reversal',
-    path: paidInvoicePath,
+    path: findPaidInvoicePath,
     prepare: buildPressStep('invoices.changes.reversal.action'),
   },
   { name: 'invoice-form', path: findMemberPath('/admin/invoice') },
+  { name: 'invoice-form-no-member', path: '/admin/invoice' },
   {
     name: 'invoice-form-edit',
     path: findInvoicePath({ q: 'Ana Souza', state: 'open' }, '/admin/invoice?invoiceId='),
@@ -101,13 +131,16 @@ const adminScenes = [
   {
     name: 'invoice-slip-form-interest',
     path: issueOverdueInvoicePath('/admin/slip/'),
+    prepare: submitHigherSlip,
+  },
+  {
+    name: 'invoice-interest',
+    path: issueOverdueInvoicePath('/invoices/'),
     async prepare({ page, t }) {
-      await fillSlipForm(page, {
-        fileLabel: t('invoices.slipForm.chooseFile'),
-        numberLabel: t('invoices.slip.number'),
-      });
-      await pressButton(page, t('common.save'));
-      await page.getByRole('alert').waitFor();
+      await pressButton(page, t('invoices.slipForm.attach'));
+      await submitHigherSlip({ page, t });
+      await pressButton(page, t('invoices.slipForm.interest.confirm'));
+      await getButton(page, t('invoices.slipForm.replace')).waitFor();
     },
   },
   {
@@ -126,5 +159,6 @@ const adminScenes = [
 
 module.exports = [
   ...memberScenes.map((scene) => ({ account: 'member', ...scene })),
+  ...staffScenes.map((scene) => ({ account: 'staff', ...scene })),
   ...adminScenes.map((scene) => ({ account: 'admin', ...scene })),
 ];
