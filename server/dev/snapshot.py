@@ -33,5 +33,7 @@ class Snapshot:
             await connection.execute(build_delete_all_rows_script())
             for table_name, content in self.table_contents.items():
                 await connection.copy_to_table(table_name, source=BytesIO(content))
+        for path in set(settings.upload_directory.glob("*")) - self.file_contents.keys():
+            path.unlink(missing_ok=True)
         for path, content in self.file_contents.items():
             path.write_bytes(content)

@@ -39,7 +39,7 @@ from tests.support.responses import list_items
     ],
 )
 async def test_list_items_have_the_data_model_fields(admin, member, kind, path, field_names):
-    await getattr(RecordFactory(member, admin), f"create_{kind}")()
+    await RecordFactory(member, admin).create_record(kind)
 
     items = await list_items(admin, path, memberId=member.id)
 
@@ -70,7 +70,7 @@ async def test_profile_lists_only_the_members_own_push_tokens(member, other_memb
 async def test_file_path_is_the_download_route(
     admin, member, kind, path, field_name, expected_content
 ):
-    await getattr(RecordFactory(member, admin), f"create_{kind}")()
+    await RecordFactory(member, admin).create_record(kind)
 
     (item,) = await list_items(member, path)
 

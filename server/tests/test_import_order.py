@@ -29,6 +29,7 @@ IMPORT_ORDER = [
     "visitors",
     "inbox",
     "invoices",
+    "uploads",
     "schedule",
     "health",
     "reports",

@@ -12,14 +12,17 @@ from mezanino.auth.schemas import NewPassword
 from mezanino.core.clock import SystemClock
 from mezanino.core.database import create_database_engine
 from mezanino.core.fields import Email, Name
+from mezanino.core.file_storage import list_stored_file_paths
 from mezanino.core.i18n import Language
 from mezanino.core.migrate import migrate_database
-from mezanino.core.settings import DatabaseSettings
+from mezanino.core.settings import DatabaseSettings, Settings
 from mezanino.core.validation_messages import render_validation_message
 from mezanino.members.models import Member, Role
 from mezanino.office.models import DEFAULT_TIME_ZONE, OFFICE_ID, OfficeSettings
 from mezanino.office.schemas import OfficeCreate
 from mezanino.production import load_settings
+from mezanino.uploads.assignment import assign_directory, fetch_database_id
+from mezanino.uploads.references import find_unreferenced_paths
 
 
 class OfficeOptions(OfficeCreate):
@@ -28,9 +31,12 @@ class OfficeOptions(OfficeCreate):
     admin_password: NewPassword
 
 
+def create_db_session(settings: DatabaseSettings) -> AsyncSession:
+    return AsyncSession(create_database_engine(settings.database_url, poolclass=NullPool))
+
+
 async def insert_office(settings: DatabaseSettings, options: OfficeOptions) -> None:
-    engine = create_database_engine(settings.database_url, poolclass=NullPool)
-    async with AsyncSession(engine) as db_session, db_session.begin():
+    async with create_db_session(settings) as db_session, db_session.begin():
         if office := await db_session.get(OfficeSettings, OFFICE_ID):
             raise click.ClickException(f"The database already holds the office {office.name!r}.")
         db_session.add(OfficeSettings(**options.model_dump(include=set(OfficeCreate.model_fields))))
@@ -43,6 +49,13 @@ async def insert_office(settings: DatabaseSettings, options: OfficeOptions) -> N
                 created_at=SystemClock().get_now(),
             )
         )
+
+
+async def inspect_uploads(settings: Settings) -> tuple[str, set[str]]:
+    """Return the database's id, and the paths of the stored files that it does not refer to."""
+    async with create_db_session(settings) as db_session:
+        database_id = await fetch_database_id(db_session)
+        return database_id, await find_unreferenced_paths(db_session, settings.upload_directory)
 
 
 @click.group()
@@ -81,3 +94,19 @@ def create_office(**values: object) -> None:
     migrate_database(settings.database_url)
     asyncio.run(insert_office(settings, options))
     click.echo(f"Created {options.name}. Sign in to the app as {options.admin_email}.")
+
+
+@main.command("assign-uploads")
+def assign_uploads() -> None:
+    """Assign UPLOAD_DIRECTORY to this database, after a restore."""
+    settings = load_settings(Settings)
+    database_id, unreferenced_paths = asyncio.run(inspect_uploads(settings))
+    if unreferenced_paths:
+        file_count = len(list_stored_file_paths(settings.upload_directory))
+        click.confirm(
+            f"This database has no record of {len(unreferenced_paths)} of the {file_count} files "
+            f"in {settings.upload_directory}. The worker will delete those. Continue?",
+            abort=True,
+        )
+    assign_directory(settings.upload_directory, database_id=database_id)
+    click.echo(f"{settings.upload_directory} is assigned to this database.")

@@ -6,6 +6,7 @@ from mezanino.invoices import jobs as invoices_jobs
 from mezanino.notifications import jobs as notifications_jobs
 from mezanino.reminders import jobs as reminders_jobs
 from mezanino.reservations import jobs as reservations_jobs
+from mezanino.uploads import jobs as uploads_jobs
 
 JOBS = (
     *reservations_jobs.JOBS,
@@ -14,4 +15,5 @@ JOBS = (
     *invoices_jobs.JOBS,
     *reminders_jobs.JOBS,
     *notifications_jobs.JOBS,
+    *uploads_jobs.JOBS,
 )

@@ -22,9 +22,7 @@ CASES = [
 
 async def fill_placeholders(template, factory):
     for kind in set(PLACEHOLDER_PATTERN.findall(template)):
-        record_id = (
-            factory.member.id if kind == "member" else await getattr(factory, f"create_{kind}")()
-        )
+        record_id = factory.member.id if kind == "member" else await factory.create_record(kind)
         template = template.replace(f"<{kind}>", record_id)
     return template
 

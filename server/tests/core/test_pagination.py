@@ -29,7 +29,7 @@ from tests.support.responses import list_items
 )
 async def test_cursor_returns_exactly_the_remaining_items(admin, member, kind, path):
     for _ in range(2):
-        await getattr(RecordFactory(member, admin), f"create_{kind}")()
+        await RecordFactory(member, admin).create_record(kind)
     first_page = (await admin.get(path, params={"memberId": member.id, "limit": 1})).json()
 
     items = await list_items(admin, path, memberId=member.id, cursor=first_page["nextCursor"])

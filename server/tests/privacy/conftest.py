@@ -32,7 +32,7 @@ async def member_with_history(app, admin, anonymous):
         "waitlist_entry",
         "session",
     ):
-        await getattr(factory, f"create_{kind}")()
+        await factory.create_record(kind)
     await admin.post(f"/invoices/{await factory.create_invoice()}/payment")
     await member.post("/me/delete-request")
     return member

@@ -1,8 +1,16 @@
-from sqlalchemy import select, update
+from sqlalchemy import NullPool, delete, select, update
 
+from dev.fakes import Fakes
 from dev.snapshot import build_delete_all_rows_script
-from mezanino.core.runtime import open_transaction
+from mezanino.core.database import create_database_engine
+from mezanino.core.runtime import Runtime, open_transaction
 from mezanino.office.models import OFFICE_ID, OfficeSettings
+
+
+def create_runtime(settings):
+    """Return a runtime with fake services. It has no connection pool, so it needs no disposal."""
+    engine = create_database_engine(settings.database_url, poolclass=NullPool)
+    return Runtime(settings, Fakes().build_services(), engine)
 
 
 async def insert_row(runtime, row):
@@ -19,6 +27,11 @@ async def fetch_rows(runtime, model, **filters):
 async def update_row(runtime, model, row_id, **values):
     async with open_transaction(runtime) as db_session:
         await db_session.execute(update(model).where(model.id == row_id).values(**values))
+
+
+async def delete_row(runtime, model, row_id):
+    async with open_transaction(runtime) as db_session:
+        await db_session.execute(delete(model).where(model.id == row_id))
 
 
 async def update_office(runtime, **values):

@@ -25,6 +25,9 @@ class RecordFactory:
     member: User
     admin: User
 
+    async def create_record(self, kind):
+        return await getattr(self, f"create_{kind}")()
+
     async def create_alert(self):
         return (await front_desk.create_alert(self.admin, self.member, kind="visitor"))["id"]
 

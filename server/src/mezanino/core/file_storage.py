@@ -1,6 +1,7 @@
 """Stores uploads on the server's disk under generated names, in step with the transaction."""
 
 import os
+import re
 import shutil
 from functools import partial
 from pathlib import Path
@@ -18,6 +19,11 @@ from mezanino.core.i18n import LocalizedText
 from mezanino.core.runtime import Runtime, run_after_commit, run_after_rollback
 from mezanino.core.settings import Settings
 
+# Matches the names that `store_file` generates.
+STORED_NAME_PATTERN = re.compile(
+    r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}\." + f"({'|'.join(FileType)})"
+)
+
 logger = structlog.get_logger()
 
 
@@ -29,8 +35,24 @@ class StorageUnavailableError(UnavailableError):
     )
 
 
+def create_upload_directory(upload_directory: Path) -> None:
+    upload_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+
+
+def list_stored_file_paths(upload_directory: Path) -> set[str]:
+    """Return the paths, in `upload_directory`, of the regular files with a generated name."""
+    if not upload_directory.exists():
+        return set()
+    with os.scandir(upload_directory) as entries:
+        return {
+            entry.name
+            for entry in entries
+            if STORED_NAME_PATTERN.fullmatch(entry.name) and entry.is_file(follow_symlinks=False)
+        }
+
+
 def write_file(source: BinaryIO, destination_path: Path) -> None:
-    destination_path.parent.mkdir(mode=0o700, parents=True, exist_ok=True)
+    create_upload_directory(destination_path.parent)
     source.seek(0)
     with destination_path.open("xb") as destination:
         shutil.copyfileobj(source, destination)
