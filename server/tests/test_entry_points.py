@@ -49,6 +49,16 @@ def test_production_refuses_a_weak_or_placeholder_secret(jwt_secret):
         Settings(jwt_secret=jwt_secret)
 
 
+@pytest.mark.parametrize(
+    "smtp_from", ["Recepção", "office@", "Office office@example.com", "Reis, Lima <a@example.com>"]
+)
+def test_production_refuses_to_start_with_an_invalid_sender(monkeypatch, smtp_from):
+    monkeypatch.setenv("SMTP_FROM", smtp_from)
+
+    with pytest.raises(SystemExit, match=r"SMTP_FROM: .* must be one address"):
+        load_settings(ProductionSettings)
+
+
 async def test_production_app_has_no_dev_route(anonymous):
     assert (await anonymous.get("/dev/emails")).status_code == 404
 

@@ -9,14 +9,18 @@ from dev.processes import find_free_port
 class SmtpServer:
     """A real SMTP server on loopback. `options` are passed to aiosmtpd's SMTP."""
 
-    def __init__(self, **options):
+    def __init__(self, *, implicit_tls_context=None, **options):
         self.port = find_free_port()
+        self.implicit_tls_context = implicit_tls_context
         self.options = options
         self.messages = []
 
     async def start(self):
         self.server = await asyncio.get_running_loop().create_server(
-            lambda: SMTP(self, hostname="localhost", **self.options), "127.0.0.1", self.port
+            lambda: SMTP(self, hostname="localhost", **self.options),
+            "127.0.0.1",
+            self.port,
+            ssl=self.implicit_tls_context,
         )
 
     async def stop(self):

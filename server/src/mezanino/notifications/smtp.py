@@ -1,11 +1,12 @@
 """The production EmailSender."""
 
+import re
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formatdate, getaddresses, make_msgid
 from typing import Literal
 
 import aiosmtplib
-from pydantic import SecretStr
+from pydantic import Field, SecretStr, field_validator
 from pydantic_settings import BaseSettings
 
 SMTP_TIMEOUT_SECONDS = 20
@@ -13,11 +14,19 @@ SMTP_TIMEOUT_SECONDS = 20
 
 class SmtpSettings(BaseSettings):
     smtp_host: str
-    smtp_port: int = 587
+    smtp_port: int = Field(default=587, ge=1, le=65535)
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
     smtp_from: str
+
+    @field_validator("smtp_from")
+    @classmethod
+    def require_one_address(cls, smtp_from: str) -> str:
+        addresses = [address for _name, address in getaddresses([smtp_from])]
+        if len(addresses) != 1 or not re.fullmatch(r"\S+@\S+", addresses[0]):
+            raise ValueError("must be one address, such as Office <office@example.com>")
+        return smtp_from
 
 
 class SmtpEmailSender:
