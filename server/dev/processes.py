@@ -103,7 +103,7 @@ async def run_api_process(
     async with run_process(
         *(python_path, "-m", "uvicorn", "mezanino.main:app"),
         *("--port", str(settings.public_url.port), "--workers", str(worker_count)),
-        *("--ws-per-message-deflate", "false"),
+        *("--ws-max-size", "4096", "--ws-per-message-deflate", "false"),
         environment={**build_environment(settings), **(environment or {})},
         log_path=log_path,
     ) as process:

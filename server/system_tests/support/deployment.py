@@ -1,5 +1,6 @@
 """Every process of a production installation, on free loopback ports."""
 
+import asyncio
 import json
 import os
 import signal
@@ -8,10 +9,18 @@ import sys
 from contextlib import AsyncExitStack, asynccontextmanager
 
 from httpx import AsyncClient
+from pydantic import HttpUrl
 
-from dev.database import open_connection, quote_database_name, replace_database_name
+from dev.database import (
+    build_sibling_database_url,
+    open_connection,
+    quote_database_name,
+    recreate_database,
+    replace_database_name,
+)
 from dev.processes import (
     build_environment,
+    build_loopback_settings,
     find_free_port,
     run_api_process,
     run_process,
@@ -25,6 +34,16 @@ from tests.support.members import build_auth_headers, sign_in
 from tests.support.smtp import SmtpServer
 
 REQUEST_TIMEOUT_SECONDS = 30
+
+
+async def create_settings(database_suffix, *, directory):
+    """Return production settings with an empty, migrated database and uploads in `directory`."""
+    database_url = build_sibling_database_url(database_suffix)
+    await asyncio.to_thread(recreate_database, database_url)
+    settings = build_loopback_settings(
+        database_url=database_url, upload_directory=directory / "uploads"
+    )
+    return settings.model_copy(update={"bcrypt_rounds": 4})
 
 
 def list_child_process_ids(process):
@@ -111,6 +130,15 @@ class Deployment:
                 log_path=self.log_directory / "api.log",
             )
         )
+
+    async def start_second_api(self):
+        """Start an API process with the same environment on another port, and return its URL."""
+        url = f"http://127.0.0.1:{find_free_port()}"
+        settings = self.settings.model_copy(update={"public_url": HttpUrl(url)})
+        await self.exit_stack.enter_async_context(
+            run_api_process(settings, environment=self.environment)
+        )
+        return url
 
     def kill_api_worker(self):
         """Kill the worker that answered the latest request. Uvicorn starts another."""
