@@ -16,7 +16,8 @@ from tests.support.reservations import build_interval
 
 UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNORECASE)
 REPLACEMENT_PROBABILITY = 0.8
-FILE_CONTENTS = (PNG_CONTENT, build_blank_pdf(1), b"name,email\nIara,iara@example.com\n")
+MEMBER_CSV = b"name,email\nIara,iara@example.com\n"
+FILE_CONTENTS = (PNG_CONTENT, build_blank_pdf(1), MEMBER_CSV)
 # Other names match their table: `/print-jobs/{id}` is in print_jobs, and `roomId` in rooms.
 TABLES_BY_NAME = {
     "company_id": "companies",
@@ -43,6 +44,15 @@ async def fetch_record_ids(database_url, *, member_id):
     return ids_by_table
 
 
+def replace_leaves(value, replace_leaf, name=""):
+    """Copy nested dicts and lists, passing every other value to `replace_leaf(name, value)`."""
+    if isinstance(value, dict):
+        return {key: replace_leaves(item, replace_leaf, key) for key, item in value.items()}
+    if isinstance(value, list):
+        return [replace_leaves(item, replace_leaf, name) for item in value]
+    return replace_leaf(name, value)
+
+
 def insert_accepted_values(case, *, ids_by_table, random):
     """Replace most well-formed ids, slots, e-mail addresses and files of a Schemathesis case."""
     slot = build_interval("14:00", "15:30", day_offset=random.randint(0, 30))
@@ -61,16 +71,12 @@ def insert_accepted_values(case, *, ids_by_table, random):
                 return ids_by_table[TABLES_BY_NAME.get(key, key.replace("_id", "s"))]
         return []
 
-    def replace_values(value, name=""):
-        if isinstance(value, dict):
-            return {key: replace_values(item, key) for key, item in value.items()}
-        if isinstance(value, list):
-            return [replace_values(item, name) for item in value]
+    def choose_value(name, value):
         replacements = list_replacements(name, value)
         if replacements and random.random() < REPLACEMENT_PROBABILITY:
             return random.choice(replacements)
         return value
 
-    case.path_parameters = replace_values(case.path_parameters)
-    case.query = replace_values(case.query)
-    case.body = replace_values(case.body)
+    case.path_parameters = replace_leaves(case.path_parameters, choose_value)
+    case.query = replace_leaves(case.query, choose_value)
+    case.body = replace_leaves(case.body, choose_value)

@@ -4,6 +4,7 @@ from datetime import timedelta
 
 import pytest
 
+from tests.support.accounts import extract_link_token
 from tests.support.members import sign_in
 from tests.support.responses import count_statuses, get_refusal
 
@@ -26,7 +27,7 @@ async def link(anonymous, member, fakes):
 
 @pytest.fixture
 def token(link):
-    return link.split("?token=")[1]
+    return extract_link_token(link)
 
 
 async def test_reset_sets_the_new_password(anonymous, member, token):

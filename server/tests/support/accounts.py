@@ -19,8 +19,12 @@ async def create_company(admin, **values):
     return (await admin.post("/companies", json=body)).raise_for_status().json()
 
 
+def extract_link_token(text):
+    return re.search(r"\?token=(\S+)", text)[1]
+
+
 async def redeem_emailed_link(client, email):
-    token = re.search(r"\?token=(\S+)", email.body)[1]
+    token = extract_link_token(email.body)
     return await client.post("/auth/reset/confirm", json={"token": token, "password": PASSWORD})
 
 
