@@ -1,6 +1,5 @@
 """Installs the server into a new virtual environment, outside the checkout, and uses it."""
 
-import shlex
 import sys
 from pathlib import Path
 
@@ -12,15 +11,9 @@ from mezanino.auth.password_links import PASSWORD_PAGE_PATH
 from system_tests.support.commands import run_command
 from system_tests.support.deployment import open_client
 from system_tests.support.load import build_slot
+from tests.support.cli import ADMIN_EMAIL, ADMIN_PASSWORD, CREATE_OFFICE_COMMAND
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-ADMIN_EMAIL = "owner@example.com"
-ADMIN_PASSWORD = "long-enough-password"
-OFFICE_OPTIONS = shlex.split(
-    "--name Mezanino --city Recife --pay-per-use-hourly-price-cents 2000 "
-    "--mono-page-price-cents 50 --color-page-price-cents 150 --admin-name Helena "
-    f"--admin-email {ADMIN_EMAIL} --admin-password {ADMIN_PASSWORD}"
-)
 
 
 async def build_wheel_requirement(output_directory):
@@ -52,7 +45,7 @@ async def test_installed_server_books_a_room(build_requirement, settings, tmp_pa
         *("--constraint", SERVER_DIRECTORY / "requirements.txt", await build_requirement(tmp_path)),
     )
     environment = build_environment(settings)
-    for arguments in (["migrate"], ["create-office", *OFFICE_OPTIONS]):
+    for arguments in (["migrate"], CREATE_OFFICE_COMMAND.split()):
         await run_command(bin_directory / "mezanino", *arguments, environment=environment)
 
     async with (

@@ -1,7 +1,4 @@
-import asyncio
-
 import pytest
-from click.testing import CliRunner
 from pydantic import ValidationError
 
 from dev.app import DEV_JWT_KEY
@@ -12,15 +9,9 @@ from dev.database import (
     open_connection,
     prepare_database,
 )
-from mezanino.cli import main
 from mezanino.core.settings import Settings
 from mezanino.production import ProductionSettings, load_settings
-
-CREATE_OFFICE_COMMAND = (
-    "create-office --name Mezanino --city Recife --pay-per-use-hourly-price-cents 2000 "
-    "--mono-page-price-cents 50 --color-page-price-cents 150 --admin-name Helena "
-    "--admin-email Helena@Example.com --admin-password long-enough-password"
-)
+from tests.support.cli import CREATE_OFFICE_COMMAND, invoke_cli
 
 
 @pytest.fixture
@@ -29,11 +20,6 @@ async def unmarked_database_url(worker_id):
     await create_database_if_missing(database_url)
     await clear_database(database_url)
     return database_url
-
-
-async def invoke_cli(database_url, command):
-    runner = CliRunner(env={"DATABASE_URL": database_url, "BCRYPT_ROUNDS": "4"})
-    return await asyncio.to_thread(runner.invoke, main, command)
 
 
 def test_production_refuses_to_start_without_its_secret(monkeypatch):

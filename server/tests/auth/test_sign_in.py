@@ -115,6 +115,7 @@ async def test_five_simultaneous_refreshes_keep_the_member_signed_in(anonymous, 
     responses = await asyncio.gather(*(refresh_tokens(anonymous, tokens) for _ in range(5)))
 
     assert len({response.json()["refreshToken"] for response in responses}) == 1
+    assert (await refresh_tokens(anonymous, responses[0].json())).status_code == 200
 
 
 async def test_refresh_token_ends_once_its_successor_is_used(anonymous, tokens):

@@ -25,7 +25,7 @@ async def test_request_is_logged_by_route_template_under_its_response_id(member)
     ]
 
 
-async def test_unknown_path_is_not_logged(anonymous):
+async def test_unknown_path_is_logged_without_a_route(anonymous):
     with capture_logs() as entries:
         await anonymous.get("/pasted-token")
 

@@ -1,12 +1,10 @@
 import pytest
-from sqlalchemy import delete
 
 from mezanino.charges.models import ChargeKind
-from mezanino.core.runtime import open_transaction
 from mezanino.invoices.models import Invoice
 from mezanino.members.models import Company, Member
 from tests.support.charges import list_charge_amounts
-from tests.support.database import insert_row, update_row
+from tests.support.database import delete_row, insert_row, update_row
 from tests.support.invoices import (
     create_charge,
     create_invoice,
@@ -122,8 +120,7 @@ async def test_member_gets_a_push_that_opens_the_invoice(admin, member, fakes):
 async def test_invoice_outlives_its_member_and_cannot_change(admin, member, runtime):
     invoice = (await pay_invoice(admin, await create_invoice(admin, member, 100))).json()
 
-    async with open_transaction(runtime) as db_session:
-        await db_session.execute(delete(Member).where(Member.id == member.id))
+    await delete_row(runtime, Member, member.id)
 
     assert get_refusal(await reverse_payment(admin, invoice)) == (409, "invoice_member_deleted")
     assert await get_invoice(admin, invoice) == invoice | {"memberId": None}

@@ -12,18 +12,13 @@ from tests.support.invoices import (
     put_slip,
     void_invoice,
 )
+from tests.support.printing import PNG_CONTENT, list_stored_files
 from tests.support.responses import get_refusal
-
-SLIP_PNG = b"\x89PNG\r\n\x1a\n slip"
 
 
 @pytest.fixture
 async def invoice(admin, member):
     return await create_invoice(admin, member, 58830)
-
-
-def count_stored_files(runtime):
-    return len(list(runtime.settings.upload_directory.glob("*")))
 
 
 async def test_member_downloads_the_attached_slip(admin, member, invoice):
@@ -45,18 +40,18 @@ async def test_barcode_is_stored_as_the_typeable_line(admin, invoice):
 async def test_replacement_deletes_the_previous_file(admin, member, invoice, runtime):
     await put_slip(admin, invoice)
 
-    await put_slip(admin, invoice, content=SLIP_PNG)
+    await put_slip(admin, invoice, content=PNG_CONTENT)
 
-    assert (await download_slip(member, invoice)).content == SLIP_PNG
-    assert count_stored_files(runtime) == 1
+    assert (await download_slip(member, invoice)).content == PNG_CONTENT
+    assert len(list_stored_files(runtime)) == 1
 
 
 @pytest.mark.parametrize(
     ("values", "expected_refusal"),
     [
         ({"content": b"plain text"}, (415, "unsupported_file_type")),
-        ({"content": SLIP_PNG, "slipBarcode": "123"}, (422, "invalid_slip_number")),
-        ({"content": SLIP_PNG, "slipBarcode": ""}, (422, "invalid_input")),
+        ({"content": PNG_CONTENT, "slipBarcode": "123"}, (422, "invalid_slip_number")),
+        ({"content": PNG_CONTENT, "slipBarcode": ""}, (422, "invalid_input")),
     ],
 )
 async def test_refused_replacement_keeps_the_previous_slip(

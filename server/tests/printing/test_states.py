@@ -41,7 +41,9 @@ async def docx_job(member):
         (["rejected"], "printing", 409),
     ],
 )
-async def test_state_transitions(staff, job, previous_states, state, expected_status):
+async def test_only_a_valid_transition_is_accepted(
+    staff, job, previous_states, state, expected_status
+):
     await move_print_job(staff, job, *previous_states)
 
     response = await update_print_job(staff, job, state=state, reason="Too blurry")
@@ -135,7 +137,7 @@ async def test_collection_against_rejection_has_one_winner(staff, admin, job, ru
     ("view", "expected_states"),
     [("pending", ["printing", "sent"]), ("ready", ["ready"]), ("done_today", ["rejected"])],
 )
-async def test_queue_views(member, staff, view, expected_states):
+async def test_queue_view_lists_only_its_states(member, staff, view, expected_states):
     for states in (["printing"], ["ready"], ["rejected"], []):
         await move_print_job(staff, await create_print_job(member), *states)
 

@@ -30,7 +30,7 @@ async def push_token(member):
         (540, -1, "08:00", []),
     ],
 )
-async def test_reminders_of_a_600_minute_package(
+async def test_reminder_follows_the_balance_and_the_expiry(
     member, runtime, fakes, used_minutes, remaining_days, now, expected_titles
 ):
     valid_until = TODAY + timedelta(days=remaining_days)

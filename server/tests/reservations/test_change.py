@@ -14,7 +14,7 @@ from tests.support.responses import get_refusal
 from tests.support.time import build_timestamp
 
 
-async def test_move_does_not_clash_with_itself(member, room):
+async def test_move_does_not_overlap_with_itself(member, room):
     reservation = await create_reservation(member, room, "10:00", "11:00")
 
     response = await move_reservation(member, reservation, "10:30", "11:30")

@@ -3,8 +3,7 @@ from datetime import timedelta
 from unittest.mock import patch
 
 from mezanino.notifications.delivery import deliver_pushes
-
-PHOTO_CONTENT = b"\xff\xd8\xff\xe0 parcel"
+from tests.support.printing import JPG_CONTENT
 
 
 async def post_alert(staff, member, *, sender="Paulo Lima", headers=None, **values):
@@ -16,7 +15,7 @@ async def create_alert(staff, member, **options):
     return (await post_alert(staff, member, **options)).raise_for_status().json()
 
 
-async def post_mail_with_photo(staff, member, content=PHOTO_CONTENT):
+async def post_mail_with_photo(staff, member, content=JPG_CONTENT):
     fields = {"memberId": member.id, "from": "Correios", "detail": "Caixa média"}
     return await staff.post("/alerts/mail", data=fields, files={"file": ("photo.jpg", content)})
 
@@ -26,13 +25,9 @@ async def create_message(staff, member, *, sender="Dr. Nunes", **values):
     return (await staff.post("/messages", json=body)).raise_for_status().json()
 
 
-async def post_notice(user, **values):
-    body = {"category": "lecture", "title": "Tax reform", "body": "In room Ipê", **values}
-    return await user.post("/notices", json=body)
-
-
 async def create_notice(staff, **values):
-    return (await post_notice(staff, **values)).raise_for_status().json()
+    body = {"category": "lecture", "title": "Tax reform", "body": "In room Ipê", **values}
+    return (await staff.post("/notices", json=body)).raise_for_status().json()
 
 
 async def get_unread_counts(member):

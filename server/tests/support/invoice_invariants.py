@@ -6,7 +6,7 @@ from tests.support.database import fetch_rows
 
 
 async def assert_billing_invariants(runtime):
-    """Assert that each cent is on one invoice or uninvoiced, and return the sum of all charges."""
+    """Assert that each cent is on one invoice or uninvoiced."""
     charges = await fetch_rows(runtime, Charge)
     invoices = await fetch_rows(runtime, Invoice)
     valid_invoices = [invoice for invoice in invoices if invoice.state is not InvoiceState.VOID]
@@ -23,4 +23,3 @@ async def assert_billing_invariants(runtime):
     assert sequence_numbers == list(range(1, len(invoices) + 1))
     invoiced_cents = sum(invoice.total_cents for invoice in valid_invoices)
     assert invoiced_cents + cents_by_invoice_id[None] == cents_by_invoice_id.total()
-    return cents_by_invoice_id.total()

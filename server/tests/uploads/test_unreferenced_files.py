@@ -2,16 +2,14 @@ import asyncio
 import os
 from datetime import UTC, datetime, timedelta
 from io import BytesIO
+from secrets import token_hex
 from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
-from click.testing import CliRunner
 from structlog.testing import capture_logs
 
 from dev.database import build_sibling_database_url, open_connection, recreate_database
-from dev.processes import build_environment, build_loopback_settings
-from mezanino.cli import main
 from mezanino.core import file_storage
 from mezanino.core.file_types import FileType
 from mezanino.core.runtime import open_transaction
@@ -19,6 +17,7 @@ from mezanino.office.context import OfficeMissingError
 from mezanino.office.models import OFFICE_ID, OfficeSettings
 from mezanino.uploads.assignment import assign_directory
 from mezanino.uploads.jobs import MIN_FILE_AGE, delete_unreferenced_files
+from tests.support.cli import invoke_cli
 from tests.support.database import create_runtime, delete_row, reset_office
 from tests.support.printing import PNG_CONTENT, create_print_job
 from tests.support.records import RecordFactory
@@ -68,12 +67,15 @@ async def create_other_database(runtime, worker_id):
 
 
 async def invoke_assign_uploads(runtime, *, answer):
-    settings = build_loopback_settings(
-        database_url=runtime.settings.database_url,
-        upload_directory=runtime.settings.upload_directory,
+    settings = runtime.settings
+    environment = {
+        "JWT_SECRET": token_hex(32),
+        "PUBLIC_URL": str(settings.public_url),
+        "UPLOAD_DIRECTORY": str(settings.upload_directory),
+    }
+    return await invoke_cli(
+        settings.database_url, "assign-uploads", environment=environment, answer=answer
     )
-    runner = CliRunner(env=build_environment(settings))
-    return await asyncio.to_thread(runner.invoke, main, "assign-uploads", input=answer)
 
 
 @pytest.mark.parametrize(
