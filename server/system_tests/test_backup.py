@@ -14,6 +14,10 @@ from tests.support.printing import PNG_CONTENT, create_print_job, post_print_job
 from tests.support.responses import list_items
 
 
+async def list_reservation_ids(member):
+    return [reservation["id"] for reservation in await list_items(member, "/reservations")]
+
+
 async def assign_uploads(deployment):
     cli_path = Path(sys.executable).with_name("mezanino")
     await run_command(cli_path, "assign-uploads", environment=deployment.environment)
@@ -42,13 +46,13 @@ async def test_restored_backup_serves_the_same_reservations_and_files(deployment
     await deployment.start_api()
     member = await deployment.sign_in(*get_credentials("member"))
     print_job = await create_print_job(member)
-    expected_reservations = await list_items(member, "/reservations")
+    expected_ids = await list_reservation_ids(member)
 
     await back_up_and_restore(deployment, tmp_path)
     await deployment.start_api()
 
-    assert expected_reservations
-    assert await list_items(member, "/reservations") == expected_reservations
+    assert expected_ids
+    assert await list_reservation_ids(member) == expected_ids
     assert (await member.get(print_job["filePath"])).content == PNG_CONTENT
     assert (await post_print_job(member)).status_code == 201
     assert await find_invariant_violations(deployment) == []

@@ -141,8 +141,10 @@ async def test_mail_and_pushes_queued_during_an_outage_arrive_once(deployment):
     await wait_until(is_outbox_empty, timeout_seconds=REDELIVERY_TIMEOUT_SECONDS)
 
     reset_messages = [item for item in smtp_server.messages if "?token=" in item.get_content()]
+    # Depending on the time of day, the member also gets reminders of the sample reservations.
+    mail_pushes = [push for push in push_gateway.notifications if alert["from"] in push["title"]]
     assert [message["To"] for message in reset_messages] == [email]
-    assert [push["tokens"] for push in push_gateway.notifications].count(["device-token"]) == 1
+    assert [push["tokens"] for push in mail_pushes] == [["device-token"]]
     assert await find_violations(deployment, load) == []
 
 

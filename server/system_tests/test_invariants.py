@@ -1,7 +1,10 @@
-"""The check that ends every fault test finds corrupted data."""
+"""The check that ends every fault test accepts the sample office and finds corrupted data."""
+
+from datetime import datetime
 
 import pytest
 
+from system_tests.support.deployment import open_deployment
 from system_tests.support.invariants import find_invariant_violations
 
 
@@ -24,3 +27,11 @@ async def test_corruption_is_reported(deployment, statement, expected_text):
     violations = await find_invariant_violations(deployment)
 
     assert any(expected_text in violation for violation in violations)
+
+
+@pytest.mark.parametrize("now", ["2027-03-01T00:00", "2027-12-31T23:59", "2028-02-29T20:10"])
+async def test_sample_office_is_consistent_at_any_time_of_day(settings, tmp_path, now):
+    seeded_at = datetime.fromisoformat(f"{now}-03:00")
+
+    async with open_deployment(settings, log_directory=tmp_path, seeded_at=seeded_at) as deployment:
+        assert await find_invariant_violations(deployment) == []

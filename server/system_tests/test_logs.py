@@ -16,9 +16,10 @@ async def admin(deployment):
 async def test_log_holds_no_token_password_search_or_message_text(deployment, admin):
     member_id = (await admin.get("/me")).json()["id"]
     message = {"memberId": member_id, "from": PRIVATE_TEXT, "body": PRIVATE_TEXT}
+    socket_url = f"ws://{admin.base_url.netloc.decode()}/ws?token={PRIVATE_TEXT}"
 
     (await admin.post("/messages", json=message)).raise_for_status()
-    async with connect(f"ws://{admin.base_url.netloc.decode()}/ws?token={PRIVATE_TEXT}"):
+    async with connect(socket_url, proxy=None):
         await admin.get(f"/{PRIVATE_TEXT}")
         await admin.get("/messages", params={"q": PRIVATE_TEXT})
 

@@ -176,8 +176,8 @@ class Deployment:
 
 
 @asynccontextmanager
-async def open_deployment(settings, *, log_directory):
-    await seed_sample_office(settings, now=None)
+async def open_deployment(settings, *, log_directory, seeded_at=None):
+    await seed_sample_office(settings, now=seeded_at)
     async with open_connection(settings.database_url) as database, AsyncExitStack() as exit_stack:
         await database.execute("DELETE FROM job_heartbeats")
         deployment = Deployment(

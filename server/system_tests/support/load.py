@@ -8,13 +8,10 @@ from random import Random
 from uuid import UUID, uuid4
 
 from httpx import TransportError
-from sqlalchemy import NullPool
 
-from dev.fakes import Fakes
 from dev.processes import wait_until
-from mezanino.core.database import create_database_engine
-from mezanino.core.runtime import Runtime
 from system_tests.support.deployment import get_credentials
+from tests.support.database import create_runtime
 from tests.support.members import PASSWORD, create_member
 from tests.support.printing import PNG_CONTENT
 from tests.support.responses import list_items
@@ -155,9 +152,7 @@ class SimulatedMember:
 
 async def create_simulated_member(deployment, load, *, index):
     """Create a member with a push token. Every second member has an hour package."""
-    settings = deployment.settings
-    engine = create_database_engine(settings.database_url, poolclass=NullPool)
-    member = await create_member(Runtime(settings, Fakes().build_services(), engine))
+    member = await create_member(create_runtime(deployment.settings))
     client = await deployment.sign_in(member.email, PASSWORD)
     push_token = {"token": uuid4().hex, "platform": "ios"}
     (await client.post("/me/push-token", json=push_token)).raise_for_status()
