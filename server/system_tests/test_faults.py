@@ -70,7 +70,6 @@ async def test_job_worker_killed_in_mid_run_charges_each_reservation_once(deploy
 
     await deployment.kill_job_worker()
     async with run_mixed_load(deployment) as load:
-        # After the load's set-up, whose POST /packages completes every ended reservation.
         last_id = await insert_ended_reservations(database, count=BATCH_SIZE + 100)
         async with open_connection(deployment.settings.database_url) as blocking_connection:
             # This uncommitted charge blocks the job's second batch on the unique index.
