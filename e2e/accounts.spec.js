@@ -18,7 +18,7 @@ test('deactivation returns the open app of the member to Sign-in', async ({ open
   const adminPage = await openApp('admin', '/admin/members');
   await pressButton(adminPage, /Ana Souza/);
 
-  await pressButton(adminPage, 'Deactivate account');
+  await pressButton(adminPage, /^Deactivate account/);
   await pressButton(getSheet(adminPage), 'Deactivate account');
 
   await expect(getButton(memberPage, 'Sign in')).toBeVisible();

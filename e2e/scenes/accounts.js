@@ -1,12 +1,12 @@
 const { pickCsvFile } = require('../support/accountAdmin');
-const { fillField, getButton, getSheet, pressButton } = require('../support/locators');
+const { fillField, getSheet, pressButton } = require('../support/locators');
 
 const EMPTY_PAGE = { items: [], nextCursor: null };
 const INVALID_CSV = 'Nome;E-mail;Telefone\nInês;ines@example;\n;joao@example.com;1,19E+10';
 
 async function openDeactivation({ page, t }) {
   await pressButton(page, /Caio Reis/);
-  await pressButton(page, t('accounts.deactivation.action'));
+  await pressButton(page, new RegExp(`^${t('accounts.deactivation.action')}`));
 }
 
 module.exports = [
@@ -40,7 +40,7 @@ module.exports = [
     path: '/admin/members',
     async prepare({ page, t }) {
       await pressButton(page, /Caio Reis/);
-      await getButton(page, t('accounts.deactivation.action')).scrollIntoViewIfNeeded();
+      await page.getByText(t('accounts.actions.deleteHint')).scrollIntoViewIfNeeded();
     },
   },
   { name: 'accounts-deactivation', path: '/admin/members', prepare: openDeactivation },

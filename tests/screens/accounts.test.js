@@ -91,7 +91,7 @@ describe('MemberFormScreen', () => {
 
   it('shows why a deactivation was refused', async () => {
     await renderMember({}, { [UPDATE_ROUTE]: refuseWith(409) });
-    await pressControl('Deactivate account');
+    await pressControl(/^Deactivate account/);
 
     await pressControl('Deactivate account');
 

@@ -1,17 +1,51 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmedAction, ListRow, RowGroup, SectionHeader } from '../../shared/ui';
+import { useWrite } from '../../shared/hooks/useWrite';
+import { ConfirmSheet, InlineBanner, ListRow, RowGroup, SectionHeader } from '../../shared/ui';
 import { useUpdateMemberMutation } from './api';
+
+function DeactivationSheet({ member, onClose }) {
+  const { t } = useTranslation();
+  const write = useWrite(useUpdateMemberMutation(), {
+    successMessage: t('accounts.deactivation.done'),
+    onSuccess: onClose,
+  });
+  return (
+    <ConfirmSheet
+      title={t('accounts.deactivation.title', { name: member.name })}
+      write={write}
+      confirmLabel={t('accounts.deactivation.action')}
+      onConfirm={() => write.submit({ id: member.id, body: { active: false } })}
+      onClose={onClose}
+    >
+      <InlineBanner
+        tone="orange"
+        icon="alert-outline"
+        message={t('accounts.deactivation.consequence')}
+      />
+    </ConfirmSheet>
+  );
+}
 
 /** @param {{ member: import('../../shared/api').Schemas['DirectoryMemberRead'] }} props */
 export function AccountActions({ member }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const updateMutation = useUpdateMemberMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
       <SectionHeader title={t('accounts.actions.title')} />
       <RowGroup>
+        {member.active && (
+          <ListRow
+            icon="account-off-outline"
+            tone="orange"
+            title={t('accounts.deactivation.action')}
+            subtitle={t('accounts.deactivation.hint')}
+            onPress={() => setIsConfirming(true)}
+          />
+        )}
         <ListRow
           icon="account-remove-outline"
           tone="red"
@@ -20,16 +54,7 @@ export function AccountActions({ member }) {
           onPress={() => navigation.navigate('MemberDeletion', { memberId: member.id })}
         />
       </RowGroup>
-      {member.active && (
-        <ConfirmedAction
-          mutation={updateMutation}
-          args={{ id: member.id, body: { active: false } }}
-          label={t('accounts.deactivation.action')}
-          title={t('accounts.deactivation.title', { name: member.name })}
-          consequence={t('accounts.deactivation.consequence')}
-          successMessage={t('accounts.deactivation.done')}
-        />
-      )}
+      {isConfirming && <DeactivationSheet member={member} onClose={() => setIsConfirming(false)} />}
     </>
   );
 }

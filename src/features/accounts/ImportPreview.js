@@ -45,7 +45,7 @@ export function ImportPreview({ result, shouldInvite, onShouldInviteChange }) {
         tone={newMemberCount > 0 ? 'green' : 'blue'}
         icon="account-multiple-check-outline"
         title={t('accounts.import.newMembers', { count: newMemberCount })}
-        message={joinDetails(
+        message={joinLines(
           newCompanyCount > 0 && t('accounts.import.newCompanies', { count: newCompanyCount }),
           existingMemberCount > 0 && t('accounts.import.existing', { count: existingMemberCount }),
         )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatCents, formatDate, joinLines } from '../../shared/format';
+import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { ListRow } from '../../shared/ui';
 import { buildInvoiceBadge, formatPaymentStatus, STATE_ICONS } from './invoiceLabels';
 
@@ -11,6 +12,7 @@ import { buildInvoiceBadge, formatPaymentStatus, STATE_ICONS } from './invoiceLa
 export function InvoiceRow({ invoice, today, showsMember, ...rowProps }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const reference = t('invoices.admin.reference', {
     number: invoice.number,
     month: formatDate(invoice.month, 'shortMonth'),
@@ -20,7 +22,7 @@ export function InvoiceRow({ invoice, today, showsMember, ...rowProps }) {
   const contentProps = showsMember
     ? { title: invoice.memberName, subtitle: joinLines(reference, status) }
     : {
-        ...STATE_ICONS[invoice.state],
+        ...(!isNarrow && STATE_ICONS[invoice.state]),
         title: formatDate(invoice.month, 'monthWithYear'),
         subtitle: status,
       };

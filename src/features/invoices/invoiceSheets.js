@@ -54,7 +54,11 @@ export function ReversalSheet(props) {
   const mutation = useReversePaymentMutation();
   return (
     <StateChangeSheet {...props} changeName="reversal" mutation={mutation}>
-      <InlineBanner tone="orange" message={t('invoices.changes.reversal.consequence')} />
+      <InlineBanner
+        tone="orange"
+        icon="alert-outline"
+        message={t('invoices.changes.reversal.consequence')}
+      />
     </StateChangeSheet>
   );
 }
@@ -69,7 +73,11 @@ export function VoidSheet(props) {
       mutation={mutation}
       dismissLabel={t('invoices.changes.void.dismiss')}
     >
-      <InlineBanner tone="orange" message={t('invoices.changes.void.consequence')} />
+      <InlineBanner
+        tone="orange"
+        icon="alert-outline"
+        message={t('invoices.changes.void.consequence')}
+      />
       {props.invoice.slip && (
         <InlineBanner
           tone="orange"

@@ -67,7 +67,7 @@ export function DeletionRequestCard() {
           mutation={requestMutation}
           label={t('privacy.request.action')}
           title={t('privacy.request.confirmTitle')}
-          consequence={t('privacy.request.pendingMessage')}
+          consequence={t('privacy.request.consequence')}
           successMessage={t('privacy.request.sent')}
         />
       )}
