@@ -1,5 +1,5 @@
 const { fillField, pressButton, selectTab } = require('../support/locators');
-const { placeOrder } = require('../support/orders');
+const { getQueueCard, placeOrder } = require('../support/orders');
 
 const emptyResponse = { items: [], nextCursor: null };
 
@@ -16,6 +16,12 @@ async function buildItemPath({ createClient }) {
   return `/admin/item?itemId=${items[0].id}`;
 }
 
+async function fillOrder({ page, t }) {
+  for (const label of ['Espresso', 'Espresso', 'Água com gás'])
+    await pressButton(page, t('common.increase', { label }));
+  await fillField(page, t('queues.note'), 'Levar na sala Ipê, por favor');
+}
+
 module.exports = [
   { name: 'order-form', account: 'member', path: '/order', queryPath: '/items', emptyResponse },
   { name: 'order-form-open-order', account: 'member', path: openWithSentOrder('/order') },
@@ -23,10 +29,16 @@ module.exports = [
     name: 'order-form-filled',
     account: 'member',
     path: '/order',
+    prepare: fillOrder,
+  },
+  {
+    name: 'order-form-failed',
+    account: 'member',
+    path: '/order',
     async prepare({ page, t }) {
-      for (const label of ['Espresso', 'Espresso', 'Água com gás'])
-        await pressButton(page, t('common.increase', { label }));
-      await fillField(page, t('queues.note'), 'Levar na sala Ipê, por favor');
+      await fillOrder({ page, t });
+      await page.route('**/orders', (route) => route.abort());
+      await pressButton(page, t('orders.form.send'));
     },
   },
   {
@@ -46,7 +58,7 @@ module.exports = [
     name: 'order-queue',
     account: 'staff',
     path: openWithSentOrder('/order-queue'),
-    queryPath: '/orders',
+    queryPath: /^\/(orders|queue-counts)$/,
     emptyResponse,
   },
   {
@@ -55,8 +67,24 @@ module.exports = [
     path: '/order-queue',
     prepare: ({ page, t }) => selectTab(page, t('queues.views.done_today')),
   },
+  {
+    name: 'order-queue-cancel',
+    account: 'staff',
+    path: '/order-queue',
+    prepare: ({ page, t }) =>
+      pressButton(getQueueCard(page, 'Lia Martins'), t('orders.queue.cancel')),
+  },
+  {
+    name: 'order-queue-failed',
+    account: 'staff',
+    path: '/order-queue',
+    async prepare({ page, t }) {
+      await page.route('**/orders/*', (route) => route.abort());
+      await pressButton(getQueueCard(page, 'Lia Martins'), t('orders.queue.deliver'));
+    },
+  },
   { name: 'item-list', account: 'admin', path: '/admin/items', queryPath: '/items', emptyResponse },
-  { name: 'item-form', account: 'admin', path: buildItemPath },
+  { name: 'item-form', account: 'admin', path: buildItemPath, queryPath: /^\/items\// },
   { name: 'item-form-new', account: 'admin', path: '/admin/item' },
   {
     name: 'item-form-delete',

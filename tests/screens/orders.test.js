@@ -5,7 +5,7 @@ import { ItemFormScreen } from '../../src/screens/items/ItemFormScreen';
 import { OrderQueueScreen } from '../../src/screens/orders/OrderQueueScreen';
 import { OrderScreen } from '../../src/screens/orders/OrderScreen';
 import { OrdersScreen } from '../../src/screens/orders/OrdersScreen';
-import { buildPage } from '../factories/account';
+import { buildPage, STAFF } from '../factories/account';
 import { buildHome } from '../factories/home';
 import { buildItem, buildOrder, buildQueueCounts } from '../factories/orders';
 import { fillField, pressControl, renderScreen, settleRequests } from '../support/renderScreen';
@@ -144,6 +144,23 @@ describe('OrdersScreen', () => {
     ]);
   });
 
+  it('disables the cancellation when offline', async () => {
+    const { goOffline } = await renderHistory(buildOrder());
+
+    await goOffline();
+
+    expect(screen.getByRole('button', { name: 'Cancel order' })).toBeDisabled();
+  });
+
+  it.each([
+    ['delivered', '09:32 · R$ 12,00'],
+    ['cancelled', '09:32'],
+  ])('describes a %s order as "%s"', async (state, expectedText) => {
+    await renderHistory(buildOrder({ state }));
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
   it('offers no cancellation once the order is being prepared', async () => {
     await renderHistory(buildOrder({ state: 'preparing' }));
 
@@ -163,6 +180,7 @@ describe('OrdersScreen', () => {
 describe('OrderQueueScreen', () => {
   const renderQueue = (updateResponse = buildOrder()) =>
     renderScreen(OrderQueueScreen, {
+      member: STAFF,
       responses: {
         'GET /orders': buildPage([buildOrder()]),
         'GET /queue-counts': buildQueueCounts(),
@@ -186,6 +204,14 @@ describe('OrderQueueScreen', () => {
     await pressControl(label);
 
     expect(server.getRequests('PATCH /orders/order-1')[0].body).toEqual({ state });
+  });
+
+  it('names the member in the confirmation of a cancellation', async () => {
+    await renderQueue();
+
+    await pressControl('Cancel');
+
+    expect(screen.getByText('Ana Souza · 2 × Espresso · R$ 12,00')).toBeOnTheScreen();
   });
 
   it('does not deliver the next order on a double tap', async () => {

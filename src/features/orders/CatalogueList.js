@@ -1,18 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { inputLimits } from '../../shared/api';
 import { formatCents } from '../../shared/format';
+import { useIsLargeText } from '../../shared/hooks/useIsLargeText';
 import { InlineBanner, ListRow, QuantityStepper, RowGroup } from '../../shared/ui';
 import { ITEM_ICONS } from '../items/itemIcons';
-
-// With less room, an icon and an open stepper would break the words of the item's name.
-const MIN_WIDTH_FOR_ICONS = 320;
 
 /** @param {{ items: import('../../shared/api').Schemas['ItemRead'][] }} props */
 export function CatalogueList({ items, cart }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const showsIcons = width / fontScale >= MIN_WIDTH_FOR_ICONS;
+  // With large text, an icon and an open stepper would break the words of the item's name.
+  const showsIcons = !useIsLargeText();
   return (
     <>
       {cart.hasUnavailableItems && (

@@ -4,7 +4,7 @@ import { Column, QuotedNote, Row, Text, WriteButton } from '../../shared/ui';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
 import { useUpdateOrderMutation } from './api';
-import { buildOrderBadge, formatOrderLines } from './orderLabels';
+import { buildOrderBadge, formatOrderLines, getBillableCents } from './orderLabels';
 
 function OrderActions({ order, onCancel }) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function OrderQueueCard({ order, onCancel }) {
   return (
     <QueueCard
       entry={order}
-      priceCents={order.totalCents}
+      priceCents={getBillableCents(order)}
       badge={buildOrderBadge(order)}
       isDone={isDone}
     >
