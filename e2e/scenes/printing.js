@@ -2,7 +2,10 @@ const { fillField, pressButton, selectTab } = require('../support/locators');
 const { getQueueCard } = require('../support/orders');
 const { buildPdfFile, pickPrintFile } = require('../support/printing');
 
-const listStates = { queryPath: '/print-jobs', emptyResponse: { items: [], nextCursor: null } };
+const listStates = {
+  queryPath: /^\/(print-jobs|queue-counts)$/,
+  emptyResponse: { items: [], nextCursor: null },
+};
 const formScene = { account: 'member', path: '/print' };
 const queueScene = { account: 'staff', path: '/print-queue' };
 
@@ -38,6 +41,22 @@ module.exports = [
     name: 'print-queue-ready',
     ...queueScene,
     prepare: ({ page, t }) => selectTab(page, t('queues.views.ready')),
+  },
+  {
+    name: 'print-queue-done',
+    account: 'staff',
+    async path({ createClient }) {
+      const client = await createClient('staff');
+      const updates = {
+        pending: { state: 'rejected', reason: 'Arquivo com senha' },
+        ready: { state: 'collected' },
+      };
+      for (const [view, update] of Object.entries(updates)) {
+        const { items } = await client.get(`/print-jobs?view=${view}`);
+        await client.patch(`/print-jobs/${items[0].id}`, update);
+      }
+      return '/print-queue?view=done_today';
+    },
   },
   {
     name: 'print-queue-pages',

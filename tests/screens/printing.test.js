@@ -115,6 +115,15 @@ describe('PrintScreen', () => {
     expect(second.headers['Idempotency-Key']).toMatch(first.headers['Idempotency-Key']);
   });
 
+  it('shows the new page price when an option changes after a failed upload', async () => {
+    await renderWithFile({}, { 'POST /print-jobs': refuseWith(504) });
+    await pressControl(SEND_LABEL);
+
+    await pressControl('Colour', 'tab');
+
+    expect(screen.getByText('Send to print · R$ 1,50 a page')).toBeOnTheScreen();
+  });
+
   it('cannot send while the page price is unknown', async () => {
     await renderWithFile({}, { 'GET /office': refuseWith(503) });
 

@@ -53,6 +53,12 @@ export function PrintForm({ memberId }) {
     pickFile();
   }
 
+  // After a failure the button says "Try again". The reset makes it show the new page price.
+  function changeOptions(nextOptions) {
+    upload.reset();
+    setOptions(nextOptions);
+  }
+
   function getButtonLabel() {
     if (upload.isPending)
       return t('printing.form.sending', { percent: Math.round(uploadedFraction * 100) });
@@ -68,7 +74,7 @@ export function PrintForm({ memberId }) {
         options={options}
         isLocked={upload.isPending}
         onPickFile={changeFile}
-        onChange={setOptions}
+        onChange={changeOptions}
       />
       <FormField
         control={form.control}

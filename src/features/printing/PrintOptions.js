@@ -35,7 +35,11 @@ function FileChooser({ file, ...rowProps }) {
       title={file.name}
       subtitle={joinDetails(fileType.toUpperCase(), formatFileSize(file.sizeBytes))}
       trailing={
-        <Text variant="bodyStrong" color={rowProps.disabled ? 'textSecondary' : 'primary'}>
+        <Text
+          variant="bodyStrong"
+          color={rowProps.disabled ? 'textSecondary' : 'primary'}
+          maxFontSizeMultiplier={1.3}
+        >
           {t('common.change')}
         </Text>
       }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useShareDownloadMutation } from '../../shared/api/download';
-import { formatCents, getFirstName, joinDetails, joinLines } from '../../shared/format';
+import { formatCents, getFirstName } from '../../shared/format';
 import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
 import { useTheme } from '../../shared/theme';
-import { Icon, QuotedNote, Row, RowGroup, Text, WriteButton } from '../../shared/ui';
+import { Icon, QuotedNote, Row, RowCard, StatusBadge, Text, WriteButton } from '../../shared/ui';
 import { FileRow } from '../files/FileRow';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueCard } from '../queues/QueueCard';
@@ -23,10 +23,6 @@ function PrintFile({ job, isDeleted }) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   const download = useSnackbarWrite(useShareDownloadMutation());
-  const settings = joinDetails(
-    job.color ? t('printing.color') : t('printing.mono'),
-    job.duplex ? t('printing.duplex') : t('printing.simplex'),
-  );
   const downloadProps = {
     accessibilityHint: t('printing.queue.openFile'),
     disabled: !isOnline,
@@ -38,14 +34,27 @@ function PrintFile({ job, isDeleted }) {
     ),
   };
   return (
-    <RowGroup>
-      <FileRow
-        fileType={job.fileType}
-        title={job.fileName}
-        subtitle={joinLines(formatPrintQuantity(job), settings)}
-        {...(isDeleted ? {} : downloadProps)}
-      />
-    </RowGroup>
+    <RowCard
+      row={
+        <FileRow
+          fileType={job.fileType}
+          title={job.fileName}
+          subtitle={formatPrintQuantity(job)}
+          {...(isDeleted ? {} : downloadProps)}
+        />
+      }
+    >
+      <Row gap="sm" isWrapping>
+        <StatusBadge
+          label={job.color ? t('printing.color') : t('printing.mono')}
+          tone={job.color ? 'purple' : 'neutral'}
+        />
+        <StatusBadge
+          label={job.duplex ? t('printing.duplex') : t('printing.simplex')}
+          tone={job.duplex ? 'purple' : 'neutral'}
+        />
+      </Row>
+    </RowCard>
   );
 }
 
