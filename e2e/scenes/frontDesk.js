@@ -1,6 +1,6 @@
 const path = require('node:path');
 const { pickMember } = require('../support/frontDesk');
-const { fillField, pickFile, pressButton, selectTab } = require('../support/locators');
+const { fillField, getButton, pickFile, pressButton, selectTab } = require('../support/locators');
 
 const PHOTO_PATH = path.resolve(__dirname, '../../src/assets/icon.png');
 const emptyResponse = { items: [], nextCursor: null };
@@ -27,6 +27,7 @@ module.exports = [
     name: 'alerts-replied',
     prepare: ({ page, t }) => pressButton(page, t('alerts.replies.fiveMinutes')),
   },
+  { ...alerts, name: 'alerts-visitor', prepare: ({ page }) => pressButton(page, /Paulo Lima/) },
   { ...alerts, name: 'alerts-message', prepare: ({ page }) => pressButton(page, /Dr\. Nunes/) },
   { ...alerts, name: 'alerts-mail', prepare: ({ page }) => pressButton(page, /Correios/) },
   { name: 'messages', account: 'member', path: '/messages', queryPath: '/messages', emptyResponse },
@@ -56,6 +57,15 @@ module.exports = [
       await pressButton(page, t('reception.form.submit'));
     },
   },
+  {
+    ...log,
+    name: 'log-member-search',
+    async prepare({ page, t }) {
+      await selectEntryType(page, t, 'mail');
+      await page.getByRole('searchbox').fill('Souza');
+      await getButton(page, /^Ana Souza/).waitFor();
+    },
+  },
   { ...log, name: 'log-mail-photo', prepare: fillMailWithPhoto },
   {
     ...log,
@@ -73,6 +83,14 @@ module.exports = [
     async prepare({ page, t }) {
       await pressButton(page, /Cartório Central/);
       await pressButton(page, t('reception.withdraw.action'));
+    },
+  },
+  {
+    ...log,
+    name: 'log-visitors-arrived',
+    async prepare({ page, t }) {
+      await selectTab(page, t('reception.sections.visitors'));
+      await pressButton(page, t('visitors.today.recordArrival', { name: 'Caio' }));
     },
   },
   ...Object.entries({ mail: '/alerts/mail', visitors: '/visitors/today' }).map(

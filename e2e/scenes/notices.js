@@ -21,5 +21,14 @@ module.exports = [
   { ...staffList, name: 'notices-staff-details', prepare: openNotice },
   { name: 'notices-form', account: 'staff', path: '/notices/form' },
   buildActionScene('notices-form-edit', 'notices.edit'),
+  {
+    ...staffList,
+    name: 'notices-form-time',
+    async prepare({ page, t }) {
+      await openNotice({ page });
+      await pressButton(page, t('notices.edit'));
+      await pressButton(page, `${t('notices.form.time')}: 19:00`);
+    },
+  },
   buildActionScene('notices-withdraw', 'notices.withdraw.action'),
 ];

@@ -21,6 +21,14 @@ module.exports = [
   },
   { ...form, name: 'visitors-form' },
   {
+    ...list,
+    name: 'visitors-form-edit',
+    async prepare({ page, t }) {
+      await pressButton(page, /^Renata/);
+      await pressButton(page, t('visitors.edit'));
+    },
+  },
+  {
     ...form,
     name: 'visitors-form-time',
     prepare: ({ page, t }) => pressButton(page, new RegExp(`^${t('visitors.form.time')}:`)),

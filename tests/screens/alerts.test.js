@@ -65,6 +65,13 @@ describe('AlertsScreen', () => {
     expect(server.getRequests(route)).toHaveLength(1);
   });
 
+  it('does not offer to mark all read when the list failed to load', async () => {
+    await renderAlerts([buildAlert()], { responses: { 'GET /alerts': refuseWith(500) } });
+
+    expect(screen.getByText('Front desk · 1')).toBeOnTheScreen();
+    expect(screen.queryByText('Mark all read')).toBeNull();
+  });
+
   it('replies to a visitor with one tap', async () => {
     const route = 'POST /alerts/alert-1/reply';
     const { server } = await renderAlerts([buildVisitorAlert()], { responses: { [route]: {} } });
@@ -72,6 +79,15 @@ describe('AlertsScreen', () => {
     await pressControl('5 minutes');
 
     expect(server.getRequests(route)[0].body).toEqual({ reply: 'fiveMinutes' });
+  });
+
+  it('disables the other replies while one is pending', async () => {
+    const responses = { 'POST /alerts/alert-1/reply': () => new Promise(() => {}) };
+    await renderAlerts([buildVisitorAlert()], { responses });
+
+    await pressControl('On my way');
+
+    expect(screen.getByRole('button', { name: 'Not available' })).toBeDisabled();
   });
 
   it('shows why a reply failed', async () => {

@@ -99,6 +99,17 @@ describe('LogScreen', () => {
     expect(screen.getAllByText('This is required.')).toHaveLength(fieldCount);
   });
 
+  it('stops requiring the details when a message turns into a call', async () => {
+    await renderLog();
+    await pressControl('Message', 'radio');
+    await fillField('Who called', 'Dr. Nunes');
+    await pressControl('Send alert');
+
+    await pressControl('Call', 'radio');
+
+    expect(screen.queryByText('This is required.')).toBeNull();
+  });
+
   it('uploads the photo with a mail entry', async () => {
     const { server, services } = await renderLog({ 'POST /alerts/mail': buildLogEntry() });
     services.photos.pickPhoto.mockResolvedValue({ uri: 'file:///photo.jpg', formPart: 'photo' });
@@ -177,6 +188,15 @@ describe('LogScreen', () => {
     await pressControl(buttonLabel);
 
     expect(screen.getByText('Refused by the server.')).toBeOnTheScreen();
+  });
+
+  it("shows the member's note after the visitor has arrived", async () => {
+    const visitor = buildVisitor({ arrivedAt: NOW, note: 'Take him to room Ipê' });
+    await renderLog({ 'GET /visitors/today': buildPage([visitor]) });
+
+    await pressControl('Visitors', 'tab');
+
+    expect(screen.getByText(/Take him to room Ipê/)).toBeOnTheScreen();
   });
 
   it('keeps a draft while another section is open', async () => {

@@ -1,30 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useWrite } from '../../shared/hooks/useWrite';
+import { useSnackbarWrite } from '../../shared/hooks/useSnackbarWrite';
 import { useIsOnline } from '../../shared/state/network';
 import { spacing } from '../../shared/theme';
-import { LinkButton, Row, Text, WriteFeedback } from '../../shared/ui';
+import { LinkButton, Row, Text } from '../../shared/ui';
 
 /** The number of unread items in a list. `markAllMutation` marks them all read. */
 export function UnreadSummary({ count, markAllMutation }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const markAll = useWrite(markAllMutation);
+  const markAll = useSnackbarWrite(markAllMutation);
   if (!count) return null;
   return (
-    <>
-      <Row justify="space-between" isWrapping style={styles.summary}>
-        <Text variant="label" color="textSecondary">
-          {t('alerts.unreadCount', { count })}
-        </Text>
-        <LinkButton
-          label={t('alerts.markAllRead')}
-          disabled={!isOnline || markAll.isPending}
-          onPress={markAll.submit}
-        />
-      </Row>
-      {markAll.error && <WriteFeedback write={markAll} />}
-    </>
+    <Row justify="space-between" isWrapping style={styles.summary}>
+      <Text variant="label" color="textSecondary">
+        {t('alerts.unreadCount', { count })}
+      </Text>
+      <LinkButton
+        label={t('alerts.markAllRead')}
+        disabled={!isOnline || markAll.isPending}
+        onPress={markAll.submit}
+      />
+    </Row>
   );
 }
 

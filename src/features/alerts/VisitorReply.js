@@ -45,6 +45,7 @@ export function VisitorReply({ alert }) {
             variant={index === 0 ? 'primary' : 'tonal'}
             label={buildReplyBadge(reply).label}
             isLoading={write.isPending && reply === selectedReply}
+            disabled={write.isPending && reply !== selectedReply}
             onPress={() => sendReply(reply)}
           />
         ))}

@@ -3,7 +3,6 @@ import { useReadOnOpen } from '../../shared/hooks/useReadOnOpen';
 import { useOfficeNow } from '../../shared/state/clock';
 import { QueryList } from '../../shared/ui';
 import { useMarkNoticeReadMutation } from './api';
-import { NoticeActions } from './NoticeActions';
 import { NoticeCard } from './NoticeCard';
 import { NoticeSheet } from './NoticeSheet';
 
@@ -29,9 +28,7 @@ export function NoticeList({ query, header, isEditable }) {
         errorTitle={t('notices.error')}
       />
       {openedItem && (
-        <NoticeSheet notice={openedItem} now={now} onClose={closeItem}>
-          {isEditable && <NoticeActions noticeId={openedItem.id} onClose={closeItem} />}
-        </NoticeSheet>
+        <NoticeSheet notice={openedItem} now={now} isEditable={isEditable} onClose={closeItem} />
       )}
     </>
   );

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime } from '../../shared/format';
+import { formatDayAndTime, getFirstName, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import {
   BottomSheet,
   ConfirmActions,
+  InlineBanner,
   ListRow,
   RowGroup,
   SwitchRow,
@@ -28,10 +29,19 @@ function WithdrawalStep({ entry, onCopy, onClose }) {
   });
   return (
     <>
+      <InlineBanner
+        tone="orange"
+        icon="alert-outline"
+        message={t('reception.withdraw.message', { name: getFirstName(entry.memberName) })}
+      />
       <RowGroup>
         <SwitchRow
           title={t('reception.withdraw.copy')}
-          subtitle={t('reception.withdraw.copyHint')}
+          subtitle={
+            entry.hasPhoto
+              ? t('reception.withdraw.copyHintWithoutPhoto')
+              : t('reception.withdraw.copyHint')
+          }
           value={shouldCopy}
           onChange={setShouldCopy}
         />
@@ -39,6 +49,7 @@ function WithdrawalStep({ entry, onCopy, onClose }) {
       <ConfirmActions
         write={withdrawal}
         confirmLabel={t('reception.withdraw.action')}
+        dismissLabel={t('reception.withdraw.dismiss')}
         onConfirm={() => withdrawal.submit({ id: entry.id })}
         onClose={onClose}
       />
@@ -53,13 +64,13 @@ function WithdrawalStep({ entry, onCopy, onClose }) {
 export function LogEntrySheet({ entry, today, onCopy, onClose }) {
   const { t } = useTranslation();
   const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const name = entry.memberName;
+  const recipient = t('common.forMember', { name: entry.memberName });
 
   if (isWithdrawing) {
     return (
       <BottomSheet
         title={t('reception.withdraw.title')}
-        subtitle={t('reception.withdraw.message', { name })}
+        subtitle={joinDetails(entry.from, recipient)}
         onClose={onClose}
       >
         <WithdrawalStep entry={entry} onCopy={onCopy} onClose={onClose} />
@@ -67,7 +78,7 @@ export function LogEntrySheet({ entry, today, onCopy, onClose }) {
     );
   }
   return (
-    <BottomSheet title={entry.from} subtitle={t('common.forMember', { name })} onClose={onClose}>
+    <BottomSheet title={entry.from} subtitle={recipient} onClose={onClose}>
       <AlertDetails alert={entry} today={today}>
         <ListRow
           icon={entry.readAt ? 'eye-check-outline' : 'eye-off-outline'}

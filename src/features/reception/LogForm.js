@@ -19,9 +19,15 @@ export function LogForm({ form, write, submitEntry }) {
     ? t('reception.form.submitFor', { name: getFirstName(member.name) })
     : t('reception.form.submit');
 
+  function changeEntryType(nextType) {
+    entryType.onChange(nextType);
+    // The limits of `detail` depend on the type.
+    form.clearErrors('detail');
+  }
+
   return (
     <>
-      <EntryTypeSelector value={entryType.value} onChange={entryType.onChange} />
+      <EntryTypeSelector value={entryType.value} onChange={changeEntryType} />
       <MemberField
         control={control}
         label={t('reception.form.member')}

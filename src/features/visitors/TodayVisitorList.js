@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { getFirstName, getTimeOfDay, joinDetails } from '../../shared/format';
-import { ListRow, QuotedNote, RowCard } from '../../shared/ui';
+import { getFirstName, getTimeOfDay } from '../../shared/format';
+import { Card, CardHeader, IconCircle, QuotedNote, Row, StatusBadge, Text } from '../../shared/ui';
 import { buildReplyBadge, ENTRY_ICONS } from '../alerts/alertLabels';
 import { NextStateButton } from '../queues/NextStateButton';
 import { QueueList } from '../queues/QueueList';
@@ -8,48 +8,47 @@ import { useRecordVisitorArrivalMutation } from './api';
 
 const isPending = (visitor) => visitor.arrivedAt === null;
 
-function PendingVisitorCard({ visitor }) {
+function ArrivalButton({ visitor }) {
   const { t } = useTranslation();
-  const name = getFirstName(visitor.memberName);
   const mutation = useRecordVisitorArrivalMutation();
+  const name = getFirstName(visitor.memberName);
   return (
-    <RowCard
-      row={
-        <ListRow
-          {...ENTRY_ICONS.visitor}
-          title={visitor.name}
-          subtitle={t('common.forMember', { name: visitor.memberName })}
-          value={getTimeOfDay(visitor.expectedAt)}
-        />
-      }
-    >
-      <QuotedNote note={visitor.note} />
-      <NextStateButton
-        mutation={mutation}
-        args={{ id: visitor.id }}
-        icon="bell-ring-outline"
-        label={t('visitors.today.recordArrival', { name })}
-        successMessage={t('reception.form.sent', { name })}
-      />
-    </RowCard>
+    <NextStateButton
+      mutation={mutation}
+      args={{ id: visitor.id }}
+      icon="bell-ring-outline"
+      label={t('visitors.today.recordArrival', { name })}
+      successMessage={t('reception.form.sent', { name })}
+    />
   );
 }
 
-function ArrivedVisitorRow({ visitor }) {
+function VisitorCard({ visitor }) {
   const { t } = useTranslation();
+  const replyBadge = visitor.reply
+    ? buildReplyBadge(visitor.reply)
+    : { label: t('visitors.today.noReply') };
   return (
-    <ListRow
-      icon="account-check-outline"
-      tone="neutral"
-      title={visitor.name}
-      subtitle={joinDetails(
-        t('common.forMember', { name: visitor.memberName }),
-        getTimeOfDay(visitor.arrivedAt),
+    <Card>
+      <CardHeader
+        leading={<IconCircle {...ENTRY_ICONS.visitor} />}
+        title={visitor.name}
+        subtitle={t('common.forMember', { name: visitor.memberName })}
+        trailing={
+          <Text variant="bodyStrong" isTabular>
+            {getTimeOfDay(visitor.arrivedAt ?? visitor.expectedAt)}
+          </Text>
+        }
+      />
+      <QuotedNote note={visitor.note} />
+      {isPending(visitor) ? (
+        <ArrivalButton visitor={visitor} />
+      ) : (
+        <Row>
+          <StatusBadge {...replyBadge} />
+        </Row>
       )}
-      badge={
-        visitor.reply ? buildReplyBadge(visitor.reply) : { label: t('visitors.today.noReply') }
-      }
-    />
+    </Card>
   );
 }
 
@@ -61,17 +60,10 @@ export function TodayVisitorList({ query }) {
     <QueueList
       query={query}
       items={[...visitors.filter(isPending), ...visitors.filter((visitor) => !isPending(visitor))]}
-      isCard={isPending}
       getSectionTitle={(visitor) =>
         isPending(visitor) ? t('visitors.today.expected') : t('visitors.today.arrived')
       }
-      renderItem={(visitor) =>
-        isPending(visitor) ? (
-          <PendingVisitorCard key={visitor.id} visitor={visitor} />
-        ) : (
-          <ArrivedVisitorRow visitor={visitor} />
-        )
-      }
+      renderItem={(visitor) => <VisitorCard key={visitor.id} visitor={visitor} />}
       empty={{
         icon: 'account-clock-outline',
         tone: 'green',

@@ -1,8 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLongDay, getTimeOfDay, joinDetails } from '../../shared/format';
+import { formatDayAndTime, formatLongDay, getTimeOfDay, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
-import { BottomSheet, ConfirmActions, Text, WriteButton, WriteFeedback } from '../../shared/ui';
+import {
+  BottomSheet,
+  ConfirmActions,
+  InlineBanner,
+  Text,
+  WriteButton,
+  WriteFeedback,
+} from '../../shared/ui';
 import { useDeleteVisitorMutation } from './api';
 
 /**
@@ -22,9 +29,10 @@ export function VisitorSheet({ visitor, today, onEdit, onClose }) {
     return (
       <BottomSheet
         title={t('visitors.cancel.title')}
-        subtitle={t('visitors.cancel.message', { name })}
+        subtitle={formatDayAndTime(expectedAt, today)}
         onClose={onClose}
       >
+        <InlineBanner message={t('visitors.cancel.message', { name })} />
         <ConfirmActions
           write={cancellation}
           confirmLabel={t('visitors.cancel.action')}

@@ -71,7 +71,9 @@ export function AlertsScreen({ navigation }) {
         header={
           <>
             <NotificationsOffBanner />
-            <UnreadSummary count={unreadCount} markAllMutation={markAllMutation} />
+            {query.items?.length > 0 && (
+              <UnreadSummary count={unreadCount} markAllMutation={markAllMutation} />
+            )}
           </>
         }
       />
