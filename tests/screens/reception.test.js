@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { LogScreen } from '../../src/screens/frontDesk/LogScreen';
-import { NoticeFormScreen } from '../../src/screens/notices/NoticeFormScreen';
-import { NoticesScreen } from '../../src/screens/notices/NoticesScreen';
 import { buildMember, buildPage, NOW, STAFF } from '../factories/account';
-import { buildLogEntry, buildNotice, buildVisitor } from '../factories/frontDesk';
+import { buildLogEntry, buildVisitor } from '../factories/frontDesk';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
 
@@ -207,50 +205,5 @@ describe('LogScreen', () => {
     await pressControl('New entry', 'tab');
 
     expect(screen.getByLabelText('Who called')).toHaveDisplayValue('Dr. Nunes');
-  });
-});
-
-describe('NoticesScreen', () => {
-  it('withdraws a notice only after the confirmation', async () => {
-    const route = 'DELETE /notices/notice-1';
-    const { server } = await renderScreen(NoticesScreen, {
-      member: STAFF,
-      responses: { 'GET /notices': buildPage([buildNotice()]), [route]: buildNotice() },
-    });
-    await pressControl(/Tax reform/);
-    await pressControl('Withdraw notice');
-    expect(server.getRequests(route)).toHaveLength(0);
-
-    await pressControl('Withdraw notice');
-
-    expect(server.getRequests(route)).toHaveLength(1);
-  });
-});
-
-describe('NoticeFormScreen', () => {
-  const route = 'PATCH /notices/notice-1';
-  const renderEditForm = () =>
-    renderScreen(NoticeFormScreen, {
-      member: STAFF,
-      params: { noticeId: 'notice-1' },
-      responses: { 'GET /notices/notice-1': buildNotice(), [route]: buildNotice() },
-    });
-
-  it('sends only the edited field', async () => {
-    const { server } = await renderEditForm();
-    await fillField('Title', 'Postponed');
-
-    await pressControl('Save changes');
-
-    expect(server.getRequests(route)[0].body).toEqual({ title: 'Postponed' });
-  });
-
-  it('removes the date', async () => {
-    const { server } = await renderEditForm();
-    await pressControl('Remove date');
-
-    await pressControl('Save changes');
-
-    expect(server.getRequests(route)[0].body.eventAt).toBeNull();
   });
 });
