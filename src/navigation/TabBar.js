@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsNarrowWindow } from '../shared/hooks/useIsNarrowWindow';
 import { createStyleHook, radius, spacing } from '../shared/theme';
+import { useMaxCellFontScale } from '../shared/theme/fontScale';
 import { Icon, TAB_LIST_PROPS, TAB_ROLE, Text, Touchable } from '../shared/ui';
 
 const MAX_BADGE_COUNT = 99;
@@ -20,6 +21,7 @@ function TabButton({
   const styles = useStyles();
   const badgeCount = useBadgeCount();
   const isNarrow = useIsNarrowWindow();
+  const maxFontScale = useMaxCellFontScale();
   const regularVariant = isActive ? 'badge' : 'caption';
   const label = t(labelKey);
   const color = isActive ? 'primary' : 'textSecondary';
@@ -46,7 +48,7 @@ function TabButton({
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {label}
       </Text>

@@ -1,7 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { BottomSheet, ListRow, Screen, Text } from '../../src/shared/ui';
+import { ActionTile, Avatar, BottomSheet, ListRow, Screen, Text } from '../../src/shared/ui';
 import { renderScreen } from '../support/renderScreen';
+
+function setWindow({ width, fontScale }) {
+  Dimensions.set({ window: { width, height: 844, scale: 3, fontScale } });
+}
 
 function findParentView(element) {
   return element.parent.type === 'View' ? element.parent : findParentView(element.parent);
@@ -11,7 +15,7 @@ it.each([
   [1, false],
   [1.5, true],
 ])("with fontScale=%d, a row's value is in its title's column: %s", async (fontScale, expected) => {
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+  setWindow({ width: 390, fontScale });
 
   await renderScreen(() => <ListRow title="December" value="R$ 486,50" />);
 
@@ -42,3 +46,29 @@ it.each([
 
   expect(screen.getByText(text)).toHaveProp('maxFontSizeMultiplier', expectedMultiplier);
 });
+
+it.each([
+  [1.5, 1],
+  [2, 0],
+])('with fontScale=%d, a row has %i avatars', async (fontScale, expectedCount) => {
+  setWindow({ width: 390, fontScale });
+
+  await renderScreen(() => <ListRow leading={<Avatar name="Ana Souza" />} title="Ana Souza" />);
+
+  expect(screen.queryAllByText('AS', { includeHiddenElements: true })).toHaveLength(expectedCount);
+});
+
+it.each([
+  [280, 1],
+  [360, 1.2],
+  [800, 1.35],
+])(
+  "with width=%i, a tile's title has maxFontSizeMultiplier=%d",
+  async (width, expectedMultiplier) => {
+    setWindow({ width, fontScale: 2 });
+
+    await renderScreen(() => <ActionTile icon="printer" tone="blue" title="Print" />);
+
+    expect(screen.getByText('Print')).toHaveProp('maxFontSizeMultiplier', expectedMultiplier);
+  },
+);

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
 
 const MIN_TWO_COLUMN_WIDTH = 300;
 
 /** True when the font scale leaves no room for two columns of text. */
 export function useIsLargeText() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_TWO_COLUMN_WIDTH;
+  return useScaledWindowWidth() < MIN_TWO_COLUMN_WIDTH;
 }

@@ -1,9 +1,8 @@
-import { useWindowDimensions } from 'react-native';
+import { useScaledWindowWidth } from './useScaledWindowWidth';
 
 const MIN_REGULAR_WIDTH = 360;
 
 /** True on a small phone, and on a larger one whose font scale leaves as little room for text. */
 export function useIsNarrowWindow() {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_REGULAR_WIDTH;
+  return useScaledWindowWidth() < MIN_REGULAR_WIDTH;
 }

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { radius, spacing, useTheme } from '../../theme';
+import { useMaxCellFontScale } from '../../theme/fontScale';
 import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
@@ -7,6 +8,7 @@ import { Touchable } from './Touchable';
 /** A pastel tile. Put tiles in a `<Row align="stretch">`; they share its width. */
 export function ActionTile({ icon, tone, title, subtitle, disabled, onPress }) {
   const { fill, text } = useTheme().tones[disabled ? 'neutral' : tone];
+  const maxFontScale = useMaxCellFontScale();
   return (
     <Touchable
       aria-label={title}
@@ -16,10 +18,15 @@ export function ActionTile({ icon, tone, title, subtitle, disabled, onPress }) {
       style={[styles.tile, { backgroundColor: fill }]}
     >
       <Icon name={icon} size={24} color={text} />
-      <Text variant="bodyStrong" color={text} maxFontSizeMultiplier={1.2} style={styles.title}>
+      <Text
+        variant="bodyStrong"
+        color={text}
+        maxFontSizeMultiplier={maxFontScale}
+        style={styles.title}
+      >
         {title}
       </Text>
-      <Text variant="caption" color={text} maxFontSizeMultiplier={1.4}>
+      <Text variant="caption" color={text} maxFontSizeMultiplier={maxFontScale}>
         {subtitle}
       </Text>
     </Touchable>

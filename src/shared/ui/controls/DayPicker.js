@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addDays, countDaysBetween, formatDate, formatLongDay } from '../../format';
 import { createStyleHook, radius, spacing } from '../../theme';
+import { useMaxCellFontScale } from '../../theme/fontScale';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +12,7 @@ const DAY_COUNT = 7;
 export function DayPicker({ value, today, isDayDisabled, onChange }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxFontScale = useMaxCellFontScale();
   const firstOffset = Math.floor(countDaysBetween(today, value) / DAY_COUNT) * DAY_COUNT;
   const days = Array.from({ length: DAY_COUNT }, (_, index) => addDays(today, firstOffset + index));
   return (
@@ -20,7 +22,7 @@ export function DayPicker({ value, today, isDayDisabled, onChange }) {
         const isDisabled = isDayDisabled(day);
         const textProps = {
           color: isSelected ? 'onPrimary' : undefined,
-          maxFontSizeMultiplier: 1.2,
+          maxFontSizeMultiplier: maxFontScale,
         };
         return (
           <Touchable

@@ -3,13 +3,21 @@ import { MIN_TOUCH_SIZE } from '../../theme';
 import { Text } from '../display/Text';
 import { Touchable } from './Touchable';
 
-export function LinkButton({ label, color = 'primary', disabled, onPress, ...props }) {
+export function LinkButton({
+  label,
+  color = 'primary',
+  isUnderlined,
+  disabled,
+  onPress,
+  ...props
+}) {
   return (
     <Touchable style={styles.link} disabled={disabled} onPress={() => onPress()} {...props}>
       <Text
         variant="bodyStrong"
         color={disabled ? 'textSecondary' : color}
         maxFontSizeMultiplier={1.3}
+        style={isUnderlined && styles.underlined}
       >
         {label}
       </Text>
@@ -24,4 +32,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  underlined: { textDecorationLine: 'underline' },
 });

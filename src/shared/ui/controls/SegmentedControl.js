@@ -1,15 +1,17 @@
 import { View } from 'react-native';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing, useTheme } from '../../theme';
+import { useMaxCellFontScale } from '../../theme/fontScale';
 import { Text } from '../display/Text';
 import { TAB_LIST_PROPS, TAB_ROLE } from './tabRoles';
 import { Touchable } from './Touchable';
 
-/** `options` are { value, label }. With large text, a segment's width follows its label. */
+/** `options` are { value, label }. In a narrow window, a segment's width follows its label. */
 export function SegmentedControl({ options, value, onChange }) {
   const styles = useStyles();
+  const maxFontScale = useMaxCellFontScale();
   const { tones } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowWindow();
   return (
     <View {...TAB_LIST_PROPS} style={styles.track}>
       {options.map((option) => {
@@ -20,14 +22,14 @@ export function SegmentedControl({ options, value, onChange }) {
             role={TAB_ROLE}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, !isLargeText && styles.equalSegment]}
+            style={[styles.segment, !isNarrow && styles.equalSegment]}
           >
             <View style={[styles.thumb, isSelected && styles.selected]}>
               <Text
                 variant="bodyStrong"
                 align="center"
                 color={isSelected ? 'text' : tones.neutral.text}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </Text>

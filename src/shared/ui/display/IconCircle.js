@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getInitials } from '../../format';
+import { useHasRowIcons } from '../../hooks/useHasRowIcons';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { radius, useTheme } from '../../theme';
 import { Icon } from './Icon';
@@ -30,11 +31,13 @@ export function IconCircle({ icon, tone = 'blue', size }) {
   );
 }
 
-/** A person's initials, in a tone that is stable for the name. */
+/** A person's initials, in a tone that is stable for the name. Without `size` it is a row's icon. */
 export function Avatar({ name, size }) {
   const diameter = useDiameter(size);
+  const hasRowIcons = useHasRowIcons();
   const checksum = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
   const { fill, text } = useTheme().tones[AVATAR_TONES[checksum % AVATAR_TONES.length]];
+  if (!size && !hasRowIcons) return null;
   return (
     <Circle size={diameter} fill={fill}>
       <Text variant={diameter > 48 ? 'title' : 'bodyStrong'} color={text} allowFontScaling={false}>

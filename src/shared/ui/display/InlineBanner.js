@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 // A link that would leave the texts less than this, times the font scale, wraps below them.
-const MIN_TEXT_WIDTH = 140;
+const MIN_TEXT_WIDTH = 130;
 
 /**
  * A red banner is announced as an alert. `onPress` makes the whole banner a button;
@@ -46,7 +46,7 @@ export function InlineBanner({ tone = 'blue', icon, title, message, action, onPr
             </Text>
           )}
         </View>
-        {action && <LinkButton {...action} color={text} />}
+        {action && <LinkButton {...action} isUnderlined color={text} />}
       </View>
       {onPress && <Icon name="chevron-right" color={text} />}
     </Container>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
+import { useHasRowIcons } from '../../hooks/useHasRowIcons';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrowWindow } from '../../hooks/useIsNarrowWindow';
 import { spacing } from '../../theme';
@@ -27,6 +28,7 @@ export function ListRow({
 }) {
   const isNarrow = useIsNarrowWindow();
   const isLargeText = useIsLargeText();
+  const hasRowIcons = useHasRowIcons();
   const summary = Boolean(value || badge) && (
     <View style={isLargeText ? styles.summaryBelow : styles.summaryBeside}>
       {Boolean(value) && (
@@ -39,7 +41,7 @@ export function ListRow({
   );
   const content = (
     <View style={[styles.row, isNarrow && styles.narrowRow]}>
-      {icon ? <IconCircle icon={icon} tone={tone} /> : leading}
+      {icon ? hasRowIcons && <IconCircle icon={icon} tone={tone} /> : leading}
       <View style={styles.texts}>
         <Text variant="bodyStrong" numberOfLines={isLargeText ? 6 : 3}>
           {title}

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useMaxCellFontScale } from '../../theme/fontScale';
 import { IconButton } from '../controls/IconButton';
 import { Icon } from '../display/Icon';
 import { InputBox } from './InputBox';
@@ -7,11 +8,14 @@ const MAX_QUERY_LENGTH = 120;
 
 export function SearchField({ label, value, onChange, ...inputProps }) {
   const { t } = useTranslation();
+  const maxFontScale = useMaxCellFontScale();
   return (
     <InputBox
       role="searchbox"
       aria-label={label}
       placeholder={label}
+      // The placeholder is the only label, and it cannot wrap.
+      maxFontSizeMultiplier={maxFontScale}
       value={value}
       onChangeText={onChange}
       maxLength={MAX_QUERY_LENGTH}

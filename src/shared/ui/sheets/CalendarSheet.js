@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { addDays, formatDate, getMonth, getWeekday } from '../../format';
 import { useOfficeToday } from '../../state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../theme';
+import { useMaxCellFontScale } from '../../theme/fontScale';
 import { MonthStepper } from '../controls/MonthStepper';
 import { Touchable } from '../controls/Touchable';
 import { Text } from '../display/Text';
@@ -20,6 +21,7 @@ function buildWeeks(month) {
 
 function DayCell({ day, isSelected, isToday, isDisabled, onPress }) {
   const styles = useStyles();
+  const maxFontScale = useMaxCellFontScale();
   return (
     <Touchable
       role="radio"
@@ -37,7 +39,7 @@ function DayCell({ day, isSelected, isToday, isDisabled, onPress }) {
       <Text
         variant="bodyStrong"
         color={isSelected ? 'onPrimary' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={maxFontScale}
       >
         {formatDate(day, 'dayOfMonth')}
       </Text>
@@ -49,6 +51,7 @@ function DayCell({ day, isSelected, isToday, isDisabled, onPress }) {
 export function CalendarSheet({ title, value, minDay, maxDay, isDayDisabled, onChange, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const maxFontScale = useMaxCellFontScale();
   const today = useOfficeToday();
   const [month, setMonth] = useState(getMonth(value || today));
   const weeks = buildWeeks(month);
@@ -88,7 +91,7 @@ export function CalendarSheet({ title, value, minDay, maxDay, isDayDisabled, onC
               key={day}
               variant="caption"
               align="center"
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={maxFontScale}
               style={styles.weekday}
             >
               {formatDate(day, 'shortWeekday')}
