@@ -75,6 +75,11 @@ const staffScenes = [
 
 const adminScenes = [
   {
+    name: 'charge-form-credit',
+    path: findMemberPath('/charge'),
+    prepare: ({ page, t }) => page.getByRole('tab', { name: t('charges.types.credit') }).click(),
+  },
+  {
     name: 'charge-form-invalid',
     path: '/charge',
     prepare: buildPressStep('charges.submit.charge'),

@@ -54,6 +54,21 @@ describe('ChargeFormScreen', () => {
     ]);
   });
 
+  it('sends a credit with the month that it counts in', async () => {
+    const { server } = await renderAsAdmin(ChargeFormScreen, MEMBER_PARAMS, {
+      'POST /charges': buildCharge(),
+    });
+    await enterCredit('Waiver', '30');
+    await pressControl('Counts in: January 2027');
+    await pressControl('December 2026', 'radio');
+
+    await pressControl('Add credit');
+
+    expect(server.getRequests('POST /charges').map(({ body }) => body)).toEqual([
+      { memberId: 'member-1', label: 'Waiver', amountCents: -3000, month: '2026-12' },
+    ]);
+  });
+
   it('offers no credit to staff', async () => {
     await renderAsStaff();
 

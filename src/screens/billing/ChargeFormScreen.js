@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useCreateChargeMutation } from '../../features/charges/api';
 import { ManualLineFields } from '../../features/charges/ManualLineFields';
 import { convertValuesToLine, EMPTY_LINE_VALUES } from '../../features/charges/manualLines';
+import { useMonthParam } from '../../features/charges/useMonthParam';
 import { MemberField } from '../../features/members/MemberField';
 import { useTargetMember } from '../../features/members/useTargetMember';
-import { buildTextOptions, formatCents } from '../../shared/format';
+import { buildMonthOptions, buildTextOptions, formatCents, getMonth } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
+import { useOfficeToday } from '../../shared/state/clock';
 import { useIsAdmin } from '../../shared/state/session';
-import { ChipGroup, FormScreen, InlineBanner } from '../../shared/ui';
+import { ChipGroup, FormScreen, InlineBanner, SelectField } from '../../shared/ui';
 
 const SERVICE_NAMES = ['scanning', 'copying', 'sending'];
 
@@ -17,6 +19,8 @@ export function ChargeFormScreen({ navigation }) {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const { memberId, subtitle } = useTargetMember();
+  const today = useOfficeToday();
+  const [creditMonth, setCreditMonth] = useMonthParam(getMonth(today));
   const form = useForm({ defaultValues: { member: null, line: EMPTY_LINE_VALUES } });
   const { type, label } = useWatch({ control: form.control, name: 'line' });
   const save = useWrite(useCreateChargeMutation(), {
@@ -26,6 +30,12 @@ export function ChargeFormScreen({ navigation }) {
   });
   const serviceLabels = SERVICE_NAMES.map((name) => t(`charges.services.${name}`));
 
+  function submitCharge({ member, line }) {
+    const month = type === 'credit' ? creditMonth : undefined;
+    const body = { ...convertValuesToLine(line), memberId: memberId ?? member.id, month };
+    return save.submit({ body });
+  }
+
   return (
     <FormScreen
       title={isAdmin ? t('charges.adminTitle') : t('charges.title')}
@@ -33,9 +43,7 @@ export function ChargeFormScreen({ navigation }) {
       form={form}
       write={save}
       submitLabel={t(`charges.submit.${type}`)}
-      onSubmit={({ member, line }) =>
-        save.submit({ body: { ...convertValuesToLine(line), memberId: memberId ?? member.id } })
-      }
+      onSubmit={submitCharge}
     >
       {!memberId && <MemberField control={form.control} />}
       <ManualLineFields
@@ -55,7 +63,15 @@ export function ChargeFormScreen({ navigation }) {
           )
         }
       />
-      <InlineBanner message={t('charges.hint')} />
+      {type === 'credit' && (
+        <SelectField
+          label={t('charges.month')}
+          options={buildMonthOptions(today)}
+          value={creditMonth}
+          onChange={setCreditMonth}
+        />
+      )}
+      <InlineBanner message={t(`charges.hint.${type}`)} />
     </FormScreen>
   );
 }

@@ -52,7 +52,10 @@ class ManualLine(RequestModel):
 
 
 class ChargeCreate(ManualLine):
+    """With an earlier `month`, the charge counts in that month instead of the current one."""
+
     member_id: UUID
+    month: Month | None = None
 
 
 class StatementQuery(RequestModel):

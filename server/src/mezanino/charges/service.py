@@ -6,11 +6,12 @@ from sqlalchemy import update
 from mezanino.audit.service import AuditAction, record_audit_entry
 from mezanino.charges.errors import CreditForbiddenError
 from mezanino.charges.models import Charge, ChargeKind
-from mezanino.charges.schemas import ChargeCreate
+from mezanino.charges.schemas import ChargeCreate, ManualLine
 from mezanino.core.events import Topic, publish_event
 from mezanino.members.access import Actor
 from mezanino.members.models import Role
 from mezanino.members.service import lock_member
+from mezanino.office.calendar import get_month, get_month_interval
 from mezanino.office.context import ServiceContext
 
 CHARGE_CREATED = AuditAction(
@@ -56,6 +57,27 @@ def record_charge(
     return charge
 
 
+def record_manual_charge(
+    context: ServiceContext,
+    manual_line: ManualLine,
+    *,
+    member_id: UUID,
+    month: str,
+    invoice_id: UUID | None = None,
+) -> Charge:
+    """Add a typed charge. It is never dated after `month`, so that month's invoice takes it."""
+    return record_charge(
+        context,
+        member_id=member_id,
+        kind=ChargeKind.MANUAL,
+        ref_id=None,
+        amount_cents=manual_line.amount_cents,
+        occurred_at=min(context.now, get_month_interval(context.office, month).last_second),
+        description=manual_line.label,
+        invoice_id=invoice_id,
+    )
+
+
 async def create_manual_charge(
     context: ServiceContext, *, actor: Actor, create: ChargeCreate
 ) -> Charge:
@@ -70,15 +92,8 @@ async def create_manual_charge(
         member_id=create.member_id,
         amount_cents=abs(create.amount_cents),
     )
-    return record_charge(
-        context,
-        member_id=create.member_id,
-        kind=ChargeKind.MANUAL,
-        ref_id=None,
-        amount_cents=create.amount_cents,
-        occurred_at=context.now,
-        description=create.label,
-    )
+    month = create.month or get_month(context.today)
+    return record_manual_charge(context, create, member_id=create.member_id, month=month)
 
 
 async def release_charges(context: ServiceContext, *, member_id: UUID, invoice_id: UUID) -> None:

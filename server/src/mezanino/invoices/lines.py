@@ -1,15 +1,13 @@
 """An invoice's copies of its charges, and the lines that an admin types on it."""
 
 from collections.abc import Sequence
-from datetime import timedelta
 from uuid import UUID
 
-from mezanino.charges.models import ChargeKind
+from mezanino.charges.models import Charge, ChargeKind
 from mezanino.charges.schemas import ChargeDetails, ManualLine
-from mezanino.charges.service import record_charge
+from mezanino.charges.service import record_charge, record_manual_charge
 from mezanino.invoices.errors import NothingToInvoiceError
 from mezanino.invoices.models import Invoice
-from mezanino.office.calendar import get_month_interval
 from mezanino.office.context import ServiceContext
 
 
@@ -29,26 +27,7 @@ def store_lines(invoice: Invoice, lines: Sequence[InvoiceLine]) -> None:
     invoice.total_cents = total_cents
 
 
-def record_manual_line(
-    context: ServiceContext,
-    manual_line: ManualLine,
-    *,
-    member_id: UUID,
-    month: str,
-    invoice_id: UUID | None = None,
-) -> InvoiceLine:
-    """Record the line's charge. It is never dated after `month`, so a reissue takes it again."""
-    last_second = get_month_interval(context.office, month).end - timedelta(seconds=1)
-    charge = record_charge(
-        context,
-        member_id=member_id,
-        kind=ChargeKind.MANUAL,
-        ref_id=None,
-        amount_cents=manual_line.amount_cents,
-        occurred_at=min(context.now, last_second),
-        description=manual_line.label,
-        invoice_id=invoice_id,
-    )
+def build_editable_line(charge: Charge) -> InvoiceLine:
     return InvoiceLine.model_validate(charge).model_copy(update={"is_editable": True})
 
 
@@ -89,10 +68,10 @@ def replace_editable_lines(
                 description=line.description,
                 invoice_id=invoice.id,
             )
-    added_lines = [
-        record_manual_line(
+    added_charges = [
+        record_manual_charge(
             context, new_line, member_id=member_id, month=invoice.month, invoice_id=invoice.id
         )
         for new_line in new_lines
     ]
-    store_lines(invoice, kept_lines + added_lines)
+    store_lines(invoice, [*kept_lines, *map(build_editable_line, added_charges)])

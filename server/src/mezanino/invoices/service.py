@@ -4,14 +4,14 @@ from uuid import UUID
 
 from sqlalchemy import bindparam, select
 
-from mezanino.charges.service import release_charges
+from mezanino.charges.service import record_manual_charge, release_charges
 from mezanino.core.errors import NotFoundError
 from mezanino.core.file_storage import delete_file_after_commit
 from mezanino.invoices import audit, errors
 from mezanino.invoices.issuing import issue_invoices, require_expected_total
 from mezanino.invoices.lines import (
+    build_editable_line,
     load_lines,
-    record_manual_line,
     replace_editable_lines,
     store_lines,
 )
@@ -70,7 +70,9 @@ async def create_invoice(
 ) -> Invoice:
     await lock_member(context, member_id=create.member_id)
     added_lines = [
-        record_manual_line(context, line, member_id=create.member_id, month=create.month)
+        build_editable_line(
+            record_manual_charge(context, line, member_id=create.member_id, month=create.month)
+        )
         for line in create.lines
     ]
     headers = await issue_invoices(context, member_ids=[create.member_id], create=create)

@@ -17,6 +17,10 @@ class Interval(NamedTuple):
     def duration_minutes(self) -> int:
         return (self.end - self.start) // timedelta(minutes=1)
 
+    @property
+    def last_second(self) -> datetime:
+        return self.end - timedelta(seconds=1)
+
     def contains(self, other: "Interval") -> bool:
         return self.start <= other.start and other.end <= self.end
 

@@ -31,13 +31,12 @@ async def complete_reservation_batch(context: ServiceContext) -> int:
         reservation.updated_at = reservation.end
         # An end at 24:00 must not move the charge to the next day, or to the next month.
         day = get_office_date(context.office, reservation.start)
-        last_second = get_day_interval(context.office, day).end - timedelta(seconds=1)
         charge_reservation(
             context,
             reservation,
             kind=ChargeKind.RESERVATION,
             room_name=room_name,
-            occurred_at=min(reservation.end, last_second),
+            occurred_at=min(reservation.end, get_day_interval(context.office, day).last_second),
         )
         publish_event(context.db_session, Topic.RESERVATIONS, member_id=reservation.member_id)
     return len(rows)
