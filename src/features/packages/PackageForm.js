@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { inputLimits } from '../../shared/api';
 import { addDays, formatAmount, formatDuration, parseAmountToCents } from '../../shared/format';
-import { useRecordForm } from '../../shared/hooks/useRecordForm';
+import { buildSaveArgs, useRecordForm } from '../../shared/hooks/useRecordForm';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, DateField, FormField, FormScreen, MoneyField } from '../../shared/ui';
@@ -81,7 +81,6 @@ function buildFormValues(hourPackage, today) {
 export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
-  // Untouched fields follow a refetch: saving a stale cached price would append an adjustment.
   const form = useRecordForm(buildFormValues(hourPackage, today));
   const createMutation = useCreatePackageMutation();
   const updateMutation = useUpdatePackageMutation();
@@ -93,14 +92,13 @@ export function PackageForm({ hourPackage, memberId, memberName, onSaved }) {
   });
 
   function savePackage({ member, totalMinutes, validUntil, priceCents }) {
-    const terms = {
+    const body = {
+      memberId: memberId ?? member.id,
       totalMinutes: parseHoursToMinutes(totalMinutes),
       validUntil,
       priceCents: parseAmountToCents(priceCents),
     };
-    return hourPackage
-      ? save.submit({ id: hourPackage.id, body: terms })
-      : save.submit({ body: { ...terms, memberId: memberId ?? member.id } });
+    return save.submit(buildSaveArgs(hourPackage, body));
   }
 
   return (
