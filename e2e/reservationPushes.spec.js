@@ -40,5 +40,5 @@ test('the reminder before free cancellation ends opens the booking', async ({
   await server.runJobs();
   await pressButton(page, /Free cancellation ends at 12:00/);
 
-  await expect(getSheet(page)).toContainText('Free cancellation until: Today, 12:00');
+  await expect(getSheet(page)).toContainText('Free cancellation until 12:00 today');
 });

@@ -83,6 +83,31 @@ test('a member changes a booking in the same form', async ({ openApp }) => {
   await expect(getButton(page, /Assinatura 14:30–16:00/)).toContainText('Changed');
 });
 
+test('leaving a moved booking unsaved asks first', async ({ openApp }) => {
+  const page = await openApp('member', '/bookings');
+  await pressButton(page, /Revisão de contrato/);
+  await pressButton(page, 'Change booking');
+  await pickOption(page, 'Start', '14:30');
+
+  await pressButton(page, 'Back');
+
+  await expect(getSheet(page)).toContainText('Discard your changes?');
+});
+
+test('staff book for a member from the room schedule', async ({ openApp }) => {
+  const page = await openApp('staff', '/schedule');
+  await page.getByRole('radio', { name: 'Thursday, 14 January' }).click();
+
+  await pressButton(page, 'Book for a member');
+  await getSheet(page).getByRole('searchbox').fill('bruno');
+  await pressButton(getSheet(page), /Bruno Alves/);
+  await pressButton(page, 'Ipê, 18:00, Free');
+  await pressButton(page, 'Confirm booking');
+
+  await expect(getButton(page, /JAN 14 Meeting 18:00–19:00 · Ipê/)).toBeVisible();
+  await expect(getVisibleText(page, 'For Bruno Alves')).toBeVisible();
+});
+
 test('a member books a weekly series and cancels its later dates', async ({
   openApp,
   createClient,

@@ -18,12 +18,27 @@ async function checkOutMember({ page, t }) {
   await getSheet(page).waitFor();
 }
 
+async function getFlaggedSession({ createClient }) {
+  const { items } = await (await createClient('staff')).get('/sessions/attendance?group=flagged');
+  return items[0];
+}
+
 const attendanceScene = { account: 'staff', path: '/check-ins' };
 const historyScene = { account: 'member', path: '/check-in/history' };
 
 module.exports = [
   { name: 'check-in', account: 'member', path: '/check-in' },
   { name: 'check-in-open', ...buildCheckedInScene('member'), queryPath: '/sessions/current' },
+  {
+    name: 'check-in-failed',
+    account: 'member',
+    path: '/check-in',
+    async prepare({ page, t, server }) {
+      await server.setFault('server_error');
+      await pressButton(page, t('checkins.checkIn'));
+      await page.getByRole('alert').waitFor();
+    },
+  },
   { name: 'check-in-pay-per-use', ...buildCheckedInScene('newMember') },
   { name: 'check-in-summary', ...buildCheckedInScene('newMember'), prepare: checkOutMember },
   { name: 'check-in-history', ...historyScene, queryPath: '/sessions', emptyResponse },
@@ -31,6 +46,15 @@ module.exports = [
     name: 'check-in-details',
     ...historyScene,
     prepare: ({ page }) => pressButton(page, /09:00–10:07/),
+  },
+  {
+    name: 'check-in-details-flagged',
+    account: 'staff',
+    async path(fixtures) {
+      const { memberId, memberName } = await getFlaggedSession(fixtures);
+      return `/check-in/history?${new URLSearchParams({ memberId, memberName })}`;
+    },
+    prepare: ({ page, t }) => pressButton(page, new RegExp(t('checkins.states.flagged'))),
   },
   { name: 'check-ins', ...attendanceScene, queryPath: '/sessions/attendance', emptyResponse },
   {
@@ -73,11 +97,7 @@ module.exports = [
   {
     name: 'check-ins-correction',
     account: 'staff',
-    async path({ createClient }) {
-      const client = await createClient('staff');
-      const { items } = await client.get('/sessions/attendance?group=flagged');
-      return `/check-ins/${items[0].id}/correct`;
-    },
+    path: async (fixtures) => `/check-ins/${(await getFlaggedSession(fixtures)).id}/correct`,
     prepare: ({ page, t }) => pickOption(page, t('checkins.correction.hour'), '17'),
   },
 ];

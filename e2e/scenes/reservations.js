@@ -1,8 +1,24 @@
 const { getSheet, pressButton, selectTab } = require('../support/locators');
 const { bookRoom, buildReservationPath } = require('../support/reservations');
 
-const openFormPath = async ({ createClient }) =>
+const buildFormPath = async ({ createClient }) =>
   buildReservationPath(await createClient('member'), 'Ipê', '10:00', '11:00');
+
+async function buildTargetMemberQuery({ createClient }) {
+  const { member } = await createClient('member');
+  return new URLSearchParams({ memberId: member.id, memberName: member.name });
+}
+
+function buildReservationActionScene(labelKey) {
+  return {
+    account: 'member',
+    path: '/bookings',
+    async prepare({ page, t }) {
+      await pressButton(page, /Revisão de contrato/);
+      await pressButton(getSheet(page), t(labelKey));
+    },
+  };
+}
 
 module.exports = [
   {
@@ -18,27 +34,47 @@ module.exports = [
     path: '/rooms',
     prepare: ({ page, t }) => pressButton(page, t('common.calendar.title')),
   },
-  { name: 'booking-form', account: 'member', path: openFormPath, queryPath: '/reservations/quote' },
+  {
+    name: 'rooms-for-member',
+    account: 'staff',
+    path: async (fixtures) => `/rooms?${await buildTargetMemberQuery(fixtures)}`,
+  },
+  {
+    name: 'booking-form',
+    account: 'member',
+    path: buildFormPath,
+    queryPath: '/reservations/quote',
+  },
   {
     name: 'booking-form-start-time',
     account: 'member',
-    path: openFormPath,
+    path: buildFormPath,
     prepare: ({ page, t }) => pressButton(page, `${t('reservations.form.start')}: 10:00`),
   },
   {
     name: 'booking-form-room',
     account: 'member',
-    path: openFormPath,
+    path: buildFormPath,
     prepare: ({ page, t }) => pressButton(page, t('common.change')),
   },
   {
     name: 'booking-form-slot-taken',
     account: 'newMember',
-    path: openFormPath,
+    path: buildFormPath,
     async prepare({ page, t, createClient }) {
       await bookRoom(await createClient('member'), 'Ipê', '10:30', '11:00');
       await pressButton(page, t('reservations.form.confirm'));
       await page.getByRole('alert').waitFor();
+    },
+  },
+  {
+    name: 'booking-form-failed',
+    account: 'member',
+    path: buildFormPath,
+    async prepare({ page, t, server }) {
+      await server.setFault('server_error');
+      await pressButton(page, t('reservations.form.confirm'));
+      await page.getByRole('alert').first().waitFor();
     },
   },
   {
@@ -60,6 +96,14 @@ module.exports = [
     path: '/bookings',
     prepare: ({ page }) => pressButton(page, /Revisão de contrato/),
   },
+  {
+    name: 'booking-details-past',
+    account: 'member',
+    path: '/bookings?period=past',
+    prepare: ({ page }) => pressButton(page, /Reunião de sócios/),
+  },
+  { name: 'booking-change', ...buildReservationActionScene('reservations.form.changeTitle') },
+  { name: 'booking-cancel', ...buildReservationActionScene('reservations.cancel.action') },
   {
     name: 'booking-cancel-late',
     account: 'member',

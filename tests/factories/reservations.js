@@ -4,6 +4,8 @@ export function buildInterval(startTime, endTime, day) {
   return { start: buildTimestamp(startTime, day), end: buildTimestamp(endTime, day) };
 }
 
+export const SLOT = { roomId: 'room-1', ...buildInterval('14:00', '15:00') };
+
 export function buildRoom(values) {
   return {
     id: 'room-1',

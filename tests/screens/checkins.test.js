@@ -63,8 +63,9 @@ describe('CheckInScreen', () => {
 
     await pressControl('Check out');
 
-    for (const text of ['1 h 07', '1 h', 'R$ 5,00'])
+    for (const text of ['1 h 07', '1 h', 'R$ 5,00']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
+    }
   });
 
   it('does not check out on the second tap of a double tap', async () => {
@@ -172,10 +173,17 @@ describe('AttendanceScreen', () => {
     expect(screen.getByText('Check-out accepted')).toBeOnTheScreen();
   });
 
-  it('checks a member out after showing the cost', async () => {
+  it("shows the cost before a member's check-out", async () => {
+    await renderAttendance({ 'GET /sessions/current': CHECKED_IN_STATUS });
+
+    await pressControl('Check out');
+
+    expect(screen.getByText('R$ 5,00')).toBeOnTheScreen();
+  });
+
+  it('checks a member out', async () => {
     const { server } = await renderAttendance({ 'GET /sessions/current': CHECKED_IN_STATUS });
     await pressControl('Check out');
-    expect(screen.getByText('R$ 5,00')).toBeOnTheScreen();
 
     await pressControl('Check Ana out');
 

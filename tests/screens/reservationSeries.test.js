@@ -7,10 +7,9 @@ import {
   buildInterval,
   buildQuote,
   buildReservation,
+  SLOT,
 } from '../factories/reservations';
 import { pressControl, renderScreen } from '../support/renderScreen';
-
-const SLOT = { roomId: 'room-1', ...buildInterval('14:00', '15:00') };
 
 describe('weekly series', () => {
   async function renderSeriesForm(firstOccurrence) {

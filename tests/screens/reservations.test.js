@@ -2,16 +2,19 @@ import { screen } from '@testing-library/react-native';
 import { ReservationFormScreen } from '../../src/screens/reservations/ReservationFormScreen';
 import { ReservationsScreen } from '../../src/screens/reservations/ReservationsScreen';
 import { RoomsScreen } from '../../src/screens/reservations/RoomsScreen';
-import { buildOffice, buildPage, buildTimestamp } from '../factories/account';
+import { buildOffice, buildPage, buildTimestamp, STAFF } from '../factories/account';
 import {
   buildAvailability,
   buildInterval,
   buildQuote,
   buildReservation,
   buildRoom,
+  SLOT,
 } from '../factories/reservations';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
+
+const TARGET_MEMBER = { memberId: 'member-2', memberName: 'Caio Reis' };
 
 describe('RoomsScreen', () => {
   const renderRooms = (rooms, responses) =>
@@ -66,14 +69,23 @@ describe('RoomsScreen', () => {
 
     expect(server.getRequests('GET /availability').at(-1).params.date).toBe('2027-01-13');
   });
+
+  it.each([
+    ['2027-02-03', '2027-02-03'],
+    ['2027-01-11', '2027-01-12'],
+    ['2027-02-30', '2027-01-12'],
+    ['2028', '2027-01-12'],
+  ])('with the parameter day=%s opens on %s', async (day, expectedDay) => {
+    const { server } = await renderScreen(RoomsScreen, { params: { day } });
+
+    expect(server.getRequests('GET /availability').at(-1).params.date).toBe(expectedDay);
+  });
 });
 
 describe('ReservationFormScreen', () => {
-  function renderForm(
-    responses,
-    params = { roomId: 'room-1', ...buildInterval('14:00', '15:00') },
-  ) {
+  function renderForm(responses, params = SLOT) {
     return renderScreen(ReservationFormScreen, {
+      member: params.memberId && STAFF,
       params,
       responses: {
         'GET /availability': buildAvailability(),
@@ -94,17 +106,23 @@ describe('ReservationFormScreen', () => {
     expect(server.getRequests('POST /reservations')[0].body.expectedPriceCents).toBe(9000);
   });
 
-  it('shows the package hours that the booking uses', async () => {
-    const quote = buildQuote({
-      packageId: 'package-1',
-      packageTotalMinutes: 1200,
-      packageRemainingMinutes: 690,
-    });
+  it.each([
+    ['a member', {}, 'Uses 1 h from your 20 h package'],
+    ['staff', TARGET_MEMBER, 'Uses 1 h from their 20 h package'],
+  ])(
+    'shows %s the package hours that the booking uses',
+    async (_audience, params, expectedText) => {
+      const quote = buildQuote({
+        packageId: 'package-1',
+        packageTotalMinutes: 1200,
+        packageRemainingMinutes: 690,
+      });
 
-    await renderForm({ 'GET /reservations/quote': quote });
+      await renderForm({ 'GET /reservations/quote': quote }, { ...SLOT, ...params });
 
-    expect(screen.getByText('Uses 1 h from your 20 h package')).toBeVisible();
-  });
+      expect(screen.getByText(expectedText)).toBeVisible();
+    },
+  );
 
   it('cannot confirm without a quote', async () => {
     await renderForm({ 'GET /reservations/quote': refuseWith(500) });
@@ -120,6 +138,27 @@ describe('ReservationFormScreen', () => {
     await pressControl('Confirm booking');
 
     expect(screen.getByText(/This time is not free/)).toBeVisible();
+  });
+
+  it('clears a refusal when another time is selected', async () => {
+    await renderForm({ 'POST /reservations': refuseWith(409, { message: 'Slot just taken' }) });
+    await pressControl('Confirm booking');
+    const refusal = screen.getByText('Slot just taken');
+
+    await pressControl('30 min', 'radio');
+
+    expect(refusal).not.toBeOnTheScreen();
+  });
+
+  it('does not report a day that failed to load as fully booked', async () => {
+    const { server } = await renderForm();
+    server.setResponse('GET /availability', refuseWith(500));
+    await pressControl(/^Date:/);
+    await pressControl('14 January 2027', 'radio');
+
+    await pressControl(/^Start:/);
+
+    expect(screen.getByText('The free times of this day have not loaded yet.')).toBeVisible();
   });
 
   it('keeps the Idempotency-Key across a retry', async () => {
@@ -145,7 +184,7 @@ describe('ReservationFormScreen', () => {
   it('says beside the Confirm button that cancellation is not free', async () => {
     await renderForm({ 'GET /reservations/quote': buildQuote({ isCancellationFree: false }) });
 
-    expect(await screen.findByText(/No free cancellation/)).toBeVisible();
+    expect(screen.getByText(/No free cancellation/)).toBeVisible();
   });
 
   it('warns before a late change', async () => {
@@ -184,6 +223,31 @@ describe('ReservationsScreen', () => {
     await goOffline();
 
     expect(screen.getByRole('button', { name: 'Book' })).toBeDisabled();
+  });
+
+  it('opens a linked reservation that is not in the loaded list', async () => {
+    await renderScreen(ReservationsScreen, {
+      params: { reservationId: 'reservation-1' },
+      responses: {
+        'GET /reservations': buildPage([]),
+        'GET /reservations/reservation-1': buildReservation({ state: 'completed' }),
+      },
+    });
+
+    expect(screen.getByRole('heading', { name: 'Contract review' })).toBeVisible();
+  });
+
+  it.each([
+    [buildTimestamp('12:00'), 'Free cancellation until 12:00 today'],
+    [buildTimestamp('08:00', '2027-01-15'), 'Free cancellation until 08:00 on 15 Jan'],
+    [buildTimestamp('09:00'), 'No free cancellation'],
+    [null, 'No free cancellation'],
+  ])('shows freeCancellationUntil=%s as "%s"', async (freeCancellationUntil, expectedText) => {
+    await renderList([buildReservation({ freeCancellationUntil })]);
+
+    await pressControl(/Contract review/);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
   });
 
   it("opens the visitor form at the booking's start", async () => {

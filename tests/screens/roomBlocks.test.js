@@ -7,6 +7,7 @@ import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
 
 describe('room blocks', () => {
+  const refuseEnd = refuseWith(422, { fields: { end: 'Too early.' } });
   const renderBlockForm = (response) =>
     renderScreen(RoomBlockFormScreen, {
       responses: { 'GET /availability': buildAvailability(), 'POST /room-blocks': response },
@@ -31,10 +32,17 @@ describe('room blocks', () => {
     expect(body).toEqual({ roomId: 'room-1', ...buildInterval('10:00', '20:00'), reason: 'Leak' });
   });
 
-  it('sends the form again after its end was refused', async () => {
-    const { server } = await renderBlockForm(refuseWith(422, { fields: { end: 'Too early.' } }));
+  it('shows the refusal of its end', async () => {
+    await renderBlockForm(refuseEnd);
+
     await pressControl('Block room');
+
     expect(screen.getByText('Too early.')).toBeVisible();
+  });
+
+  it('sends the form again after its end was refused', async () => {
+    const { server } = await renderBlockForm(refuseEnd);
+    await pressControl('Block room');
 
     await pressControl('Block room');
 

@@ -2,10 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { ReservationsScreen } from '../../src/screens/reservations/ReservationsScreen';
 import { RoomsScreen } from '../../src/screens/reservations/RoomsScreen';
 import { buildPage } from '../factories/account';
-import { buildAvailability, buildInterval, buildRoom } from '../factories/reservations';
+import { buildAvailability, buildRoom, SLOT } from '../factories/reservations';
 import { pressControl, renderScreen } from '../support/renderScreen';
-
-const SLOT = { roomId: 'room-1', ...buildInterval('14:00', '15:00') };
 
 describe('waitlist', () => {
   const renderEntry = (values) =>

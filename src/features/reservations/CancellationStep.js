@@ -4,6 +4,7 @@ import { formatCents, formatDuration } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ConfirmActions, InlineBanner } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 import { useCancelReservationMutation } from './api';
 import { getDurationMinutes, isCancellationFree } from './reservationRules';
 
@@ -11,8 +12,9 @@ const CHARGE_APPLIES_CODE = 'cancellation_charge_applies';
 
 function ConsequenceBanner({ reservation, isFree }) {
   const { t } = useTranslation();
+  const costKind = reservation.packageId ? 'package' : 'price';
   const values = {
-    context: reservation.packageId ? 'package' : 'price',
+    context: useAudience(),
     duration: formatDuration(getDurationMinutes(reservation)),
     price: formatCents(reservation.priceCents),
   };
@@ -22,7 +24,7 @@ function ConsequenceBanner({ reservation, isFree }) {
         tone="green"
         icon="check-circle-outline"
         title={t('reservations.cancel.freeTitle')}
-        message={t('reservations.cancel.free', values)}
+        message={t(`reservations.cancel.free.${costKind}`, values)}
       />
     );
   }
@@ -34,7 +36,7 @@ function ConsequenceBanner({ reservation, isFree }) {
       tone="orange"
       icon="alert-outline"
       title={title}
-      message={t('reservations.cancel.late', values)}
+      message={t(`reservations.cancel.late.${costKind}`, values)}
     />
   );
 }

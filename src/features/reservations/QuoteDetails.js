@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { formatCents, formatDuration } from '../../shared/format';
 import { InlineBanner } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 
 /** @param {{ quote: import('../../shared/api').Schemas['QuoteRead'] }} props */
 function CostBanner({ quote }) {
   const { t } = useTranslation();
+  const audience = useAudience();
   const duration = formatDuration(quote.minutes);
   if (!quote.packageId) {
     return (
       <InlineBanner
         icon="cash"
         title={t('reservations.quote.price', { price: formatCents(quote.priceCents), duration })}
-        message={t('reservations.quote.priceDetails')}
+        message={t('reservations.quote.priceDetails', { context: audience })}
       />
     );
   }
@@ -20,6 +22,7 @@ function CostBanner({ quote }) {
       tone="green"
       icon="timer-sand"
       title={t('reservations.quote.package', {
+        context: audience,
         duration,
         total: formatDuration(quote.packageTotalMinutes),
       })}

@@ -15,11 +15,13 @@ import {
 import { useTargetMember } from '../members/useTargetMember';
 import { CostQueryContent } from './CostQueryContent';
 import { QuoteDetails } from './QuoteDetails';
+import { isSameSlot } from './reservationRules';
 import { RoomSelector } from './RoomSelector';
 import { ScheduleFields } from './ScheduleFields';
 import { RepeatFields } from './series/RepeatFields';
 import { SeriesPreview } from './series/SeriesPreview';
 import { useSeriesSubmission } from './series/useSeriesSubmission';
+import { useClearRefusalOnSlotChange } from './useClearRefusalOnSlotChange';
 import { useSingleSubmission } from './useSingleSubmission';
 import { useSlotSelection } from './useSlotSelection';
 
@@ -37,10 +39,14 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
     defaultValues: { title: reservation?.title ?? t('reservations.form.defaultTitle') },
   });
 
-  const options = { slot: { roomId, start, end, memberId }, form, onSaved };
+  const slot = { roomId, start, end, memberId };
+  const options = { slot, form, onSaved };
   const single = useSingleSubmission({ ...options, reservation, isEnabled: weekCount === null });
   const series = useSeriesSubmission({ ...options, weekCount });
   const submission = weekCount === null ? single : series;
+  const isMoved = Boolean(reservation) && !isSameSlot(slot, reservation);
+  const hasChanges = form.formState.isDirty || isMoved;
+  useClearRefusalOnSlotChange(submission.write, slot);
 
   return (
     <Screen
@@ -96,7 +102,7 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
           )}
         </QueryContent>
       </ScrollBody>
-      <DiscardGuard hasUnsavedInput={form.formState.isDirty && !submission.write.isSuccess} />
+      <DiscardGuard hasUnsavedInput={hasChanges && !submission.write.isSuccess} />
     </Screen>
   );
 }

@@ -1,14 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime, formatLongDay, formatTimeRange, joinDetails } from '../../shared/format';
+import { formatLongDay, formatTimeRange, joinDetails } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { BottomSheet, ListRow, RowGroup, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
 import { ROOM_ICONS } from '../rooms/roomLabels';
 import { CancellationStep } from './CancellationStep';
-import { buildReservationBadge, formatCost, formatSchedule } from './reservationLabels';
-import { canChangeOrCancel, getDurationMinutes, isCancellationFree } from './reservationRules';
+import {
+  buildReservationBadge,
+  formatCancellationTerms,
+  formatCost,
+  formatSchedule,
+} from './reservationLabels';
+import { canChangeOrCancel, getDurationMinutes } from './reservationRules';
 import { SeriesCancellationStep } from './series/SeriesCancellationStep';
 
 function CostRow({ reservation, now }) {
@@ -21,11 +26,7 @@ function CostRow({ reservation, now }) {
       : { title: t('reservations.details.notCharged') };
     return <ListRow icon={icon} tone="neutral" {...texts} />;
   }
-  const subtitle =
-    isCancellationFree(reservation, now) &&
-    t('reservations.details.freeUntil', {
-      time: formatDayAndTime(reservation.freeCancellationUntil, now),
-    });
+  const subtitle = canChangeOrCancel(reservation, now) && formatCancellationTerms(reservation, now);
   return <ListRow icon={icon} tone="green" title={cost} subtitle={subtitle} />;
 }
 

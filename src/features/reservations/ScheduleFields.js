@@ -10,6 +10,7 @@ export function ScheduleFields({ selection }) {
   const today = useOfficeToday();
   const isClosedOn = useIsClosedOn();
   const { start, minutes, freeMinutes, slots, updateChoice } = selection;
+  const isDayLoaded = Boolean(selection.availabilityQuery.currentData);
   const getEndTime = (duration) => getTimeOfDay(addMinutes(start, duration));
   const selectDuration = (duration) => updateChoice({ minutes: duration });
   const startTimes = slots
@@ -37,7 +38,9 @@ export function ScheduleFields({ selection }) {
             text={selection.startTime}
             value={selection.startTime}
             options={buildTextOptions(startTimes)}
-            emptyMessage={t('reservations.form.noFreeStart')}
+            emptyMessage={
+              isDayLoaded ? t('reservations.form.noFreeStart') : t('reservations.form.notLoaded')
+            }
             onChange={selection.selectStartTime}
           />
         </Column>
@@ -48,7 +51,9 @@ export function ScheduleFields({ selection }) {
             text={getEndTime(minutes)}
             value={minutes}
             options={durations.map((value) => ({ value, label: getEndTime(value) }))}
-            emptyMessage={t('reservations.form.noFreeEnd')}
+            emptyMessage={
+              isDayLoaded ? t('reservations.form.noFreeEnd') : t('reservations.form.notLoaded')
+            }
             onChange={selectDuration}
           />
         </Column>

@@ -1,6 +1,14 @@
-import { formatCents, formatDay, formatDuration, formatTimeRange } from '../../shared/format';
+import {
+  formatCents,
+  formatDay,
+  formatDuration,
+  formatShortDate,
+  formatTimeRange,
+  getDay,
+  getTimeOfDay,
+} from '../../shared/format';
 import { i18n } from '../../shared/i18n';
-import { isInProgress } from './reservationRules';
+import { isCancellationFree, isInProgress } from './reservationRules';
 
 const STATE_TONES = { booked: 'green', changed: 'blue', cancelled: 'red', completed: 'neutral' };
 
@@ -17,6 +25,16 @@ export function buildInProgressBadge(interval, now) {
 /** "Today, 10:00–11:00". */
 export function formatSchedule(interval, today) {
   return `${formatDay(interval.start, today)}, ${formatTimeRange(interval)}`;
+}
+
+/** "Free cancellation until 12:00 today" or "No free cancellation". */
+export function formatCancellationTerms(reservation, now) {
+  if (!isCancellationFree(reservation, now)) return i18n.t('reservations.noFreeCancellation');
+  const deadline = reservation.freeCancellationUntil;
+  const time = getTimeOfDay(deadline);
+  return getDay(deadline) === getDay(now)
+    ? i18n.t('reservations.details.freeUntilToday', { time })
+    : i18n.t('reservations.details.freeUntil', { time, day: formatShortDate(deadline, now) });
 }
 
 /** "2 h from package", "R$ 90,00" or "2 h from package + R$ 90,00". */

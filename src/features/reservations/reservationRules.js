@@ -5,6 +5,10 @@ export function getDurationMinutes({ start, end }) {
   return differenceInMinutes(end, start);
 }
 
+export function isSameSlot(first, second) {
+  return ['roomId', 'start', 'end'].every((name) => first[name] === second[name]);
+}
+
 export function isInProgress({ start, end }, now) {
   return !isAfter(start, now) && isAfter(end, now);
 }

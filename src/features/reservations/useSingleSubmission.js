@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { joinLines } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import {
@@ -7,7 +8,7 @@ import {
   useUpdateReservationMutation,
 } from './api';
 import { formatCost, formatSchedule } from './reservationLabels';
-import { getDurationMinutes } from './reservationRules';
+import { getDurationMinutes, isSameSlot } from './reservationRules';
 
 // Free cancellation can end while the form is open, and the quote carries that warning.
 const QUOTE_POLLING_INTERVAL_MS = 30_000;
@@ -17,9 +18,7 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
   const { t } = useTranslation();
   const today = useOfficeToday();
   // A change of title alone keeps the reservation's cost, so it needs no quote.
-  const isSlotUnchanged = ['roomId', 'start', 'end'].every(
-    (name) => slot[name] === reservation?.[name],
-  );
+  const isSlotUnchanged = Boolean(reservation) && isSameSlot(slot, reservation);
   const query = useQuoteReservationQuery(
     { ...slot, reservationId: reservation?.id },
     { skip: isSlotUnchanged || !isEnabled, pollingInterval: QUOTE_POLLING_INTERVAL_MS },
@@ -43,8 +42,6 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
     return write.submit({ id: reservation?.id, body }, input);
   }
 
-  const schedule = formatSchedule(slot, today);
-  const staysDue = cost?.isCancellationFree === false;
   return {
     query,
     write,
@@ -52,7 +49,10 @@ export function useSingleSubmission({ slot, reservation, isEnabled, form, onSave
     canSubmit: Boolean(cost),
     costText: cost && formatCost(cost, getDurationMinutes(slot)),
     // On a small phone, the quote's own warning is below the visible part of the form.
-    scheduleText: staysDue ? `${schedule}\n${t('reservations.quote.staysDue')}` : schedule,
+    scheduleText: joinLines(
+      formatSchedule(slot, today),
+      cost?.isCancellationFree === false && t('reservations.noFreeCancellation'),
+    ),
     submitLabel: reservation ? t('common.saveChanges') : t('reservations.form.confirm'),
   };
 }

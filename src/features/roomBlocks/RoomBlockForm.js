@@ -5,6 +5,7 @@ import { buildTimestamp, getDay, getTimeOfDay, getUtcOffset } from '../../shared
 import { useWrite } from '../../shared/hooks/useWrite';
 import { FormField, FormScreen } from '../../shared/ui';
 import { RoomSelector } from '../reservations/RoomSelector';
+import { useClearRefusalOnSlotChange } from '../reservations/useClearRefusalOnSlotChange';
 import { useSlotSelection } from '../reservations/useSlotSelection';
 import { useCreateRoomBlockMutation } from './api';
 import { DayAndTimeFields } from './DayAndTimeFields';
@@ -21,6 +22,7 @@ export function RoomBlockForm({ initialSlot, onSaved }) {
     successMessage: t('roomBlocks.form.success'),
     onSuccess: onSaved,
   });
+  useClearRefusalOnSlotChange(creation, { roomId, start, end: field.value });
 
   function selectEnd({ day, time }) {
     field.onChange(buildTimestamp(day, time, getUtcOffset(start)));

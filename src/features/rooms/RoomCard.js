@@ -4,6 +4,7 @@ import { formatCompactCents, getTimeOfDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../shared/theme';
 import { Card, CARD_PADDING, Column, Icon, Text, Touchable } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 import { findWaitlistEntry } from '../waitlist/findWaitlistEntry';
 import { RoomSummary } from './RoomSummary';
 import { buildSlots } from './slots';
@@ -12,8 +13,11 @@ import { Timeline } from './Timeline';
 function SlotButton({ room, slot, isWaitlisted, onPress }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const audience = useAudience();
   const time = getTimeOfDay(slot.start);
-  const stateLabel = isWaitlisted ? t('waitlist.waiting') : t(`rooms.slotStates.${slot.state}`);
+  const stateLabel = isWaitlisted
+    ? t('waitlist.waiting')
+    : t(`rooms.slotStates.${slot.state}`, { context: audience });
   return (
     <Touchable
       aria-label={`${room.name}, ${time}, ${stateLabel}`}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { addMinutes, getTimeOfDay } from '../../shared/format';
 import { createStyleHook } from '../../shared/theme';
 import { Column, Row, Text } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 import { SLOT_MINUTES } from './slots';
 
 const LEGEND_STATES = ['free', 'taken', 'own'];
@@ -16,7 +17,7 @@ function buildAxisLabels(slots) {
   );
 }
 
-/** An overview of a room's day. The slot buttons and time fields give the same facts as text. */
+/** An overview of a room's day. The slot buttons and time fields give the same data as text. */
 export function Timeline({ slots }) {
   const styles = useStyles();
   if (slots.length === 0) return null;
@@ -40,13 +41,14 @@ export function Timeline({ slots }) {
 
 export function TimelineLegend() {
   const { t } = useTranslation();
+  const audience = useAudience();
   const styles = useStyles();
   return (
     <Row aria-hidden gap="sm">
       {LEGEND_STATES.map((state) => (
         <Row key={state} gap="xs">
           <View style={[styles.swatch, styles[state]]} />
-          <Text variant="caption">{t(`rooms.slotStates.${state}`)}</Text>
+          <Text variant="caption">{t(`rooms.slotStates.${state}`, { context: audience })}</Text>
         </Row>
       ))}
     </Row>

@@ -4,6 +4,7 @@ import { addMinutes, joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ChipGroup, ConfirmSheet, FieldFrame, InlineBanner } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 import { useTargetMember } from '../members/useTargetMember';
 import { NotificationsOffBanner } from '../push/NotificationsOffBanner';
 import { formatSchedule } from '../reservations/reservationLabels';
@@ -22,6 +23,7 @@ export function JoinWaitlistSheet({ room, slots, onClose }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
   const { memberId } = useTargetMember();
+  const audience = useAudience();
   const [minutes, setMinutes] = useState(
     Math.min(countMinutesInStates(slots, ['taken']), DEFAULT_DURATION_MINUTES),
   );
@@ -37,7 +39,7 @@ export function JoinWaitlistSheet({ room, slots, onClose }) {
       subtitle={joinDetails(room.name, formatSchedule(interval, today))}
       write={creation}
       variant="primary"
-      confirmLabel={t('waitlist.join.action')}
+      confirmLabel={t('waitlist.join.action', { context: audience })}
       onConfirm={() => creation.submit({ body: { ...interval, roomId: room.id, memberId } })}
       onClose={onClose}
     >
@@ -50,7 +52,10 @@ export function JoinWaitlistSheet({ room, slots, onClose }) {
           onChange={setMinutes}
         />
       </FieldFrame>
-      <InlineBanner icon="bell-outline" message={t('waitlist.explanation')} />
+      <InlineBanner
+        icon="bell-outline"
+        message={t('waitlist.explanation', { context: audience })}
+      />
       {!memberId && <NotificationsOffBanner />}
     </ConfirmSheet>
   );

@@ -4,6 +4,7 @@ import { joinDetails } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { BottomSheet, InlineBanner, WriteButton, WriteFeedback } from '../../shared/ui';
+import { useAudience } from '../members/useAudience';
 import { useTargetMember } from '../members/useTargetMember';
 import { formatSchedule } from '../reservations/reservationLabels';
 import { useDeleteWaitlistEntryMutation } from './api';
@@ -14,6 +15,7 @@ export function WaitlistEntrySheet({ entry, onClose }) {
   const navigation = useNavigation();
   const today = useOfficeToday();
   const { params } = useTargetMember();
+  const audience = useAudience();
   const { id, roomId, start, end } = entry;
   const removal = useWrite(useDeleteWaitlistEntryMutation(), {
     successMessage: t('waitlist.removed'),
@@ -37,7 +39,10 @@ export function WaitlistEntrySheet({ entry, onClose }) {
           <WriteButton label={t('waitlist.book')} onPress={openForm} />
         </>
       ) : (
-        <InlineBanner icon="bell-outline" message={t('waitlist.explanation')} />
+        <InlineBanner
+          icon="bell-outline"
+          message={t('waitlist.explanation', { context: audience })}
+        />
       )}
       <WriteFeedback write={removal} />
       <WriteButton

@@ -1,49 +1,69 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDaySchedulePages } from '../../features/daySchedule/api';
+import { BookForMemberSheet } from '../../features/daySchedule/BookForMemberSheet';
+import { DayScheduleRow } from '../../features/daySchedule/DayScheduleRow';
 import { RoomBlocksLink } from '../../features/roomBlocks/RoomBlocksLink';
-import { formatTimeRange, getDay, joinDetails } from '../../shared/format';
+import { formatLongDay, getDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
-import { Avatar, DayPicker, ListRow, QueryList, Screen } from '../../shared/ui';
+import {
+  ActionBar,
+  CalendarSheet,
+  DayPicker,
+  IconButton,
+  QueryList,
+  Screen,
+  WriteButton,
+} from '../../shared/ui';
 
-export function DayScheduleScreen({ navigation }) {
+export function DayScheduleScreen() {
   const { t } = useTranslation();
   const now = useOfficeNow();
   const today = getDay(now);
   const [day = today, setDay] = useState();
+  const [isCalendarOpen, setIsCalendarOpen] = useState(false);
+  const [isPickingMember, setIsPickingMember] = useState(false);
   const query = useDaySchedulePages({ date: day });
   return (
     <Screen
       title={t('daySchedule.title')}
+      subtitle={formatLongDay(day, today)}
       query={query}
+      actions={
+        <IconButton
+          isFilled
+          icon="calendar-month-outline"
+          label={t('common.calendar.title')}
+          onPress={() => setIsCalendarOpen(true)}
+        />
+      }
       toolbar={
+        // Closing a day cancels none of its reservations, so every day can be selected.
         <DayPicker value={day} today={today} isDayDisabled={() => false} onChange={setDay} />
+      }
+      footer={
+        <ActionBar offlineMessage={t('reservations.offline')}>
+          <WriteButton
+            icon="plus"
+            label={t('daySchedule.book')}
+            onPress={() => setIsPickingMember(true)}
+          />
+        </ActionBar>
       }
     >
       <QueryList
         query={query}
         header={<RoomBlocksLink />}
-        renderItem={({ id, memberId, memberName, roomName, start, end }) => (
-          <ListRow
-            leading={<Avatar name={memberName} />}
-            title={memberName}
-            subtitle={joinDetails(formatTimeRange({ start, end }), roomName)}
-            badge={start <= now && now < end && { label: t('daySchedule.now'), tone: 'green' }}
-            onPress={() =>
-              navigation.navigate('Reservations', { memberId, memberName, reservationId: id })
-            }
-          />
-        )}
-        empty={{
-          icon: 'calendar-blank-outline',
-          title: t('daySchedule.empty'),
-          action: {
-            label: t('daySchedule.book'),
-            onPress: () => navigation.navigate('MemberSearch'),
-          },
-        }}
+        renderItem={(reservation) => <DayScheduleRow reservation={reservation} now={now} />}
+        empty={{ icon: 'calendar-blank-outline', title: t('daySchedule.empty') }}
         errorTitle={t('reservations.error')}
       />
+      {isCalendarOpen && (
+        <CalendarSheet value={day} onChange={setDay} onClose={() => setIsCalendarOpen(false)} />
+      )}
+      {isPickingMember && (
+        <BookForMemberSheet day={day} onClose={() => setIsPickingMember(false)} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { useAudience } from '../../features/members/useAudience';
 import { useTargetMember } from '../../features/members/useTargetMember';
-import { useReservationPages } from '../../features/reservations/api';
+import { useGetReservationQuery, useReservationPages } from '../../features/reservations/api';
 import { ReservationRow } from '../../features/reservations/ReservationRow';
 import { ReservationSheet } from '../../features/reservations/ReservationSheet';
 import { useOpenRooms } from '../../features/rooms/useOpenRooms';
@@ -8,6 +9,7 @@ import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
 import { WaitlistEntryRow } from '../../features/waitlist/WaitlistEntryRow';
 import { combineRefetch } from '../../shared/api/combineRefetch';
 import { formatDate } from '../../shared/format';
+import { useEnumParam } from '../../shared/hooks/useEnumParam';
 import {
   ActionBar,
   QueryList,
@@ -19,7 +21,7 @@ import {
 
 const PERIODS = ['upcoming', 'past'];
 
-/** An entry that is free now needs a quick answer, so it comes before the bookings. */
+/** Another member can book a free entry's slot at any time, so those entries come first. */
 function addWaitlistEntries(reservations, entries) {
   return [
     ...entries.filter((entry) => entry.isFree),
@@ -28,18 +30,27 @@ function addWaitlistEntries(reservations, entries) {
   ];
 }
 
+/** A link can name a reservation that has ended, or whose page has not loaded. */
+function useSelectedReservation(reservationId, loadedReservations) {
+  const loadedReservation = loadedReservations?.find(({ id }) => id === reservationId);
+  const skip = !reservationId || !loadedReservations || Boolean(loadedReservation);
+  const query = useGetReservationQuery({ id: reservationId }, { skip });
+  return loadedReservation ?? query.currentData;
+}
+
 /** `period` and the open `reservationId` are route parameters, so that a reminder can set them. */
 export function ReservationsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { memberId, subtitle } = useTargetMember();
   const openRooms = useOpenRooms();
-  const period = route.params?.period === 'past' ? 'past' : 'upcoming';
+  const audience = useAudience();
+  const [period, setPeriod] = useEnumParam('period', PERIODS);
   const query = useReservationPages({ period, memberId });
   const waitlistQuery = useListWaitlistEntriesQuery({ memberId });
   const entries = (period === 'upcoming' && waitlistQuery.currentData?.items) || [];
   const items = query.items && addWaitlistEntries(query.items, entries);
   const isEmpty = items?.length === 0;
-  const selectedReservation = query.items?.find(({ id }) => id === route.params?.reservationId);
+  const selectedReservation = useSelectedReservation(route.params?.reservationId, query.items);
   const selectReservation = (reservationId) => navigation.setParams({ reservationId });
 
   function getSectionTitle(item) {
@@ -56,7 +67,7 @@ export function ReservationsScreen({ navigation, route }) {
         <SegmentedControl
           options={PERIODS.map((value) => ({ value, label: t(`reservations.periods.${value}`) }))}
           value={period}
-          onChange={(value) => navigation.setParams({ period: value, reservationId: undefined })}
+          onChange={setPeriod}
         />
       }
       footer={
@@ -85,7 +96,7 @@ export function ReservationsScreen({ navigation, route }) {
         empty={{
           icon: 'calendar-blank-outline',
           title: t(`reservations.empty.${period}`),
-          message: t('reservations.empty.message'),
+          message: t('reservations.empty.message', { context: audience }),
           action: { label: t('reservations.empty.action'), onPress: openRooms },
         }}
         errorTitle={t('reservations.error')}

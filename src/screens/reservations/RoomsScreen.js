@@ -1,3 +1,6 @@
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTargetMember } from '../../features/members/useTargetMember';
@@ -31,14 +34,21 @@ const ROOM_FILTERS = {
   large: (room) => room.capacity >= 6,
 };
 
-export function RoomsScreen({ navigation }) {
+/** Returns `text` if it is a valid YYYY-MM-DD, since a link can hold any text. */
+function parseDay(text = '') {
+  const date = parseISO(text);
+  return isValid(date) && format(date, 'yyyy-MM-dd') === text ? text : '';
+}
+
+/** The route parameter `day` selects the initial day. */
+export function RoomsScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { memberId, params, subtitle } = useTargetMember();
   const now = useOfficeNow();
   const today = getDay(now);
   const firstBookableDay = findFirstBookableDay(useOffice(), now);
   const isClosedOn = useIsClosedOn();
-  const [selectedDay, setSelectedDay] = useState('');
+  const [selectedDay, setSelectedDay] = useState(parseDay(route.params?.day));
   const [filter, setFilter] = useState('all');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [takenSelection, setTakenSelection] = useState(null);
@@ -75,8 +85,9 @@ export function RoomsScreen({ navigation }) {
         action: { label: t('common.calendar.title'), onPress: () => setIsCalendarOpen(true) },
       };
     }
-    if (filter === 'all')
+    if (filter === 'all') {
       return { icon: 'door', title: t('rooms.empty.title'), message: t('rooms.empty.message') };
+    }
     return {
       icon: 'filter-outline',
       title: t('rooms.noMatch.title'),
