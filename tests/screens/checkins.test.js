@@ -164,10 +164,10 @@ describe('AttendanceScreen', () => {
     expect(screen.getByText('Check-in confirmed')).toBeOnTheScreen();
   });
 
-  it('accepts a flagged session, reached from the banner', async () => {
+  it('accepts a flagged session', async () => {
     await renderAttendance({ 'POST /sessions/session-1/accept': buildClosedSession() });
+    await pressControl('Review · 1', 'tab');
 
-    await pressControl(/1 missed check-out/);
     await pressControl('Accept');
 
     expect(screen.getByText('Check-out accepted')).toBeOnTheScreen();

@@ -28,13 +28,13 @@ function ToggleAction({ isCheckedIn, isRefreshing, cooldown, onCheckedOut }) {
 
   return (
     <>
-      <WriteFeedback write={write} offlineMessage={t('checkins.offline')} />
       <CheckInToggle
         {...(write.error?.isRetryable ? { icon: 'refresh', label: t('common.retry') } : action)}
         isLoading={write.isPending || (write.isSuccess && isRefreshing)}
         disabled={cooldown.isActive}
         onPress={submitToggle}
       />
+      <WriteFeedback write={write} offlineMessage={t('checkins.offline')} />
     </>
   );
 }

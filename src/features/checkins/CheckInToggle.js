@@ -7,13 +7,19 @@ import { Icon, Text, Touchable } from '../../shared/ui';
 const MAX_DIAMETER = 250;
 const DIAMETER_TO_WINDOW_HEIGHT = 0.29;
 
+function getToggleColors({ colors, tones, headerGradient, dark }, isOnline) {
+  if (!isOnline) return { gradient: [colors.border, colors.border], textColor: tones.neutral.text };
+  // The dark header gradient has too little contrast with the rings around the button.
+  const gradient = dark ? [colors.accent, colors.primary] : headerGradient;
+  return { gradient, textColor: colors.onPrimary };
+}
+
 /** The large round button. It is disabled offline: a check-in or check-out is never queued. */
 export function CheckInToggle({ icon, label, isLoading, disabled, onPress }) {
   const styles = useStyles();
-  const { colors, tones, headerGradient } = useTheme();
   const isOnline = useIsOnline();
   const diameter = Math.min(MAX_DIAMETER, useWindowDimensions().height * DIAMETER_TO_WINDOW_HEIGHT);
-  const textColor = isOnline ? colors.onHeader : tones.neutral.text;
+  const { gradient, textColor } = getToggleColors(useTheme(), isOnline);
   return (
     <View style={[styles.outerRing, !isOnline && styles.offlineRing]}>
       {isOnline && <View style={styles.innerRing} />}
@@ -25,7 +31,7 @@ export function CheckInToggle({ icon, label, isLoading, disabled, onPress }) {
         style={styles.target}
       >
         <LinearGradient
-          colors={isOnline ? headerGradient : [colors.border, colors.border]}
+          colors={gradient}
           start={{ x: 0, y: 0 }}
           end={{ x: 1, y: 1 }}
           style={[styles.circle, { width: diameter, height: diameter }]}

@@ -8,7 +8,7 @@ import {
   getTimeOfDay,
   getUtcOffset,
 } from '../../shared/format';
-import { Column, Row, SelectField } from '../../shared/ui';
+import { FieldRow, SelectField } from '../../shared/ui';
 
 const getDayAndHour = (timestamp) => timestamp.slice(0, 13);
 const getMinute = (timestamp) => getTimeOfDay(timestamp).slice(3);
@@ -33,29 +33,25 @@ export function CheckOutTimeFields({ session, value, onChange }) {
   const timesInHour = times.filter((time) => getDayAndHour(time) === getDayAndHour(value));
   const hourStarts = times.filter((time, index) => index === 0 || getMinute(time) === '00');
   return (
-    <Row align="flex-start">
-      <Column isFlexible>
-        <SelectField
-          isCompact
-          label={t('checkins.correction.hour')}
-          options={hourStarts.map((time) => ({
-            value: time,
-            label: getTimeOfDay(time).slice(0, 2),
-          }))}
-          value={timesInHour[0]}
-          onChange={onChange}
-        />
-      </Column>
-      <Column isFlexible>
-        <SelectField
-          isCompact
-          label={t('checkins.correction.minute')}
-          options={timesInHour.map((time) => ({ value: time, label: getMinute(time) }))}
-          text={getMinute(value)}
-          value={value}
-          onChange={onChange}
-        />
-      </Column>
-    </Row>
+    <FieldRow>
+      <SelectField
+        isCompact
+        label={t('checkins.correction.hour')}
+        options={hourStarts.map((time) => ({
+          value: time,
+          label: getTimeOfDay(time).slice(0, 2),
+        }))}
+        value={timesInHour[0]}
+        onChange={onChange}
+      />
+      <SelectField
+        isCompact
+        label={t('checkins.correction.minute')}
+        options={timesInHour.map((time) => ({ value: time, label: getMinute(time) }))}
+        text={getMinute(value)}
+        value={value}
+        onChange={onChange}
+      />
+    </FieldRow>
   );
 }

@@ -74,6 +74,7 @@ export function CorrectionForm({ session, onSaved }) {
         {(quote) => (
           <>
             <RefundBanner quote={quote} />
+            <SectionHeader title={t('checkins.correction.result')} />
             <SessionCostCard session={{ ...session, ...quote, outAt }} />
           </>
         )}

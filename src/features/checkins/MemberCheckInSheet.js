@@ -42,6 +42,7 @@ export function MemberCheckInSheet({ member, onClose }) {
     <BottomSheet title={member?.name ?? t('checkins.staff.checkMemberIn')} onClose={onClose}>
       {!member && (
         <MemberPicker
+          autoFocus
           label={t('members.member')}
           value={selectedMember}
           onChange={setSelectedMember}

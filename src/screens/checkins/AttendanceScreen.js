@@ -14,7 +14,6 @@ import { useEnumParam } from '../../shared/hooks/useEnumParam';
 import {
   ActionBar,
   Avatar,
-  InlineBanner,
   QueryList,
   Screen,
   SegmentedControl,
@@ -90,19 +89,7 @@ export function AttendanceScreen() {
       <QueryList
         key={group}
         query={query}
-        header={
-          <>
-            {group === 'present' && <DayScheduleLink />}
-            {group !== 'flagged' && counts.flagged > 0 && (
-              <InlineBanner
-                tone="orange"
-                icon="flag-outline"
-                title={t('checkins.staff.flaggedCount', { count: counts.flagged })}
-                onPress={() => setGroup('flagged')}
-              />
-            )}
-          </>
-        }
+        header={group === 'present' && <DayScheduleLink />}
         isCard={() => group !== 'departed'}
         getSectionTitle={() => group === 'flagged' && t('checkins.staff.flaggedHeading')}
         renderItem={renderSession}

@@ -11,7 +11,7 @@ export function SessionReviewScreen({ navigation }) {
     <Screen title={t('checkins.staff.reviewTitle')} query={query}>
       <QueryList
         query={query}
-        header={<WriteFeedback />}
+        header={<WriteFeedback offlineMessage={t('checkins.staff.reviewOffline')} />}
         isCard={() => true}
         getSectionTitle={() => t('checkins.staff.flaggedHeading')}
         renderItem={(session) => <FlaggedSessionCard key={session.id} session={session} />}
