@@ -1,5 +1,6 @@
 const { checkInAt } = require('../support/checkins');
 const { pressButton, selectTab } = require('../support/locators');
+const { createLowPackage } = require('../support/packages');
 
 async function openHomeDuringReservation({ server }) {
   await server.setClock('2027-01-12T15:10:00-03:00');
@@ -14,6 +15,14 @@ module.exports = [
     account: 'member',
     async path(fixtures) {
       await checkInAt(fixtures, 'member', '08:34');
+      return '/';
+    },
+  },
+  {
+    name: 'home-low-hours',
+    account: 'newMember',
+    async path(fixtures) {
+      await createLowPackage(fixtures);
       return '/';
     },
   },

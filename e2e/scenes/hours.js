@@ -1,4 +1,5 @@
 const { pressButton } = require('../support/locators');
+const { createLowPackage, sellPackage } = require('../support/packages');
 
 /** Returns a scene path built from the first package of the office-wide list. */
 function buildPackagePath(buildPath) {
@@ -16,17 +17,21 @@ const openDeletion = ({ page, t }) => pressButton(page, t('packages.deletion.act
 module.exports = [
   { name: 'hours', account: 'member', path: '/hours', queryPath: '/packages' },
   { name: 'hours-no-package', account: 'newMember', path: '/hours' },
-  { name: 'package', account: 'admin', path: packagePath },
+  {
+    name: 'hours-low',
+    account: 'newMember',
+    async path(fixtures) {
+      await createLowPackage(fixtures);
+      return '/hours';
+    },
+  },
+  { name: 'package', account: 'admin', path: packagePath, queryPath: /^\/packages\// },
   { name: 'package-delete-used', account: 'admin', path: packagePath, prepare: openDeletion },
   {
     name: 'package-delete',
     account: 'admin',
     async path(fixtures) {
-      const { member } = await fixtures.createClient('newMember');
-      const terms = { totalMinutes: 600, priceCents: 32000, validUntil: '2027-01-13' };
-      await (
-        await fixtures.createClient('admin')
-      ).post('/packages', { memberId: member.id, ...terms });
+      await sellPackage(fixtures, { totalMinutes: 600, priceCents: 32000 });
       return packagePath(fixtures);
     },
     prepare: openDeletion,

@@ -26,6 +26,7 @@ export function buildPackageUsage(values) {
     start: buildTimestamp('08:00'),
     end: buildTimestamp('09:07'),
     title: null,
+    reservationState: null,
     roomName: null,
     roomType: null,
     ...values,

@@ -4,17 +4,18 @@ import { AdminPackagesScreen } from '../../src/screens/hours/AdminPackagesScreen
 import { HoursScreen } from '../../src/screens/hours/HoursScreen';
 import { PackageFormScreen } from '../../src/screens/hours/PackageFormScreen';
 import { PackageScreen } from '../../src/screens/hours/PackageScreen';
-import { ADMIN, buildMember, buildPage } from '../factories/account';
+import { ADMIN, buildOffice, buildPage, STAFF } from '../factories/account';
 import { buildPackage, buildPackageUsage } from '../factories/packages';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
 
 describe('HoursScreen', () => {
-  const renderHours = (packagesResponse) =>
+  const renderHours = (packagesResponse, usage = buildPackageUsage()) =>
     renderScreen(HoursScreen, {
       responses: {
+        'GET /office': buildOffice({ receptionPhone: '(11) 3000-0000' }),
         'GET /packages': packagesResponse,
-        'GET /packages/usages': buildPage([buildPackageUsage()]),
+        'GET /packages/usages': buildPage([usage]),
       },
     });
 
@@ -22,7 +23,7 @@ describe('HoursScreen', () => {
     await renderHours(buildPage([buildPackage()]));
 
     expect(screen.getByRole('button', { name: /20 h package/ })).toHaveTextContent(
-      /1 h 45 left.*Low hours.*18 h 15 of 20 h used.*Valid until 31 Jan/,
+      /Low hours.*1 h 45 left.*18 h 15 of 20 h used.*Valid until 31 Jan/,
     );
     expect(screen.getByText('Today · 08:00–09:07')).toBeOnTheScreen();
   });
@@ -35,6 +36,28 @@ describe('HoursScreen', () => {
 
     expect(screen.getByText('No package')).toBeOnTheScreen();
     expect(screen.queryByText(/left$/)).toBeNull();
+  });
+
+  it.each([
+    [['low'], 1],
+    [['expired'], 1],
+    [['low', 'active'], 0],
+  ])('with package states %j has %i buttons to buy hours', async (states, expectedCount) => {
+    await renderHours(buildPage(states.map((state) => buildPackage({ id: state, state }))));
+
+    expect(screen.queryAllByText('Call reception to buy hours')).toHaveLength(expectedCount);
+  });
+
+  it.each([
+    ['booked', 'Booked'],
+    ['changed', 'Booked'],
+    ['cancelled', 'Cancelled'],
+  ])('marks the hours of a %s reservation as "%s"', async (reservationState, expectedText) => {
+    const usage = buildPackageUsage({ kind: 'reservation', reservationState });
+
+    await renderHours(buildPage([buildPackage()]), usage);
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
   it('shows an error instead of "No package" when loading fails', async () => {
@@ -73,7 +96,7 @@ describe('PackageScreen', () => {
   });
 
   it('offers staff no change to a package', async () => {
-    await renderPackage(buildMember({ role: 'staff' }));
+    await renderPackage(STAFF);
 
     expect(screen.queryByRole('button', { name: /Edit|Delete/ })).toBeNull();
   });

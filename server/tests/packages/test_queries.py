@@ -44,6 +44,15 @@ async def test_usages_list_sessions_and_reservations_newest_first(member, room):
     ]
 
 
+async def test_usage_has_the_state_of_its_reservation(member, room):
+    await create_package(member)
+    await create_reservation(member, room, "14:00", "15:00")
+
+    items = await list_items(member, "/packages/usages")
+
+    assert [item["reservationState"] for item in items] == ["booked"]
+
+
 async def test_usages_of_one_package_hold_its_share_of_a_session(member):
     await create_package(member, total_minutes=30)
     package = await create_package(member)

@@ -3,24 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { formatDate, formatDuration, getFirstName } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { useCurrentMember } from '../../shared/state/session';
-import { createStyleHook, radius, spacing } from '../../shared/theme';
+import { createStyleHook, radius, spacing, useTheme } from '../../shared/theme';
 import { Column, GradientHeader, Row, Text, Touchable } from '../../shared/ui';
 import { HomeCheckInPanel } from '../checkins/HomeCheckInPanel';
 
 function HoursFigure({ hours }) {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { tones } = useTheme();
   const navigation = useNavigation();
   const caption = hours?.isLow ? t('home.lowHours') : t('home.hoursLeft');
+  const textColor = hours?.isLow ? tones.orange.text : 'onHeader';
   return (
     <Touchable
-      style={styles.hours}
+      style={[styles.hours, hours?.isLow && styles.lowHours]}
       onPress={() => navigation.navigate('Billing', { section: 'hours' })}
     >
-      <Text variant={hours ? 'section' : 'label'} color="onHeader" isTabular>
+      <Text variant={hours ? 'section' : 'label'} color={textColor} isTabular>
         {hours ? formatDuration(hours.remainingMinutes) : t('home.noPackage')}
       </Text>
-      <Text variant="secondary" color="onHeader">
+      <Text variant="secondary" color={textColor}>
         {hours ? caption : t('home.payPerUse')}
       </Text>
     </Touchable>
@@ -50,7 +52,7 @@ export function HomeHeader({ home }) {
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
+const useStyles = createStyleHook(({ colors, tones }) => ({
   hours: {
     alignItems: 'flex-end',
     paddingHorizontal: spacing.md,
@@ -58,4 +60,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.headerInset,
   },
+  lowHours: { backgroundColor: tones.orange.fill },
 }));

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { formatCents } from '../../shared/format';
-import { buildPhoneUrl, useOpenUrl } from '../../shared/hooks/useOpenUrl';
-import { useCurrentMember } from '../../shared/state/session';
+import { useIsAdmin } from '../../shared/state/session';
 import { InlineBanner, StateMessage } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
 import { useOffice } from '../office/openingHours';
+import { useBuyHoursAction } from './useBuyHoursAction';
 
 function useNoPackageTexts() {
   const { t } = useTranslation();
@@ -27,21 +27,13 @@ export function NoPackageBanner() {
 export function NoPackageMessage() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
   const { params } = useTargetMember();
-  const { role } = useCurrentMember();
-  const receptionPhone = useOffice()?.receptionPhone;
-  const actionsByRole = {
-    admin: {
-      icon: 'plus',
-      label: t('packages.form.createTitle'),
-      onPress: () => navigation.navigate('PackageForm', params),
-    },
-    member: Boolean(receptionPhone) && {
-      icon: 'phone-outline',
-      label: t('packages.none.action'),
-      onPress: () => openUrl(buildPhoneUrl(receptionPhone)),
-    },
+  const buyHoursAction = useBuyHoursAction();
+  const addPackageAction = {
+    icon: 'plus',
+    label: t('packages.form.createTitle'),
+    onPress: () => navigation.navigate('PackageForm', params),
   };
-  return <StateMessage {...useNoPackageTexts()} tone="green" action={actionsByRole[role]} />;
+  const action = useIsAdmin() ? addPackageAction : buyHoursAction;
+  return <StateMessage {...useNoPackageTexts()} tone="green" action={action} />;
 }

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '../../shared/ui';
@@ -19,22 +18,22 @@ export function PackageCard({ hourPackage, trailing }) {
   const badge = buildPackageBadge(hourPackage);
   return (
     <Card>
-      <Row gap="xs">
-        <Row gap="xs" justify="space-between" isWrapping style={styles.summary}>
-          <Column>
+      <Column>
+        <Row gap="xs">
+          <Column isFlexible>
             <Text variant={isUsable ? 'secondary' : 'bodyStrong'}>
               {formatPackageName(hourPackage)}
             </Text>
-            {isUsable && (
-              <Text variant="title">
-                {t('packages.left', { duration: formatDuration(remainingMinutes) })}
-              </Text>
-            )}
           </Column>
           {badge && <StatusBadge {...badge} />}
+          {trailing}
         </Row>
-        {trailing}
-      </Row>
+        {isUsable && (
+          <Text variant="title">
+            {t('packages.left', { duration: formatDuration(remainingMinutes) })}
+          </Text>
+        )}
+      </Column>
       <Column gap="sm">
         <ProgressBar
           label={t('packages.usedLabel')}
@@ -54,7 +53,3 @@ export function PackageCard({ hourPackage, trailing }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: { flex: 1 },
-});

@@ -53,6 +53,7 @@ function ValidityField({ value, minDay, onChange }) {
         onChange={onChange}
       />
       <ChipGroup
+        isWrapping
         label={t('packages.form.validity')}
         options={options}
         value={value}

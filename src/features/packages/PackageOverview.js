@@ -6,6 +6,7 @@ import { useTargetMember } from '../members/useTargetMember';
 import { NoPackageBanner } from './NoPackage';
 import { PackageCard } from './PackageCard';
 import { isPackageUsable } from './packageLabels';
+import { useBuyHoursAction } from './useBuyHoursAction';
 
 /**
  * One card per package, each opening that package's usage.
@@ -35,6 +36,8 @@ export function UsablePackages({ packages }) {
 export function PackageOverview({ query }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
+  const buyHoursAction = useBuyHoursAction();
+  const needsHours = query.items.every(({ state }) => state !== 'active');
   const endedPackages = query.items.filter((hourPackage) => !isPackageUsable(hourPackage));
   const visiblePackages = isExpanded ? endedPackages : endedPackages.slice(0, 1);
 
@@ -46,6 +49,7 @@ export function PackageOverview({ query }) {
   return (
     <>
       <UsablePackages packages={query.items} />
+      {needsHours && buyHoursAction && <Button isCompact variant="tonal" {...buyHoursAction} />}
       <PackageLinks packages={visiblePackages} />
       {(query.hasNextPage || visiblePackages.length < endedPackages.length) && (
         <Button

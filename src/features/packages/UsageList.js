@@ -2,9 +2,18 @@ import { useTranslation } from 'react-i18next';
 import { formatDay, formatDuration, formatTimeRange, joinDetails } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ListRow, QueryList, SectionHeader } from '../../shared/ui';
+import { buildReservationBadge } from '../reservations/reservationLabels';
 import { ROOM_ICONS } from '../rooms/roomLabels';
 
 const SESSION_ICON = { icon: 'login', tone: 'green' };
+
+/** A reservation uses its minutes when it is made, and keeps them after a late cancellation. */
+function buildUsageBadge({ reservationState }) {
+  if (!reservationState || reservationState === 'completed') return undefined;
+  return buildReservationBadge({
+    state: reservationState === 'cancelled' ? 'cancelled' : 'booked',
+  });
+}
 
 function UsageRow({ usage, today }) {
   const { t } = useTranslation();
@@ -18,6 +27,7 @@ function UsageRow({ usage, today }) {
         isSession ? formatTimeRange(usage) : usage.roomName,
       )}
       value={formatDuration(usage.minutes)}
+      badge={buildUsageBadge(usage)}
     />
   );
 }

@@ -7,7 +7,7 @@ import {
   formatValidity,
   isPackageUsable,
 } from '../../features/packages/packageLabels';
-import { formatDuration } from '../../shared/format';
+import { formatDuration, joinLines } from '../../shared/format';
 import { useIsNarrowWindow } from '../../shared/hooks/useIsNarrowWindow';
 import { useSearch } from '../../shared/hooks/useSearch';
 import { useOfficeToday } from '../../shared/state/clock';
@@ -38,7 +38,7 @@ export function AdminPackagesScreen({ navigation }) {
       <ListRow
         leading={!isNarrow && <Avatar name={memberName} />}
         title={memberName}
-        subtitle={`${formatPackageName(hourPackage)}\n${formatValidity(hourPackage, today)}`}
+        subtitle={joinLines(formatPackageName(hourPackage), formatValidity(hourPackage, today))}
         value={
           isPackageUsable(hourPackage) &&
           t('packages.left', { duration: formatDuration(remainingMinutes) })

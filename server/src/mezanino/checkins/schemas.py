@@ -6,6 +6,7 @@ from mezanino.core.pagination import PageQuery
 from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.packages.models import UsageKind
+from mezanino.reservations.models import ReservationState
 from mezanino.rooms.models import RoomType
 
 
@@ -99,7 +100,7 @@ class SessionCountsRead(ResponseModel):
 
 
 class PackageUsageRead(ResponseModel):
-    """Minutes drawn from a package. `title` and the room fields are null for a check-in session."""
+    """Minutes drawn from a package. The reservation's fields are null for a check-in session."""
 
     id: UUID
     package_id: UUID
@@ -109,5 +110,6 @@ class PackageUsageRead(ResponseModel):
     start: OfficeTimestamp
     end: OfficeTimestamp
     title: str | None
+    reservation_state: ReservationState | None
     room_name: str | None
     room_type: RoomType | None

@@ -20,6 +20,7 @@ USAGE_ROW: Bundle[Any] = Bundle(
     func.coalesce(Reservation.start, CheckInSession.in_at).label("start"),
     func.coalesce(Reservation.end, CheckInSession.out_at).label("end"),
     Reservation.title,
+    Reservation.state.label("reservation_state"),
     Room.name.label("room_name"),
     Room.type.label("room_type"),
 )
