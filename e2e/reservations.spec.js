@@ -71,6 +71,15 @@ test('a member books a room in 3 taps from Home', async ({ openApp }) => {
   await expect(getButton(page, /10:00–11:00 · Ipê/)).toContainText('Booked');
 });
 
+test("a tap on a room's timeline scrolls to that time", async ({ openApp }) => {
+  const page = await openApp('member', '/rooms');
+
+  // The timeline, not its axis label, receives the pointer event.
+  await getVisibleText(page, '20').first().click({ force: true });
+
+  await expect(getButton(page, 'Ipê, 19:30, Free')).toBeInViewport();
+});
+
 test('a member changes a booking in the same form', async ({ openApp }) => {
   const page = await openApp('member', '/bookings');
   await pressButton(page, /Revisão de contrato/);

@@ -1,3 +1,5 @@
+const { getSheet, pressButton } = require('../support/locators');
+
 module.exports = [
   {
     name: 'day-schedule',
@@ -5,5 +7,15 @@ module.exports = [
     path: '/schedule',
     queryPath: '/day-schedule',
     emptyResponse: { items: [], nextCursor: null },
+  },
+  {
+    name: 'day-schedule-book',
+    account: 'staff',
+    path: '/schedule',
+    async prepare({ page, t }) {
+      await pressButton(page, t('daySchedule.book'));
+      await getSheet(page).getByRole('searchbox').fill('ma');
+      await getSheet(page).getByText('Marcos Conceição').waitFor();
+    },
   },
 ];

@@ -124,6 +124,36 @@ describe('ReservationFormScreen', () => {
     },
   );
 
+  it('says that a package does not cover the room', async () => {
+    await renderForm({
+      'GET /availability': buildAvailability([buildRoom({ packageEligible: false })]),
+    });
+
+    expect(screen.getByText(/Package hours do not cover this room/)).toBeVisible();
+  });
+
+  it.each([
+    ['10:00', 'Up to 8 h'],
+    ['14:00', 'Free until 20:00'],
+  ])('shows the limit of a start at %s in a free room as "%s"', async (startTime, expectedText) => {
+    await renderForm({}, { ...SLOT, start: buildTimestamp(startTime) });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it.each([
+    ['14:30', /Taken at this time/],
+    ['15:00', /Available/],
+  ])('describes another room that is taken from %s as %s', async (startTime, expectedText) => {
+    const takenSlots = [buildInterval(startTime, '16:00')];
+    const rooms = [buildRoom(), buildRoom({ id: 'room-2', name: 'Jatobá', takenSlots })];
+    await renderForm({ 'GET /availability': buildAvailability(rooms) });
+
+    await pressControl('Change');
+
+    expect(screen.getByRole('radio', { name: /Jatobá/ })).toHaveTextContent(expectedText);
+  });
+
   it('cannot confirm without a quote', async () => {
     await renderForm({ 'GET /reservations/quote': refuseWith(500) });
 

@@ -2,15 +2,15 @@ import { screen } from '@testing-library/react-native';
 import { RoomBlockFormScreen } from '../../src/screens/reservations/RoomBlockFormScreen';
 import { RoomBlocksScreen } from '../../src/screens/reservations/RoomBlocksScreen';
 import { buildPage, buildTimestamp } from '../factories/account';
-import { buildAvailability, buildInterval } from '../factories/reservations';
+import { buildAvailability, buildInterval, buildRoom, SLOT } from '../factories/reservations';
 import { fillField, pressControl, renderScreen } from '../support/renderScreen';
 import { refuseWith } from '../support/services';
 
 describe('room blocks', () => {
   const refuseEnd = refuseWith(422, { fields: { end: 'Too early.' } });
-  const renderBlockForm = (response) =>
+  const renderBlockForm = (response, rooms) =>
     renderScreen(RoomBlockFormScreen, {
-      responses: { 'GET /availability': buildAvailability(), 'POST /room-blocks': response },
+      responses: { 'GET /availability': buildAvailability(rooms), 'POST /room-blocks': response },
     });
 
   it('shows both days of a block that spans days', async () => {
@@ -30,6 +30,14 @@ describe('room blocks', () => {
 
     const [{ body }] = server.getRequests('POST /room-blocks');
     expect(body).toEqual({ roomId: 'room-1', ...buildInterval('10:00', '20:00'), reason: 'Leak' });
+  });
+
+  it('links a conflict to the schedule of its day', async () => {
+    const { getNavigations } = await renderBlockForm({}, [buildRoom({ takenSlots: [SLOT] })]);
+
+    await pressControl(/Part of this time is taken/);
+
+    expect(getNavigations()).toEqual([{ name: 'DaySchedule', params: { day: '2027-01-12' } }]);
   });
 
   it('shows the refusal of its end', async () => {

@@ -15,7 +15,7 @@ export function BookForMemberSheet({ day, onClose }) {
 
   return (
     <BottomSheet title={t('daySchedule.book')} onClose={onClose}>
-      <MemberPicker label={t('members.member')} value={null} onChange={openRooms} />
+      <MemberPicker autoFocus label={t('members.member')} value={null} onChange={openRooms} />
     </BottomSheet>
   );
 }

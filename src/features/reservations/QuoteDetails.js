@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { formatCents, formatDuration } from '../../shared/format';
+import { formatCents, formatDuration, joinLines } from '../../shared/format';
 import { InlineBanner } from '../../shared/ui';
 import { useAudience } from '../members/useAudience';
 
 /** @param {{ quote: import('../../shared/api').Schemas['QuoteRead'] }} props */
-function CostBanner({ quote }) {
+function CostBanner({ quote, room }) {
   const { t } = useTranslation();
   const audience = useAudience();
   const duration = formatDuration(quote.minutes);
@@ -13,7 +13,10 @@ function CostBanner({ quote }) {
       <InlineBanner
         icon="cash"
         title={t('reservations.quote.price', { price: formatCents(quote.priceCents), duration })}
-        message={t('reservations.quote.priceDetails', { context: audience })}
+        message={joinLines(
+          room?.packageEligible === false && t('reservations.quote.noPackages'),
+          t('reservations.quote.priceDetails', { context: audience }),
+        )}
       />
     );
   }
@@ -34,11 +37,11 @@ function CostBanner({ quote }) {
 }
 
 /** @param {{ quote: import('../../shared/api').Schemas['QuoteRead'] }} props */
-export function QuoteDetails({ quote }) {
+export function QuoteDetails({ quote, room }) {
   const { t } = useTranslation();
   return (
     <>
-      <CostBanner quote={quote} />
+      <CostBanner quote={quote} room={room} />
       {!quote.isCancellationFree && (
         <InlineBanner
           tone="orange"

@@ -46,6 +46,9 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
   const submission = weekCount === null ? single : series;
   const isMoved = Boolean(reservation) && !isSameSlot(slot, reservation);
   const hasChanges = form.formState.isDirty || isMoved;
+  const costPlaceholder = submission.query.isError
+    ? t('reservations.quote.error')
+    : formatDuration(selection.minutes);
   useClearRefusalOnSlotChange(submission.write, slot);
 
   return (
@@ -56,7 +59,7 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
         <ActionBar
           write={submission.write}
           offlineMessage={t('reservations.offline')}
-          title={submission.costText || formatDuration(selection.minutes)}
+          title={submission.costText || costPlaceholder}
           subtitle={submission.scheduleText}
         >
           <WriteButton
@@ -87,7 +90,7 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
               />
               {!single.query.isUninitialized && (
                 <CostQueryContent query={single.query}>
-                  {(quote) => <QuoteDetails quote={quote} />}
+                  {(quote) => <QuoteDetails quote={quote} room={selection.room} />}
                 </CostQueryContent>
               )}
               {!reservation && (

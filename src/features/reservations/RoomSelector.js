@@ -1,28 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatCompactCents, joinDetails } from '../../shared/format';
+import { joinDetails, joinLines } from '../../shared/format';
 import { Card, InlineBanner, LinkButton, OptionSheet } from '../../shared/ui';
-import { formatRoomDetails, formatRoomTitle, ROOM_ICONS } from '../rooms/roomLabels';
+import {
+  formatHourlyPrice,
+  formatRoomDetails,
+  formatRoomTitle,
+  ROOM_ICONS,
+} from '../rooms/roomLabels';
 import { RoomSummary } from '../rooms/RoomSummary';
+import { hasConflict, markSelectedSlots } from '../rooms/slots';
 import { Timeline } from '../rooms/Timeline';
-
-function markSelectedSlots({ slots, start, end }) {
-  return slots.map((slot) => {
-    if (slot.start < start || slot.start >= end) return slot;
-    return { ...slot, state: ['taken', 'own'].includes(slot.state) ? 'clash' : 'own' };
-  });
-}
 
 export function RoomSelector({ selection }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const changeAction = { label: t('common.change'), onPress: () => setIsSheetOpen(true) };
+
+  function buildOption(room) {
+    const availabilityText = hasConflict(room.slots, selection)
+      ? t('reservations.form.roomTaken')
+      : t('reservations.form.roomFree');
+    return {
+      ...ROOM_ICONS[room.type],
+      value: room.id,
+      label: formatRoomTitle(room),
+      description: joinLines(
+        joinDetails(room.slots.length > 0 && availabilityText, formatHourlyPrice(room)),
+        formatRoomDetails(room),
+      ),
+    };
+  }
+
   return (
     <>
       {selection.room ? (
         <Card>
           <RoomSummary room={selection.room} trailing={<LinkButton {...changeAction} />} />
-          <Timeline slots={markSelectedSlots(selection)} />
+          <Timeline slots={markSelectedSlots(selection.slots, selection)} />
         </Card>
       ) : (
         <InlineBanner
@@ -35,15 +50,7 @@ export function RoomSelector({ selection }) {
         <OptionSheet
           title={t('reservations.form.chooseRoom')}
           value={selection.roomId}
-          options={selection.rooms.map((room) => ({
-            ...ROOM_ICONS[room.type],
-            value: room.id,
-            label: formatRoomTitle(room),
-            description: joinDetails(
-              `${formatCompactCents(room.hourlyPrice)} ${t('rooms.perHour')}`,
-              formatRoomDetails(room),
-            ),
-          }))}
+          options={selection.rooms.map(buildOption)}
           emptyMessage={t('rooms.empty.title')}
           onChange={(roomId) => selection.updateChoice({ roomId })}
           onClose={() => setIsSheetOpen(false)}

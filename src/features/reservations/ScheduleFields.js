@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { addMinutes, buildTextOptions, getTimeOfDay } from '../../shared/format';
+import { addMinutes, buildTextOptions, formatDuration, getTimeOfDay } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
-import { ChipGroup, Column, DateField, Row, SelectField, Text } from '../../shared/ui';
+import { ChipGroup, DateField, FieldRow, Row, SelectField, Text } from '../../shared/ui';
 import { useIsClosedOn } from '../office/openingHours';
-import { buildDurationOptions, SLOT_MINUTES } from '../rooms/slots';
+import { buildDurationOptions, MAX_DURATION_MINUTES, SLOT_MINUTES } from '../rooms/slots';
 
 export function ScheduleFields({ selection }) {
   const { t } = useTranslation();
@@ -30,34 +30,30 @@ export function ScheduleFields({ selection }) {
         isDayDisabled={isClosedOn}
         onChange={(day) => updateChoice({ day })}
       />
-      <Row align="flex-start">
-        <Column isFlexible>
-          <SelectField
-            isCompact
-            label={t('reservations.form.start')}
-            text={selection.startTime}
-            value={selection.startTime}
-            options={buildTextOptions(startTimes)}
-            emptyMessage={
-              isDayLoaded ? t('reservations.form.noFreeStart') : t('reservations.form.notLoaded')
-            }
-            onChange={selection.selectStartTime}
-          />
-        </Column>
-        <Column isFlexible>
-          <SelectField
-            isCompact
-            label={t('reservations.form.end')}
-            text={getEndTime(minutes)}
-            value={minutes}
-            options={durations.map((value) => ({ value, label: getEndTime(value) }))}
-            emptyMessage={
-              isDayLoaded ? t('reservations.form.noFreeEnd') : t('reservations.form.notLoaded')
-            }
-            onChange={selectDuration}
-          />
-        </Column>
-      </Row>
+      <FieldRow>
+        <SelectField
+          isCompact
+          label={t('reservations.form.start')}
+          text={selection.startTime}
+          value={selection.startTime}
+          options={buildTextOptions(startTimes)}
+          emptyMessage={
+            isDayLoaded ? t('reservations.form.noFreeStart') : t('reservations.form.notLoaded')
+          }
+          onChange={selection.selectStartTime}
+        />
+        <SelectField
+          isCompact
+          label={t('reservations.form.end')}
+          text={getEndTime(minutes)}
+          value={minutes}
+          options={durations.map((value) => ({ value, label: getEndTime(value) }))}
+          emptyMessage={
+            isDayLoaded ? t('reservations.form.noFreeEnd') : t('reservations.form.notLoaded')
+          }
+          onChange={selectDuration}
+        />
+      </FieldRow>
       {freeMinutes > 0 && (
         <Row gap="sm" isWrapping>
           <ChipGroup
@@ -68,7 +64,9 @@ export function ScheduleFields({ selection }) {
             onChange={selectDuration}
           />
           <Text variant="secondary">
-            {t('reservations.form.freeUntil', { time: getEndTime(freeMinutes) })}
+            {freeMinutes < MAX_DURATION_MINUTES
+              ? t('reservations.form.freeUntil', { time: getEndTime(freeMinutes) })
+              : t('reservations.form.maxDuration', { duration: formatDuration(freeMinutes) })}
           </Text>
         </Row>
       )}

@@ -7,11 +7,12 @@ import { api } from '../../shared/api';
 import { formatDayHeading } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { ListRow, RowGroup, SectionHeader } from '../../shared/ui';
+import { formatRoomTitle } from '../rooms/roomLabels';
 import { useOpenRooms } from '../rooms/useOpenRooms';
+import { AgendaRow } from './AgendaRow';
 import { ExtensionBanner, ExtensionSheet } from './ExtensionOffer';
 import { isInProgress } from './reservationRules';
 import { ReservationSheet } from './ReservationSheet';
-import { TodayReservationRow } from './TodayReservationRow';
 
 /** The start of a reservation changes no data, so no live event would fetch its extension offer. */
 function useRefetchOnReservationStart(home, now) {
@@ -49,10 +50,12 @@ export function TodayReservations({ home }) {
       />
       <RowGroup>
         {home.todayReservations.map((reservation) => (
-          <TodayReservationRow
+          <AgendaRow
             key={reservation.id}
             reservation={reservation}
             now={now}
+            title={reservation.title}
+            subtitle={formatRoomTitle({ name: reservation.roomName, type: reservation.roomType })}
             onPress={() => setSelectedReservation(reservation)}
           />
         ))}

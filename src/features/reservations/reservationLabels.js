@@ -8,18 +8,13 @@ import {
   getTimeOfDay,
 } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
-import { isCancellationFree, isInProgress } from './reservationRules';
+import { isCancellationFree } from './reservationRules';
 
 const STATE_TONES = { booked: 'green', changed: 'blue', cancelled: 'red', completed: 'neutral' };
 
 export function buildReservationBadge({ state, seriesId }) {
   if (seriesId && state === 'booked') return { label: i18n.t('series.weekly'), tone: 'purple' };
   return { label: i18n.t(`reservations.states.${state}`), tone: STATE_TONES[state] };
-}
-
-export function buildInProgressBadge(interval, now) {
-  if (!isInProgress(interval, now)) return undefined;
-  return { label: i18n.t('reservations.inProgress'), tone: 'green' };
 }
 
 /** "Today, 10:00–11:00". */

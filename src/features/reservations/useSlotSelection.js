@@ -22,13 +22,15 @@ export function useSlotSelection({ initialSlot, memberId, reservationId }) {
   });
   const availabilityQuery = useGetAvailabilityQuery({ date: choice.day, memberId });
   const availability = availabilityQuery.currentData;
-  // The previous day's rooms stay on screen while another day loads.
-  const rooms = availabilityQuery.data?.rooms ?? [];
-  const room = rooms.find(({ id }) => id === choice.roomId);
-  const slots =
-    availability && room
+  // The previous day's rooms stay on screen, without slots, while another day loads.
+  const rooms = (availabilityQuery.data?.rooms ?? []).map((room) => ({
+    ...room,
+    slots: availability
       ? buildSlots({ availability, room, now, ignoredReservationId: reservationId })
-      : [];
+      : [],
+  }));
+  const selectedRoom = rooms.find(({ id }) => id === choice.roomId);
+  const slots = selectedRoom?.slots ?? [];
   const utcOffset = getUtcOffset(availability?.opensAt ?? initialSlot.start);
   const start = buildTimestamp(choice.day, choice.startTime, utcOffset);
 
@@ -46,7 +48,7 @@ export function useSlotSelection({ initialSlot, memberId, reservationId }) {
     end: addMinutes(start, choice.minutes),
     freeMinutes: countFreeMinutes(slots, choice.startTime),
     availabilityQuery,
-    room,
+    room: selectedRoom,
     rooms,
     slots,
     updateChoice,

@@ -1,6 +1,6 @@
 import { buildTextOptions, formatDay, HALF_HOUR_TIMES } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
-import { Column, DateField, Row, SelectField } from '../../shared/ui';
+import { DateField, FieldRow, SelectField } from '../../shared/ui';
 import { findOpeningHours, useOffice } from '../office/openingHours';
 
 /** `value` is { day, time }. The times offered are within the day's opening hours, if it has any. */
@@ -12,27 +12,23 @@ export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMess
     (time) => !hours || (time >= hours.opensAt && time <= hours.closesAt),
   );
   return (
-    <Row align="flex-start">
-      <Column isFlexible>
-        <DateField
-          label={dayLabel}
-          text={formatDay(value.day, today)}
-          value={value.day}
-          minDay={minDay ?? today}
-          onChange={(day) => onChange({ ...value, day })}
-        />
-      </Column>
-      <Column isFlexible>
-        <SelectField
-          isCompact
-          label={timeLabel}
-          text={value.time}
-          value={value.time}
-          options={buildTextOptions(times)}
-          errorMessage={errorMessage}
-          onChange={(time) => onChange({ ...value, time })}
-        />
-      </Column>
-    </Row>
+    <FieldRow>
+      <DateField
+        label={dayLabel}
+        text={formatDay(value.day, today)}
+        value={value.day}
+        minDay={minDay ?? today}
+        onChange={(day) => onChange({ ...value, day })}
+      />
+      <SelectField
+        isCompact
+        label={timeLabel}
+        text={value.time}
+        value={value.time}
+        options={buildTextOptions(times)}
+        errorMessage={errorMessage}
+        onChange={(time) => onChange({ ...value, time })}
+      />
+    </FieldRow>
   );
 }

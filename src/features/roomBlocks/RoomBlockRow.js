@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDayAndTime, getDay, joinDetails } from '../../shared/format';
+import { formatDayAndTime, getDay, joinDetails, joinLines } from '../../shared/format';
 import { useWrite } from '../../shared/hooks/useWrite';
 import { useOfficeToday } from '../../shared/state/clock';
 import { ConfirmSheet, DateTile, InlineBanner, ListRow } from '../../shared/ui';
@@ -24,6 +24,7 @@ function RemovalSheet({ blockId, summary, onClose }) {
       subtitle={summary}
       write={removal}
       confirmLabel={t('roomBlocks.remove.action')}
+      dismissLabel={t('roomBlocks.remove.dismiss')}
       onConfirm={() => removal.submit({ id: blockId })}
       onClose={onClose}
     >
@@ -48,7 +49,7 @@ export function RoomBlockRow({ block }) {
       {isRemoving && (
         <RemovalSheet
           blockId={block.id}
-          summary={joinDetails(title, period)}
+          summary={joinLines(title, period)}
           onClose={() => setIsRemoving(false)}
         />
       )}

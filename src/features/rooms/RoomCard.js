@@ -1,14 +1,29 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { formatCompactCents, getTimeOfDay } from '../../shared/format';
+import { useIsLargeText } from '../../shared/hooks/useIsLargeText';
 import { useOfficeNow } from '../../shared/state/clock';
 import { createStyleHook, MIN_TOUCH_SIZE, radius, spacing } from '../../shared/theme';
 import { Card, CARD_PADDING, Column, Icon, Text, Touchable } from '../../shared/ui';
 import { useAudience } from '../members/useAudience';
 import { findWaitlistEntry } from '../waitlist/findWaitlistEntry';
+import { formatHourlyPrice } from './roomLabels';
 import { RoomSummary } from './RoomSummary';
 import { buildSlots } from './slots';
 import { Timeline } from './Timeline';
+
+function HourlyPrice({ room }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (useIsLargeText()) return <Text variant="label">{formatHourlyPrice(room)}</Text>;
+  return (
+    <Column style={styles.price}>
+      <Text variant="bodyStrong">{formatCompactCents(room.hourlyPrice)}</Text>
+      <Text variant="secondary">{t('rooms.perHour')}</Text>
+    </Column>
+  );
+}
 
 function SlotButton({ room, slot, isWaitlisted, onPress }) {
   const { t } = useTranslation();
@@ -43,28 +58,32 @@ export function RoomCard({ availability, room, waitlistEntries, onSelectSlot }) 
   const styles = useStyles();
   const slots = buildSlots({ availability, room, now: useOfficeNow() });
   const futureSlots = slots.filter((slot) => slot.state !== 'past');
+  const scrollView = useRef(null);
+  const contentWidth = useRef(0);
+
+  /** Keeps the previous slot in view too, since a tap on the timeline is imprecise. */
+  function scrollToSlot(slot) {
+    const firstVisibleIndex = Math.max(0, futureSlots.indexOf(slot) - 1);
+    const x = (contentWidth.current * firstVisibleIndex) / futureSlots.length;
+    scrollView.current?.scrollTo({ x });
+  }
+
   return (
     <Card>
-      <RoomSummary
-        room={room}
-        trailing={
-          <Column style={styles.price}>
-            <Text variant="bodyStrong">{formatCompactCents(room.hourlyPrice)}</Text>
-            <Text variant="secondary">{t('rooms.perHour')}</Text>
-          </Column>
-        }
-      />
-      <Timeline slots={slots} />
+      <RoomSummary room={room} trailing={<HourlyPrice room={room} />} />
+      <Timeline slots={slots} onPressSlot={scrollToSlot} />
       {futureSlots.length === 0 ? (
         <Text variant="secondary">{t('rooms.noSlotsLeft')}</Text>
       ) : (
         <ScrollView
           // The key resets the scroll position when FlashList recycles the card.
           key={room.id}
+          ref={scrollView}
           horizontal
           showsHorizontalScrollIndicator={false}
           style={styles.scroller}
           contentContainerStyle={styles.slots}
+          onContentSizeChange={(width) => (contentWidth.current = width)}
         >
           {futureSlots.map((slot) => (
             <SlotButton
@@ -81,7 +100,7 @@ export function RoomCard({ availability, room, waitlistEntries, onSelectSlot }) 
   );
 }
 
-const useStyles = createStyleHook(({ colors, tones }) => ({
+const useStyles = createStyleHook(({ colors }) => ({
   price: { alignItems: 'flex-end' },
   scroller: { marginHorizontal: -CARD_PADDING },
   slots: { gap: 6, paddingHorizontal: CARD_PADDING },
@@ -97,6 +116,6 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   freeText: { color: colors.primary },
   own: { backgroundColor: colors.primary },
   ownText: { color: colors.onPrimary },
-  taken: { backgroundColor: tones.neutral.fill },
-  takenText: { color: tones.neutral.text, textDecorationLine: 'line-through' },
+  taken: { backgroundColor: colors.background },
+  takenText: { color: colors.textSecondary, textDecorationLine: 'line-through' },
 }));

@@ -1,7 +1,8 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { addMinutes, getTimeOfDay } from '../../shared/format';
-import { createStyleHook } from '../../shared/theme';
+import { createStyleHook, spacing } from '../../shared/theme';
 import { Column, Row, Text } from '../../shared/ui';
 import { useAudience } from '../members/useAudience';
 import { SLOT_MINUTES } from './slots';
@@ -17,12 +18,29 @@ function buildAxisLabels(slots) {
   );
 }
 
-/** An overview of a room's day. The slot buttons and time fields give the same data as text. */
-export function Timeline({ slots }) {
+/**
+ * An overview of a room's day. The slot buttons and time fields give the same data as text.
+ * A segment is too narrow to be a button, so `onPressSlot` gets the slot nearest to a tap.
+ */
+export function Timeline({ slots, onPressSlot }) {
   const styles = useStyles();
+  const width = useRef(0);
+
+  function reportPressedSlot({ nativeEvent: { locationX } }) {
+    const slot = slots[Math.floor((locationX / width.current) * slots.length)];
+    if (slot) onPressSlot(slot);
+  }
+
   if (slots.length === 0) return null;
   return (
-    <Column gap="xs" aria-hidden>
+    <Column
+      gap="xs"
+      aria-hidden
+      style={styles.timeline}
+      onLayout={({ nativeEvent }) => (width.current = nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => Boolean(onPressSlot)}
+      onResponderRelease={reportPressedSlot}
+    >
       <View style={styles.bar}>
         {slots.map((slot) => (
           <View key={slot.start} style={[styles.segment, styles[slot.state]]} />
@@ -56,6 +74,8 @@ export function TimelineLegend() {
 }
 
 const useStyles = createStyleHook(({ colors, tones }) => ({
+  // `box-only` makes `locationX` relative to the timeline, not to a segment.
+  timeline: { marginVertical: -spacing.sm, paddingVertical: spacing.sm, pointerEvents: 'box-only' },
   bar: { flexDirection: 'row', gap: 2 },
   segment: { flex: 1, height: 10, borderRadius: 3 },
   swatch: { width: 10, height: 10, borderRadius: 3 },
@@ -63,5 +83,6 @@ const useStyles = createStyleHook(({ colors, tones }) => ({
   taken: { backgroundColor: colors.inputBorder },
   own: { backgroundColor: colors.primary },
   past: { backgroundColor: tones.neutral.fill },
-  clash: { backgroundColor: tones.red.solid },
+  selected: { backgroundColor: colors.primary },
+  conflict: { backgroundColor: tones.red.solid },
 }));

@@ -1,4 +1,4 @@
-import { joinDetails } from '../../shared/format';
+import { formatCompactCents, joinDetails } from '../../shared/format';
 import { i18n } from '../../shared/i18n';
 
 export const ROOM_ICONS = {
@@ -21,6 +21,11 @@ export function formatEquipment(item) {
 
 export function formatRoomTitle({ name, type }) {
   return joinDetails(name, i18n.t(`rooms.types.${type}`));
+}
+
+/** "R$ 90 per hour". */
+export function formatHourlyPrice({ hourlyPrice }) {
+  return `${formatCompactCents(hourlyPrice)} ${i18n.t('rooms.perHour')}`;
 }
 
 export function formatRoomDetails({ capacity, equipment }) {

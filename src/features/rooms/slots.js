@@ -6,7 +6,7 @@ import { findOpeningHours } from '../office/openingHours';
 
 export const SLOT_MINUTES = 30;
 export const DEFAULT_DURATION_MINUTES = 60;
-const MAX_DURATION_MINUTES = 480;
+export const MAX_DURATION_MINUTES = 480;
 const SUGGESTED_DURATIONS = [30, 60, 120, 240];
 const SEARCHED_DAY_COUNT = 31;
 
@@ -28,6 +28,21 @@ export function buildSlots({ availability, room, now, ignoredReservationId }) {
     const ownSlot = ownSlots.find(overlapsSlot);
     if (ownSlot) return { start, state: 'own', reservationId: ownSlot.reservationId };
     return { start, state: room.takenSlots.some(overlapsSlot) ? 'taken' : 'free' };
+  });
+}
+
+/** True if another reservation or a room block holds one of `slots` within `interval`. */
+export function hasConflict(slots, interval) {
+  return markSelectedSlots(slots, interval).some(({ state }) => state === 'conflict');
+}
+
+/** Gives the slots within the interval the state 'selected' or 'conflict', for a form's Timeline. */
+export function markSelectedSlots(slots, { start, end }) {
+  return slots.map((slot) => {
+    const isSelected = start <= slot.start && slot.start < end;
+    const isOccupied = slot.state === 'taken' || slot.state === 'own';
+    if (isOccupied) return { ...slot, state: isSelected ? 'conflict' : 'taken' };
+    return isSelected ? { ...slot, state: 'selected' } : slot;
   });
 }
 

@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDaySchedulePages } from '../../features/daySchedule/api';
 import { BookForMemberSheet } from '../../features/daySchedule/BookForMemberSheet';
-import { DayScheduleRow } from '../../features/daySchedule/DayScheduleRow';
+import { AgendaRow } from '../../features/reservations/AgendaRow';
 import { RoomBlocksLink } from '../../features/roomBlocks/RoomBlocksLink';
+import { useDayParam } from '../../features/rooms/useDayParam';
 import { formatLongDay, getDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import {
@@ -16,14 +17,28 @@ import {
   WriteButton,
 } from '../../shared/ui';
 
-export function DayScheduleScreen() {
+export function DayScheduleScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useOfficeNow();
   const today = getDay(now);
-  const [day = today, setDay] = useState();
+  const [day = today, setDay] = useDayParam();
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [isPickingMember, setIsPickingMember] = useState(false);
   const query = useDaySchedulePages({ date: day });
+
+  function renderReservation(reservation) {
+    const { id: reservationId, memberId, memberName } = reservation;
+    return (
+      <AgendaRow
+        reservation={reservation}
+        now={now}
+        title={memberName}
+        subtitle={reservation.roomName}
+        onPress={() => navigation.navigate('Reservations', { memberId, memberName, reservationId })}
+      />
+    );
+  }
+
   return (
     <Screen
       title={t('daySchedule.title')}
@@ -54,7 +69,7 @@ export function DayScheduleScreen() {
       <QueryList
         query={query}
         header={<RoomBlocksLink />}
-        renderItem={(reservation) => <DayScheduleRow reservation={reservation} now={now} />}
+        renderItem={renderReservation}
         empty={{ icon: 'calendar-blank-outline', title: t('daySchedule.empty') }}
         errorTitle={t('reservations.error')}
       />

@@ -55,7 +55,8 @@ export function ReservationsScreen({ navigation, route }) {
 
   function getSectionTitle(item) {
     if (period === 'past') return formatDate(item.start, 'monthWithYear');
-    return entries.includes(item) && t('waitlist.title');
+    if (entries.includes(item)) return t('waitlist.title');
+    return entries.some((entry) => entry.isFree) && t('reservations.memberTitle');
   }
 
   return (

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTargetMember } from '../../features/members/useTargetMember';
@@ -9,6 +6,7 @@ import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { RoomCard } from '../../features/rooms/RoomCard';
 import { chooseDefaultEnd, findFirstBookableDay } from '../../features/rooms/slots';
 import { TimelineLegend } from '../../features/rooms/Timeline';
+import { useDayParam } from '../../features/rooms/useDayParam';
 import { useListWaitlistEntriesQuery } from '../../features/waitlist/api';
 import { findWaitlistEntry } from '../../features/waitlist/findWaitlistEntry';
 import { JoinWaitlistSheet } from '../../features/waitlist/JoinWaitlistSheet';
@@ -34,21 +32,14 @@ const ROOM_FILTERS = {
   large: (room) => room.capacity >= 6,
 };
 
-/** Returns `text` if it is a valid YYYY-MM-DD, since a link can hold any text. */
-function parseDay(text = '') {
-  const date = parseISO(text);
-  return isValid(date) && format(date, 'yyyy-MM-dd') === text ? text : '';
-}
-
-/** The route parameter `day` selects the initial day. */
-export function RoomsScreen({ navigation, route }) {
+export function RoomsScreen({ navigation }) {
   const { t } = useTranslation();
   const { memberId, params, subtitle } = useTargetMember();
   const now = useOfficeNow();
   const today = getDay(now);
   const firstBookableDay = findFirstBookableDay(useOffice(), now);
   const isClosedOn = useIsClosedOn();
-  const [selectedDay, setSelectedDay] = useState(parseDay(route.params?.day));
+  const [selectedDay, setSelectedDay] = useDayParam();
   const [filter, setFilter] = useState('all');
   const [isCalendarOpen, setIsCalendarOpen] = useState(false);
   const [takenSelection, setTakenSelection] = useState(null);

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { getTimeOfDay } from '../../shared/format';
 import { createStyleHook, radius } from '../../shared/theme';
 import { Column, ListRow, Row, Text } from '../../shared/ui';
-import { formatRoomTitle } from '../rooms/roomLabels';
-import { buildInProgressBadge } from './reservationLabels';
+import { isInProgress } from './reservationRules';
 
-/** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
-export function TodayReservationRow({ reservation, now, onPress }) {
+/** A ListRow that leads with the times of `reservation`, for the list of one day. */
+export function AgendaRow({ reservation, now, ...rowProps }) {
+  const { t } = useTranslation();
   const styles = useStyles();
   const times = (
     <Row align="stretch">
@@ -18,21 +19,17 @@ export function TodayReservationRow({ reservation, now, onPress }) {
           {getTimeOfDay(reservation.end)}
         </Text>
       </Column>
-      <View style={styles.rule} />
+      <View style={styles.divider} />
     </Row>
   );
-  return (
-    <ListRow
-      leading={times}
-      title={reservation.title}
-      subtitle={formatRoomTitle({ name: reservation.roomName, type: reservation.roomType })}
-      badge={buildInProgressBadge(reservation, now)}
-      onPress={onPress}
-    />
-  );
+  const badge = isInProgress(reservation, now) && {
+    label: t('reservations.inProgress'),
+    tone: 'green',
+  };
+  return <ListRow leading={times} badge={badge} {...rowProps} />;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
   times: { alignItems: 'center' },
-  rule: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
+  divider: { width: 3, borderRadius: radius.pill, backgroundColor: colors.accent },
 }));
