@@ -11,10 +11,16 @@ import { networkSlice } from '../shared/state/network';
 import { preferencesSlice } from '../shared/state/preferences';
 import { sessionSlice } from '../shared/state/session';
 import { sheetsSlice } from '../shared/state/sheets';
-import { snackbarSlice } from '../shared/state/snackbar';
+import { snackbarAnchorSlice, snackbarSlice } from '../shared/state/snackbar';
 
 const PERSISTED_SLICES = [api, clockSlice, preferencesSlice, pushPromptSlice, sessionSlice];
-const TRANSIENT_SLICES = [networkSlice, pushPermissionSlice, sheetsSlice, snackbarSlice];
+const TRANSIENT_SLICES = [
+  networkSlice,
+  pushPermissionSlice,
+  sheetsSlice,
+  snackbarAnchorSlice,
+  snackbarSlice,
+];
 const PERSIST_THROTTLE_MS = 500;
 
 function serializeSlice(state, key) {

@@ -1,14 +1,11 @@
 import { screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { ActionTile, Avatar, BottomSheet, ListRow, Screen, Text } from '../../src/shared/ui';
+import { findParentView } from '../support/elements';
 import { renderScreen } from '../support/renderScreen';
 
 function setWindow({ width, fontScale }) {
   Dimensions.set({ window: { width, height: 844, scale: 3, fontScale } });
-}
-
-function findParentView(element) {
-  return element.parent.type === 'View' ? element.parent : findParentView(element.parent);
 }
 
 it.each([

@@ -13,7 +13,15 @@ export const snackbarSlice = createSlice({
   extraReducers: (builder) => builder.addCase(sheetMounted, () => null),
 });
 
+/** The y coordinate above which the snackbar shows, or null before a screen is laid out. */
+export const snackbarAnchorSlice = createSlice({
+  name: 'snackbarAnchorY',
+  initialState: null,
+  reducers: { snackbarAnchored: (_state, { payload: anchorY }) => anchorY },
+});
+
 export const { snackbarShown, snackbarDismissed } = snackbarSlice.actions;
+export const { snackbarAnchored } = snackbarAnchorSlice.actions;
 
 export function useShowSnackbar() {
   const dispatch = useDispatch();

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { createStyleHook, spacing } from '../../theme';
 import { FixedAreaFontScale } from '../../theme/fontScale';
 import { OfflineBar } from '../states/OfflineBar';
+import { SnackbarAnchor } from '../states/SnackbarAnchor';
 import { WithoutBottomInset } from './insets';
 import { ScreenHeader } from './ScreenHeader';
 
@@ -29,7 +30,7 @@ export function Screen({ header, title, subtitle, actions, query, toolbar, foote
         {toolbar && <View style={styles.toolbar}>{toolbar}</View>}
       </FixedAreaFontScale>
       <WithoutBottomInset isEnabled={Boolean(footer)}>
-        <View style={styles.body}>{children}</View>
+        <SnackbarAnchor style={styles.body}>{children}</SnackbarAnchor>
       </WithoutBottomInset>
       <FixedAreaFontScale>{footer}</FixedAreaFontScale>
     </View>

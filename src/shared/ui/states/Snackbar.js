@@ -4,7 +4,6 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
-import { useCurrentMember } from '../../state/session';
 import { useMountedSheets } from '../../state/sheets';
 import { snackbarDismissed } from '../../state/snackbar';
 import { createStyleHook, radius, spacing } from '../../theme';
@@ -14,9 +13,6 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 
 const VISIBLE_MS = 3500;
-// Clears the tab bar or a one-line ActionBar. Some staff tabs have both.
-const BOTTOM_OFFSET = 88;
-const STAFF_BOTTOM_OFFSET = 152;
 
 function SnackbarMessage({ snackbar: { message, isError }, style }) {
   const styles = useStyles();
@@ -38,8 +34,7 @@ export function Snackbar() {
   const snackbar = useSelector((state) => state.snackbar);
   const isCoveredBySheet = useMountedSheets().length > 0;
   const { bottom } = useSafeAreaInsets();
-  const role = useCurrentMember()?.role ?? 'member';
-  const bottomOffset = role === 'member' ? BOTTOM_OFFSET : STAFF_BOTTOM_OFFSET;
+  const anchorY = useSelector((state) => state.snackbarAnchorY);
   const slideInAnimation = useAnimation('slideIn');
 
   useEffect(() => {
@@ -53,7 +48,11 @@ export function Snackbar() {
   return (
     <KeyboardStickyView
       offset={{ opened: bottom }}
-      style={[styles.frame, { bottom: bottom + bottomOffset }]}
+      style={[
+        styles.frame,
+        styles.aboveAnchor,
+        anchorY === null ? { bottom } : { height: anchorY },
+      ]}
     >
       <SnackbarMessage snackbar={snackbar} style={slideInAnimation} />
     </KeyboardStickyView>
@@ -72,6 +71,7 @@ export function SheetSnackbar({ sheetId }) {
 
 const useStyles = createStyleHook(({ colors }) => ({
   frame: { position: 'absolute', left: spacing.lg, right: spacing.lg, pointerEvents: 'none' },
+  aboveAnchor: { top: 0, justifyContent: 'flex-end', paddingBottom: spacing.md },
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',

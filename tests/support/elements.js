@@ -1,0 +1,3 @@
+export function findParentView(element) {
+  return element.parent.type === 'View' ? element.parent : findParentView(element.parent);
+}
