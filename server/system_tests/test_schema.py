@@ -177,6 +177,9 @@ def test_no_input_gives_a_server_error(case, client, callers, random):
         response = client.send_case(case, caller)
 
         case.validate_response(response, checks=[schemathesis.checks.not_a_server_error])
+        # An earlier case can sign the caller out, for example by changing their role.
+        if response.status_code == 401:
+            client.restore_office()
 
 
 @pytest.mark.parametrize("label", VALID_REQUESTS)

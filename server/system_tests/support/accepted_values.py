@@ -54,7 +54,7 @@ def replace_leaves(value, replace_leaf, name=""):
 
 
 def insert_accepted_values(case, *, ids_by_table, random):
-    """Replace most well-formed ids, slots, e-mail addresses and files of a Schemathesis case."""
+    """Replace most ids, slots, e-mail addresses, files and keys of a Schemathesis case."""
     slot = build_interval("14:00", "15:30", day_offset=random.randint(0, 30))
     resource_name = case.path.partition("/{")[0].rpartition("/")[2]
 
@@ -80,3 +80,6 @@ def insert_accepted_values(case, *, ids_by_table, random):
     case.path_parameters = replace_leaves(case.path_parameters, choose_value)
     case.query = replace_leaves(case.query, choose_value)
     case.body = replace_leaves(case.body, choose_value)
+    # Generated cases share a few keys, and a key is refused with any body but its first.
+    if "Idempotency-Key" in case.headers and random.random() < REPLACEMENT_PROBABILITY:
+        case.headers["Idempotency-Key"] = random.randbytes(8).hex()

@@ -72,6 +72,7 @@ VALID_REQUESTS = {
     "PATCH /sessions/{id}": ValidRequest("<flagged_session>", body=CORRECTION),
     "GET /sessions/{id}/quote": ValidRequest("<flagged_session>", query=CORRECTION),
     "POST /sessions/{id}/accept": ValidRequest("<flagged_session>"),
+    "POST /orders": ValidRequest(body={"lines": [{"itemId": "<item>", "qty": 1}]}),
     "PATCH /orders/{id}": ValidRequest("<order>", body={"state": "delivered"}),
     "PATCH /print-jobs/{id}": ValidRequest("<print_job>", body={"state": "ready"}),
     "GET /print-jobs/{id}/file": ValidRequest("<print_job>"),
@@ -135,6 +136,7 @@ async def create_reception_records(admin, member):
     alert = member | {"from": "Paulo"}
     mail = await admin.post("/alerts/mail", data=alert, files={"file": PNG_CONTENT})
     return {
+        "item": item_id,
         "order": await post_record(admin, "/orders", lines=[{"itemId": item_id, "qty": 1}]),
         "print_job": (await create_print_job(admin))["id"],
         "mail": mail.raise_for_status().json()["id"],
