@@ -1,8 +1,17 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { ActionTile, Avatar, BottomSheet, ListRow, Screen, Text } from '../../src/shared/ui';
+import {
+  ActionTile,
+  Avatar,
+  BottomSheet,
+  FieldRow,
+  ListRow,
+  Screen,
+  SelectField,
+  Text,
+} from '../../src/shared/ui';
 import { findParentView } from '../support/elements';
-import { renderScreen } from '../support/renderScreen';
+import { pressControl, renderScreen } from '../support/renderScreen';
 
 function setWindow({ width, fontScale }) {
   Dimensions.set({ window: { width, height: 844, scale: 3, fontScale } });
@@ -69,3 +78,17 @@ it.each([
     expect(screen.getByText('Print')).toHaveProp('maxFontSizeMultiplier', expectedMultiplier);
   },
 );
+
+it("keeps a FieldRow's sheet open when the font scale changes", async () => {
+  setWindow({ width: 390, fontScale: 1 });
+  await renderScreen(() => (
+    <FieldRow>
+      <SelectField label="Start" options={[{ value: '10:00', label: '10:00' }]} value="10:00" />
+    </FieldRow>
+  ));
+  await pressControl('Start: 10:00');
+
+  await act(async () => setWindow({ width: 390, fontScale: 2 }));
+
+  expect(screen.getByRole('radio', { name: '10:00' })).toBeVisible();
+});

@@ -1,17 +1,22 @@
 import { Children } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { Column, Row } from '../layout/Stack';
+import { Column } from '../layout/Stack';
 
 /** Fields in columns of equal width, or one below the other with large text. */
 export function FieldRow({ children }) {
-  if (useIsLargeText()) return <Column gap="md">{children}</Column>;
+  const isLargeText = useIsLargeText();
   return (
-    <Row align="flex-start">
+    <Column gap="md" style={!isLargeText && styles.horizontal}>
       {Children.toArray(children).map((field) => (
-        <Column key={field.key} isFlexible>
+        <Column key={field.key} isFlexible={!isLargeText}>
           {field}
         </Column>
       ))}
-    </Row>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  horizontal: { flexDirection: 'row' },
+});
