@@ -173,10 +173,10 @@ test('retrying a booking after a timeout creates one booking', async ({
   await expect(getButton(page, 'Confirm booking')).toBeEnabled();
   await server.setFault('timeout');
   await pressButton(page, 'Confirm booking');
-  await expect(getVisibleText(page, 'The office did not answer in time.').first()).toBeVisible();
+  await expect(getVisibleText(page, 'The office did not answer in time.')).toBeVisible();
   await server.setFault(null);
 
-  await getButton(page, 'Try again').last().click();
+  await pressButton(page, 'Try again');
 
   await expect(getButton(page, /18:00–19:00 · Ipê/)).toBeVisible();
   expect((await client.get('/reservations')).items).toHaveLength(1);

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../../shared/config/services';
 import { useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { useShowSnackbar } from '../../shared/state/snackbar';
-import { Button, Card, Column, ConfirmedAction, Text } from '../../shared/ui';
+import { Button, Card, Column, ConfirmedAction, Text, WriteFeedback } from '../../shared/ui';
 import { useRevokeCalendarFeedMutation } from './api';
 
 export function FeedLinkActions({ url }) {
@@ -37,6 +37,7 @@ export function FeedLinkActions({ url }) {
           onPress={copyLink}
         />
       </Card>
+      <WriteFeedback />
       <ConfirmedAction
         mutation={revokeMutation}
         label={t('calendarFeed.revoke.action')}

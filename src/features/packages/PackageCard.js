@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
+import { spacing } from '../../shared/theme';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '../../shared/ui';
 import {
   buildPackageBadge,
@@ -40,7 +42,7 @@ export function PackageCard({ hourPackage, trailing }) {
           fraction={usedMinutes / totalMinutes}
           tone={badge?.tone}
         />
-        <Row gap="xs" justify="space-between" isWrapping>
+        <Row gap="xs" justify="space-between" isWrapping style={styles.captions}>
           <Text variant="secondary">
             {t('packages.used', {
               used: formatDuration(usedMinutes),
@@ -53,3 +55,7 @@ export function PackageCard({ hourPackage, trailing }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  captions: { columnGap: spacing.lg },
+});

@@ -25,6 +25,12 @@ import { useClearRefusalOnSlotChange } from './useClearRefusalOnSlotChange';
 import { useSingleSubmission } from './useSingleSubmission';
 import { useSlotSelection } from './useSlotSelection';
 
+/** A failed `write` refetches the form's queries. If they fail too, only its error is shown. */
+function hideRefetchError(query, write) {
+  const isWriteUnconfirmed = write.isPending || write.error?.isRetryable;
+  return isWriteUnconfirmed && query.currentData ? { ...query, isError: false } : query;
+}
+
 /**
  * Books `initialSlot` ({ roomId, start, end }), once or weekly, or changes `reservation`.
  * @param {{ reservation?: import('../../shared/api').Schemas['ReservationRead'] }} props
@@ -73,7 +79,10 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
     >
       <ScrollBody>
         <QueryContent
-          query={{ ...availabilityQuery, currentData: availabilityQuery.data }}
+          query={{
+            ...hideRefetchError(availabilityQuery, submission.write),
+            currentData: availabilityQuery.data,
+          }}
           errorTitle={t('rooms.error')}
         >
           {() => (
@@ -89,7 +98,7 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
                 enterKeyHint="done"
               />
               {!single.query.isUninitialized && (
-                <CostQueryContent query={single.query}>
+                <CostQueryContent query={hideRefetchError(single.query, single.write)}>
                   {(quote) => <QuoteDetails quote={quote} room={selection.room} />}
                 </CostQueryContent>
               )}
@@ -100,7 +109,9 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
                   onChange={setWeekCount}
                 />
               )}
-              {weekCount !== null && <SeriesPreview query={series.query} />}
+              {weekCount !== null && (
+                <SeriesPreview query={hideRefetchError(series.query, series.write)} />
+              )}
             </>
           )}
         </QueryContent>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLongDay, formatTimeRange, joinDetails } from '../../shared/format';
+import { formatLongDay, formatTimeRange, joinDetails, joinLines } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { BottomSheet, ListRow, RowGroup, WriteButton, WriteFeedback } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
@@ -48,10 +48,9 @@ export function ReservationSheet({ reservation, onClose }) {
 
   if (isCancelling) {
     const Step = reservation.seriesId ? SeriesCancellationStep : CancellationStep;
-    const summary = joinDetails(
+    const summary = joinLines(
       reservation.title,
-      formatSchedule(reservation, now),
-      reservation.roomName,
+      joinDetails(formatSchedule(reservation, now), reservation.roomName),
     );
     return (
       <BottomSheet title={t('reservations.cancel.title')} subtitle={summary} onClose={onClose}>

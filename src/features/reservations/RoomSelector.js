@@ -18,11 +18,13 @@ export function RoomSelector({ selection }) {
   const changeAction = { label: t('common.change'), onPress: () => setIsSheetOpen(true) };
 
   function buildOption(room) {
-    const availabilityText = hasConflict(room.slots, selection)
+    const isTaken = hasConflict(room.slots, selection);
+    const availabilityText = isTaken
       ? t('reservations.form.roomTaken')
       : t('reservations.form.roomFree');
     return {
       ...ROOM_ICONS[room.type],
+      ...(isTaken && { tone: 'neutral' }),
       value: room.id,
       label: formatRoomTitle(room),
       description: joinLines(

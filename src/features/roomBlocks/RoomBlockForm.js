@@ -46,15 +46,6 @@ export function RoomBlockForm({ initialSlot, onSaved }) {
       onSubmit={(values) => creation.submit({ body: { roomId, start, ...values } })}
     >
       <RoomSelector selection={{ ...selection, ...slot }} />
-      {hasConflict(selection.slots, slot) && (
-        <InlineBanner
-          tone="orange"
-          icon="calendar-clock-outline"
-          title={t('roomBlocks.form.conflictTitle')}
-          message={t('roomBlocks.form.conflictMessage')}
-          onPress={() => navigation.navigate('DaySchedule', { day: selection.day })}
-        />
-      )}
       <DayAndTimeFields
         dayLabel={t('roomBlocks.form.firstDay')}
         timeLabel={t('reservations.form.start')}
@@ -69,6 +60,15 @@ export function RoomBlockForm({ initialSlot, onSaved }) {
         errorMessage={fieldState.error?.message}
         onChange={selectEnd}
       />
+      {hasConflict(selection.slots, slot) && (
+        <InlineBanner
+          tone="orange"
+          icon="calendar-clock-outline"
+          title={t('roomBlocks.form.conflictTitle')}
+          message={t('roomBlocks.form.conflictMessage')}
+          onPress={() => navigation.navigate('DaySchedule', { day: selection.day })}
+        />
+      )}
       <FormField
         control={form.control}
         name="reason"
