@@ -45,7 +45,7 @@ describe('HoursScreen', () => {
   ])('with package states %j has %i buttons to buy hours', async (states, expectedCount) => {
     await renderHours(buildPage(states.map((state) => buildPackage({ id: state, state }))));
 
-    expect(screen.queryAllByText('Call reception to buy hours')).toHaveLength(expectedCount);
+    expect(screen.queryAllByText('Call to buy hours')).toHaveLength(expectedCount);
   });
 
   it.each([

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { formatDuration } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
-import { spacing } from '../../shared/theme';
 import { Card, Column, ProgressBar, Row, StatusBadge, Text } from '../../shared/ui';
 import {
   buildPackageBadge,
@@ -42,7 +40,7 @@ export function PackageCard({ hourPackage, trailing }) {
           fraction={usedMinutes / totalMinutes}
           tone={badge?.tone}
         />
-        <Row gap="xs" justify="space-between" isWrapping style={styles.captions}>
+        <Row gap="sm" justify="space-between" isWrapping>
           <Text variant="secondary">
             {t('packages.used', {
               used: formatDuration(usedMinutes),
@@ -55,7 +53,3 @@ export function PackageCard({ hourPackage, trailing }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  captions: { columnGap: spacing.lg },
-});
