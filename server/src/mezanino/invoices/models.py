@@ -38,6 +38,7 @@ class Invoice(Entity):
         Index(None, "member_id", "sequence_number"),
         Index(None, "month", "sequence_number"),
         Index(None, "sequence_number", "search_text"),
+        Index("ix_invoices_unpaid_sequence_number", "sequence_number", postgresql_where=IS_UNPAID),
         Index(
             "ix_invoices_unpaid",
             "member_id",
