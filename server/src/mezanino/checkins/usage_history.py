@@ -3,8 +3,8 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import func, select
-from sqlalchemy.orm import Bundle
+from sqlalchemy import ScalarSelect, func, select
+from sqlalchemy.orm import Bundle, InstrumentedAttribute
 
 from mezanino.checkins.models import CheckInSession
 from mezanino.checkins.schemas import PackageUsageRead, UsageQuery
@@ -14,23 +14,30 @@ from mezanino.packages.models import HourPackage, PackageUsage
 from mezanino.reservations.models import Reservation
 from mezanino.rooms.models import Room
 
+
+def select_from_source(column: InstrumentedAttribute[Any]) -> ScalarSelect[Any]:
+    """Select `column` of the record that drew the minutes.
+
+    PostgreSQL runs a subquery only for the rows of the page, and a join for the whole history.
+    """
+    statement = select(column).where(column.class_.id == PackageUsage.ref_id)
+    return statement.correlate(PackageUsage).scalar_subquery()
+
+
+IS_SOURCE_ROOM = Room.id == select_from_source(Reservation.room_id)
 USAGE_ROW: Bundle[Any] = Bundle(
     "usage",
     *PackageUsage.__table__.columns,
-    func.coalesce(Reservation.start, CheckInSession.in_at).label("start"),
-    func.coalesce(Reservation.end, CheckInSession.out_at).label("end"),
-    Reservation.title,
-    Reservation.state.label("reservation_state"),
-    Room.name.label("room_name"),
-    Room.type.label("room_type"),
+    PackageUsage.occurred_at.label("start"),
+    func.coalesce(
+        select_from_source(Reservation.end), select_from_source(CheckInSession.out_at)
+    ).label("end"),
+    select_from_source(Reservation.title).label("title"),
+    select_from_source(Reservation.state).label("reservation_state"),
+    select(Room.name).where(IS_SOURCE_ROOM).label("room_name"),
+    select(Room.type).where(IS_SOURCE_ROOM).label("room_type"),
 )
-USAGE_ROWS_STATEMENT = (
-    select(USAGE_ROW)
-    .join_from(PackageUsage, HourPackage)
-    .outerjoin(CheckInSession, CheckInSession.id == PackageUsage.ref_id)
-    .outerjoin(Reservation, Reservation.id == PackageUsage.ref_id)
-    .outerjoin(Room, Room.id == Reservation.room_id)
-)
+USAGE_ROWS_STATEMENT = select(USAGE_ROW).join_from(PackageUsage, HourPackage)
 
 
 async def list_package_usages(
