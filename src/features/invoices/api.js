@@ -2,6 +2,8 @@ import { api } from '../../shared/api';
 import { sendAsMultipart } from '../../shared/api/multipart';
 import { createPagedQueryHook } from '../../shared/api/pagination';
 
+const PAGE_SIZE = 20;
+
 const BILLING_TAGS = ['charges', 'invoices'];
 
 export const {
@@ -31,7 +33,7 @@ export const {
 const useListInvoicesPages = createPagedQueryHook('listInvoices', { providesTags: ['invoices'] });
 
 export function useInvoicePages(args, options) {
-  return useListInvoicesPages({ ...args, includeLines: false }, options);
+  return useListInvoicesPages({ ...args, includeLines: false, limit: PAGE_SIZE }, options);
 }
 
 export const useBillingPreviewPages = createPagedQueryHook('previewBillingRun', {

@@ -6,6 +6,7 @@ from typing import Any, ClassVar
 from uuid import UUID, uuid4
 
 import asyncpg
+from pydantic_core import from_json
 from sqlalchemy import BigInteger, DateTime, Enum, MetaData, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
@@ -66,5 +67,6 @@ def create_database_engine(database_url: str, **pool_options: object) -> AsyncEn
             "server_settings": {"jit": "off"},
         },
         hide_parameters=True,
+        json_deserializer=from_json,
         **pool_options,
     )

@@ -28,6 +28,7 @@ SORT_KEY_ADAPTERS: dict[type, TypeAdapter[Any]] = {
 }
 
 ItemT = TypeVar("ItemT")
+PageSize = Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)]
 SortColumns = Sequence[InstrumentedAttribute[Any]]
 
 
@@ -41,7 +42,7 @@ class PageQuery(RequestModel):
     """Base of a list route's query parameters."""
 
     cursor: Token | None = None
-    limit: int = Field(default=DEFAULT_PAGE_SIZE, ge=1, le=MAX_PAGE_SIZE)
+    limit: PageSize = DEFAULT_PAGE_SIZE
 
 
 class Page(ResponseModel, Generic[ItemT]):

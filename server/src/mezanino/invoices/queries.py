@@ -17,7 +17,6 @@ from mezanino.invoices.schemas import (
     InvoiceQuery,
     InvoiceSummaryRead,
     InvoiceTotalsRead,
-    LineSummaryRead,
 )
 from mezanino.members.access import Actor
 from mezanino.office.context import ServiceContext
@@ -55,13 +54,13 @@ def build_invoice_summary(context: ServiceContext, row: Row[Any]) -> InvoiceSumm
     return InvoiceSummaryRead.build_from(row, state=derive_state(row, context.today))
 
 
-def summarize_lines(row: Row[Any], language: Language) -> list[LineSummaryRead]:
+def add_line_labels(lines: list[dict[str, Any]], language: Language) -> list[dict[str, Any]]:
     return [
-        LineSummaryRead(
+        {
             **line,
-            label=render_label(line["kind"], line["description"], line["quantity"], language),
-        )
-        for line in row.lines
+            "label": render_label(line["kind"], line["description"], line["quantity"], language),
+        }
+        for line in lines
     ]
 
 
@@ -93,7 +92,7 @@ async def list_invoices(
     context: ServiceContext, *, actor: Actor, query: InvoiceQuery, language: Language
 ) -> InvoicePage:
     def build_item(row: Row[Any]) -> InvoiceListItemRead:
-        lines = summarize_lines(row, language) if query.include_lines else None
+        lines = add_line_labels(row.lines, language) if query.include_lines else None
         return InvoiceListItemRead.build_from(
             row, state=derive_state(row, context.today), lines=lines
         )

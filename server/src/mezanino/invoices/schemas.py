@@ -8,7 +8,7 @@ from pydantic import Field, model_validator
 from mezanino.charges.models import ChargeKind
 from mezanino.charges.schemas import ChargeRead, ManualLine, Month
 from mezanino.core.fields import CalendarDate, Name, ShortText
-from mezanino.core.pagination import Page, PageQuery
+from mezanino.core.pagination import Page, PageQuery, PageSize
 from mezanino.core.schemas import OfficeTimestamp, RequestModel, ResponseModel
 from mezanino.invoices.errors import LineNotEditableError
 from mezanino.invoices.models import InvoiceState
@@ -24,6 +24,8 @@ TotalCents = Annotated[int, Field(strict=True, ge=0, le=MAX_TOTAL_CENTS)]
 class InvoiceQuery(MemberPageQuery):
     """`awaitingSlip` keeps the open and overdue invoices that have no slip."""
 
+    # One year of a member's invoices, since each carries its lines.
+    limit: PageSize = 12
     state: InvoiceState | None = None
     month: Month | None = None
     awaiting_slip: bool = False
