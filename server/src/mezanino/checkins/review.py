@@ -10,26 +10,12 @@ from mezanino.checkins.models import CheckInSession
 from mezanino.checkins.rules import calculate_session_cost
 from mezanino.checkins.schemas import CorrectionQuoteRead
 from mezanino.checkins.service import set_session_end
-from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_owner
+from mezanino.members.records import lock_record
 from mezanino.office.calendar import convert_to_office_time
 from mezanino.office.context import ServiceContext
 from mezanino.packages.usage import release_minutes
-
-
-async def get_session(context: ServiceContext, *, session_id: UUID) -> CheckInSession:
-    session = await context.db_session.get(CheckInSession, session_id)
-    if session is None:
-        raise NotFoundError(session_id=session_id)
-    return session
-
-
-async def lock_session(context: ServiceContext, *, session_id: UUID) -> CheckInSession:
-    """Return a session as read under its member's lock."""
-    await lock_owner(context, CheckInSession, record_id=session_id)
-    return await get_session(context, session_id=session_id)
 
 
 def require_auto_closed(session: CheckInSession) -> None:
@@ -37,8 +23,10 @@ def require_auto_closed(session: CheckInSession) -> None:
         raise errors.SessionNotAutoClosedError(session_id=session.id)
 
 
-async def confirm_session(context: ServiceContext, *, session_id: UUID) -> CheckInSession:
-    session = await lock_session(context, session_id=session_id)
+async def confirm_session(
+    context: ServiceContext, *, actor: Actor, session_id: UUID
+) -> CheckInSession:
+    session = await lock_record(context, CheckInSession, actor=actor, record_id=session_id)
     session.is_confirmed = True
     publish_event(context.db_session, Topic.SESSIONS, member_id=session.member_id)
     return session
@@ -48,7 +36,7 @@ async def accept_session(
     context: ServiceContext, *, actor: Actor, session_id: UUID
 ) -> CheckInSession:
     """Clear the flag and keep the cost. A session that was already reviewed stays unchanged."""
-    session = await lock_session(context, session_id=session_id)
+    session = await lock_record(context, CheckInSession, actor=actor, record_id=session_id)
     require_auto_closed(session)
     if session.is_flagged:
         session.is_flagged = False
@@ -85,7 +73,7 @@ def quote_correction(
 async def correct_session(
     context: ServiceContext, *, actor: Actor, session_id: UUID, out_at: datetime
 ) -> CheckInSession:
-    session = await lock_session(context, session_id=session_id)
+    session = await lock_record(context, CheckInSession, actor=actor, record_id=session_id)
     if out_at == session.out_at:
         return await accept_session(context, actor=actor, session_id=session_id)
     quote = quote_correction(context, session, out_at=out_at)

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Query
 
 from mezanino.auth.dependencies import ActorDep, IdempotencyDep, StaffDep
 from mezanino.checkins import presence, queries, review, service
+from mezanino.checkins.models import CheckInSession
 from mezanino.checkins.schemas import (
     AttendanceQuery,
     CheckInStatusRead,
@@ -16,6 +17,7 @@ from mezanino.checkins.schemas import (
     SessionTarget,
 )
 from mezanino.core.pagination import Page
+from mezanino.members.records import get_record
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 
@@ -81,8 +83,9 @@ async def get_session(id: UUID, context: ContextDep, actor: ActorDep) -> MemberS
 
 
 @router.post("/{id}/confirm")
-async def confirm_session(id: UUID, context: ContextDep, _actor: StaffDep) -> SessionRead:
-    return SessionRead.model_validate(await review.confirm_session(context, session_id=id))
+async def confirm_session(id: UUID, context: ContextDep, actor: StaffDep) -> SessionRead:
+    session = await review.confirm_session(context, actor=actor, session_id=id)
+    return SessionRead.model_validate(session)
 
 
 @router.post("/{id}/accept")
@@ -93,9 +96,9 @@ async def accept_session(id: UUID, context: ContextDep, actor: StaffDep) -> Sess
 
 @router.get("/{id}/quote")
 async def quote_session_correction(
-    id: UUID, query: Annotated[SessionCorrection, Query()], context: ContextDep, _actor: StaffDep
+    id: UUID, query: Annotated[SessionCorrection, Query()], context: ContextDep, actor: StaffDep
 ) -> CorrectionQuoteRead:
-    session = await review.get_session(context, session_id=id)
+    session = await get_record(context, CheckInSession, actor=actor, record_id=id)
     return review.quote_correction(context, session, out_at=query.out_at)
 
 

@@ -18,7 +18,8 @@ from mezanino.invoices.lines import (
 from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate, PaymentCreate
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member, lock_owner
+from mezanino.members.records import lock_owner
+from mezanino.members.service import lock_member
 from mezanino.notifications.service import cancel_pushes
 from mezanino.office.context import ServiceContext
 

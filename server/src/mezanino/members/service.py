@@ -1,9 +1,7 @@
-from functools import cache
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import bindparam, select
 
-from mezanino.core.database import Entity
 from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.updates import apply_changes
@@ -33,18 +31,6 @@ async def lock_member(
         raise NotFoundError(member_id=member_id)
     if require_active and not is_active:
         raise MemberInactiveError(member_id=member_id)
-
-
-@cache
-def build_owner_lock_statement(model: type[Entity]) -> Select[UUID]:
-    owner_id = select(model.__table__.c.member_id).where(model.id == bindparam("record_id"))
-    statement = select(Member.id).where(Member.id == owner_id.scalar_subquery())
-    return statement.with_for_update(key_share=True)
-
-
-async def lock_owner(context: ServiceContext, model: type[Entity], *, record_id: UUID) -> None:
-    """Take the lock of `lock_member` on the `member_id` of a record, if the record exists."""
-    await context.db_session.execute(build_owner_lock_statement(model), {"record_id": record_id})
 
 
 async def update_profile(

@@ -1,24 +1,19 @@
-"""Listing and locking that orders and print jobs share."""
+"""The listing that orders and print jobs share."""
 
 from collections.abc import Callable
 from functools import cache
-from typing import Any, TypeVar
-from uuid import UUID
+from typing import Any
 
 from sqlalchemy import Select, TextClause, select
 from sqlalchemy.orm import Bundle
 
-from mezanino.core.errors import NotFoundError
 from mezanino.core.pagination import ItemT, Page, SortColumns, fetch_page
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
 from mezanino.members.schemas import MemberPageQuery
-from mezanino.members.service import lock_owner
 from mezanino.office.calendar import get_day_interval
 from mezanino.office.context import ServiceContext
 from mezanino.orders.models import QueueEntry
-
-EntryT = TypeVar("EntryT", bound=QueueEntry)
 
 
 @cache
@@ -60,20 +55,3 @@ async def list_entries(
         descending=state_condition is None or is_done_today,
         build_item=build_item,
     )
-
-
-async def get_entry(
-    context: ServiceContext, model: type[EntryT], *, actor: Actor, entry_id: UUID
-) -> EntryT:
-    entry = await context.db_session.get(model, entry_id, populate_existing=True)
-    if entry is None or not actor.can_access(entry.member_id):
-        raise NotFoundError(table=model.__tablename__, entry_id=entry_id)
-    return entry
-
-
-async def lock_entry(
-    context: ServiceContext, model: type[EntryT], *, actor: Actor, entry_id: UUID
-) -> EntryT:
-    """Return an entry as read under its member's lock, so a race's loser sees the new state."""
-    await lock_owner(context, model, record_id=entry_id)
-    return await get_entry(context, model, actor=actor, entry_id=entry_id)

@@ -13,11 +13,12 @@ from mezanino.core.errors import ForbiddenError
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.pagination import Page
 from mezanino.members.access import Actor
+from mezanino.members.records import lock_record
 from mezanino.members.service import lock_member
 from mezanino.office.context import ServiceContext
 from mezanino.orders import errors
 from mezanino.orders.models import IS_OPEN_ORDER, Item, Order, OrderState
-from mezanino.orders.queue import list_entries, lock_entry
+from mezanino.orders.queue import list_entries
 from mezanino.orders.schemas import (
     MemberOrderRead,
     OrderCreate,
@@ -127,7 +128,7 @@ async def change_order_state(
     context: ServiceContext, *, actor: Actor, order_id: UUID, state: OrderState
 ) -> OrderRead:
     """Move an order to `state`. A member can only cancel; delivery writes the charge."""
-    order = await lock_entry(context, Order, actor=actor, entry_id=order_id)
+    order = await lock_record(context, Order, actor=actor, record_id=order_id)
     if not actor.is_staff and state is not OrderState.CANCELLED:
         raise ForbiddenError(role=actor.role, state=state)
     if state not in NEXT_STATES.get(order.state, ()):

@@ -1,13 +1,9 @@
-"""An admin changes or deletes a package. A price difference appends an adjustment charge."""
-
-from uuid import UUID
+"""Changes or deletes a package that the caller has locked. A new price appends an adjustment."""
 
 from mezanino.audit.service import AuditAction
 from mezanino.charges.models import ChargeKind
-from mezanino.core.errors import NotFoundError
 from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_owner
 from mezanino.office.context import ServiceContext
 from mezanino.packages.errors import PackageUsedError, TotalBelowUsedError
 from mezanino.packages.models import HourPackage
@@ -28,15 +24,6 @@ PACKAGE_DELETED = AuditAction(
     en="Deleted a {minutes:duration} package sold for {price_cents:money}",
     pt="Excluiu um pacote de {minutes:duration} vendido por {price_cents:money}",
 )
-
-
-async def lock_package(context: ServiceContext, *, package_id: UUID) -> HourPackage:
-    """Return a package as read under its member's lock, which the changes below require."""
-    await lock_owner(context, HourPackage, record_id=package_id)
-    package = await context.db_session.get(HourPackage, package_id)
-    if package is None:
-        raise NotFoundError(package_id=package_id)
-    return package
 
 
 def adjust_price(context: ServiceContext, package: HourPackage, *, amount_cents: int) -> None:

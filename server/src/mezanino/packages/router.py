@@ -8,9 +8,11 @@ from mezanino.checkins import usage_history
 from mezanino.checkins.schemas import PackageUsageRead, UsageQuery
 from mezanino.checkins.service import close_overdue_session
 from mezanino.core.pagination import Page
+from mezanino.members.records import lock_record
 from mezanino.members.schemas import MemberPageQuery
 from mezanino.office.context import ContextDep
 from mezanino.packages import amendments, directory, service
+from mezanino.packages.models import HourPackage
 from mezanino.packages.schemas import (
     MemberPackageRead,
     OfficePackageQuery,
@@ -63,7 +65,7 @@ async def get_package(id: UUID, context: ContextDep, actor: ActorDep) -> MemberP
 async def update_package(
     id: UUID, body: PackageUpdate, context: ContextDep, actor: AdminDep
 ) -> PackageRead:
-    package = await amendments.lock_package(context, package_id=id)
+    package = await lock_record(context, HourPackage, actor=actor, record_id=id)
     await close_overdue_session(context, member_id=package.member_id)
     amendments.update_package(context, package, actor=actor, update=body)
     return service.build_package_read(context, package)
@@ -71,7 +73,7 @@ async def update_package(
 
 @router.delete("/{id}")
 async def delete_package(id: UUID, context: ContextDep, actor: AdminDep) -> PackageRead:
-    package = await amendments.lock_package(context, package_id=id)
+    package = await lock_record(context, HourPackage, actor=actor, record_id=id)
     await close_overdue_session(context, member_id=package.member_id)
     await amendments.delete_package(context, package, actor=actor)
     return service.build_package_read(context, package)

@@ -14,8 +14,8 @@ from mezanino.auth.dependencies import (
 from mezanino.core.file_storage import build_file_response
 from mezanino.core.pagination import Page
 from mezanino.core.runtime import RuntimeDep
+from mezanino.members.records import get_record
 from mezanino.office.context import ContextDep
-from mezanino.orders.queue import get_entry
 from mezanino.printing import queue_counts, service
 from mezanino.printing.errors import PrintFileDeletedError
 from mezanino.printing.models import PrintJob
@@ -74,7 +74,7 @@ async def update_print_job(
 
 @router.get("/print-jobs/{id}/file", response_class=FileResponse)
 async def download_print_job_file(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
-    job = await get_entry(context, PrintJob, actor=actor, entry_id=id)
+    job = await get_record(context, PrintJob, actor=actor, record_id=id)
     if job.file_path is None:
         raise PrintFileDeletedError(print_job_id=id)
     return build_file_response(

@@ -10,9 +10,10 @@ from mezanino.core.events import Topic, publish_event
 from mezanino.core.file_storage import delete_file_after_commit, store_file
 from mezanino.core.pagination import Page
 from mezanino.members.access import Actor
+from mezanino.members.records import lock_record
 from mezanino.members.service import lock_member
 from mezanino.office.context import ServiceContext
-from mezanino.orders.queue import list_entries, lock_entry
+from mezanino.orders.queue import list_entries
 from mezanino.printing import audit, errors
 from mezanino.printing.models import (
     IS_PENDING_PRINT_JOB,
@@ -143,7 +144,7 @@ async def change_state(
 async def update_print_job(
     context: ServiceContext, *, actor: Actor, print_job_id: UUID, update: PrintJobUpdate
 ) -> PrintJobRead:
-    job = await lock_entry(context, PrintJob, actor=actor, entry_id=print_job_id)
+    job = await lock_record(context, PrintJob, actor=actor, record_id=print_job_id)
     if job.state not in NEXT_STATES:
         raise errors.PrintJobStateError(state=job.state)
     job.updated_at = context.now

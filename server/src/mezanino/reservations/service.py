@@ -3,15 +3,14 @@
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import bindparam, select
-
 from mezanino.audit.service import AuditAction
 from mezanino.charges.models import ChargeKind
 from mezanino.charges.service import record_charge
 from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member, lock_owner
+from mezanino.members.records import get_record, lock_record
+from mezanino.members.service import lock_member
 from mezanino.office.calendar import Interval
 from mezanino.office.context import ServiceContext
 from mezanino.packages.models import UsageKind
@@ -32,22 +31,14 @@ from mezanino.reservations.waitlist.service import announce_released_slot
 from mezanino.rooms.models import Room
 from mezanino.rooms.service import get_room, lock_rooms
 
-RESERVATION_STATEMENT = (
-    select(Reservation)
-    .where(Reservation.id == bindparam("reservation_id"), Reservation.block_id.is_(None))
-    .execution_options(populate_existing=True)
-)
-
 
 async def get_reservation(
     context: ServiceContext, *, actor: Actor, reservation_id: UUID, lock: bool = False
 ) -> Reservation:
     """Return a reservation. With `lock`, lock its member first."""
-    if lock:
-        await lock_owner(context, Reservation, record_id=reservation_id)
-    parameters = {"reservation_id": reservation_id}
-    reservation = await context.db_session.scalar(RESERVATION_STATEMENT, parameters)
-    if reservation is None or not actor.can_access(reservation.member_id):
+    fetch_record = lock_record if lock else get_record
+    reservation = await fetch_record(context, Reservation, actor=actor, record_id=reservation_id)
+    if reservation.block_id:
         raise NotFoundError(reservation_id=reservation_id)
     return reservation
 

@@ -1,14 +1,13 @@
 from datetime import datetime
 from uuid import UUID
 
-from mezanino.core.errors import NotFoundError
 from mezanino.core.events import Topic, publish_event
 from mezanino.core.updates import apply_changes
 from mezanino.front_desk.models import Alert, AlertKind
-from mezanino.front_desk.schemas import AlertCreate
-from mezanino.front_desk.service import create_alert
+from mezanino.front_desk.service import insert_alert
 from mezanino.members.access import Actor
-from mezanino.members.service import lock_member, lock_owner
+from mezanino.members.records import lock_record
+from mezanino.members.service import lock_member
 from mezanino.office.calendar import get_office_date
 from mezanino.office.context import ServiceContext
 from mezanino.visitors.errors import VisitInPastError, VisitorArrivedError
@@ -35,13 +34,12 @@ async def create_visitor(
 
 
 async def lock_pending_visitor(
-    context: ServiceContext, *, actor: Actor, visitor_id: UUID
+    context: ServiceContext, *, actor: Actor, visitor_id: UUID, require_active: bool = False
 ) -> ExpectedVisitor:
     """Lock the visitor's member, and return the visitor unless they have arrived."""
-    await lock_owner(context, ExpectedVisitor, record_id=visitor_id)
-    visitor = await context.db_session.get(ExpectedVisitor, visitor_id)
-    if visitor is None or not actor.can_access(visitor.member_id):
-        raise NotFoundError(visitor_id=visitor_id)
+    visitor = await lock_record(
+        context, ExpectedVisitor, actor=actor, record_id=visitor_id, require_active=require_active
+    )
     if visitor.alert_id:
         raise VisitorArrivedError(visitor_id=visitor_id, alert_id=visitor.alert_id)
     return visitor
@@ -65,9 +63,12 @@ async def delete_visitor(context: ServiceContext, *, actor: Actor, visitor_id: U
 
 async def record_arrival(context: ServiceContext, *, actor: Actor, visitor_id: UUID) -> Alert:
     """Raise the visitor alert, and return it."""
-    visitor = await lock_pending_visitor(context, actor=actor, visitor_id=visitor_id)
-    create = AlertCreate(member_id=visitor.member_id, kind=AlertKind.VISITOR, sender=visitor.name)
-    alert = await create_alert(context, create=create)
+    visitor = await lock_pending_visitor(
+        context, actor=actor, visitor_id=visitor_id, require_active=True
+    )
+    alert = await insert_alert(
+        context, member_id=visitor.member_id, kind=AlertKind.VISITOR, sender=visitor.name, detail=""
+    )
     visitor.alert_id = alert.id
     publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
     return alert
