@@ -3,7 +3,7 @@ import asyncio
 import pytest
 
 from mezanino.core.idempotency import CLAIM_STATEMENT
-from mezanino.notifications.service import DEVICES_STATEMENT, Push, enqueue_pushes
+from mezanino.notifications.service import NO_BADGE, Push, build_devices_statement, enqueue_pushes
 from mezanino.office.context import open_context
 from mezanino.privacy.requests import DELETION_REQUESTED
 from tests.support.locks import start_until_blocked
@@ -35,9 +35,10 @@ async def test_deletion_does_not_deadlock_with_a_push_being_enqueued(admin, memb
     member_id = member.actor.id
     await create_push_token(member)
     push = Push(member_id=member_id, template=DELETION_REQUESTED, link="/")
+    devices_statement = build_devices_statement(preference=None, badge=NO_BADGE)
 
     async with open_context(runtime) as context:
-        await context.db_session.execute(DEVICES_STATEMENT, {"member_ids": [member_id]})
+        await context.db_session.execute(devices_statement, {"member_ids": [member_id]})
         request = admin.delete(f"/members/{member_id}")
         deletion = await start_until_blocked(context.db_session, request)
         await enqueue_pushes(context, [push])

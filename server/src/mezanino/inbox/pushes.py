@@ -6,10 +6,9 @@ from sqlalchemy import select
 
 from mezanino.core.i18n import LocalizedText
 from mezanino.front_desk.models import Alert, AlertKind
-from mezanino.inbox.service import UNREAD_ALERT_COUNT, UNREAD_NOTICE_COUNT, get_unread_counts
+from mezanino.inbox.service import UNREAD_ALERT_COUNT, UNREAD_NOTICE_COUNT
 from mezanino.members.models import Member, Role
 from mezanino.notices.models import Notice
-from mezanino.notices.queries import build_unread_parameters
 from mezanino.notifications.service import NotificationTemplate, Push, enqueue_pushes
 from mezanino.office.context import ServiceContext
 
@@ -46,28 +45,23 @@ DEFAULT_ALERT_BODIES = {
     AlertKind.VISITOR: LocalizedText(en="Tap to reply.", pt="Toque para responder."),
     AlertKind.MAIL: LocalizedText(en="Collect it at reception.", pt="Retire na recepção."),
 }
-NOTICE_RECIPIENTS_STATEMENT = select(Member.id, UNREAD_ALERT_COUNT + UNREAD_NOTICE_COUNT).where(
-    Member.role == Role.MEMBER, Member.active, Member.notify_notices
-)
+UNREAD_COUNT = UNREAD_ALERT_COUNT + UNREAD_NOTICE_COUNT
+NOTICE_RECIPIENTS_STATEMENT = select(Member.id).where(Member.role == Role.MEMBER, Member.active)
 
 
 async def enqueue_alert_push(context: ServiceContext, *, alert: Alert) -> None:
-    unread_counts = await get_unread_counts(context, member_id=alert.member_id)
     push = Push(
         member_id=alert.member_id,
         record_id=alert.id,
         template=MESSAGE_PUSH if alert.message_id else ALERT_PUSHES[alert.kind],
         values={"sender": alert.sender, "body": alert.detail or DEFAULT_ALERT_BODIES[alert.kind]},
         link="/alerts?section=frontDesk",
-        badge=unread_counts.total,
     )
-    await enqueue_pushes(context, [push], preference=Member.notify_front_desk)
+    await enqueue_pushes(context, [push], preference=Member.notify_front_desk, badge=UNREAD_COUNT)
 
 
 async def enqueue_notice_pushes(context: ServiceContext, *, notice: Notice) -> None:
-    recipients = await context.db_session.execute(
-        NOTICE_RECIPIENTS_STATEMENT, build_unread_parameters(context)
-    )
+    member_ids = await context.db_session.scalars(NOTICE_RECIPIENTS_STATEMENT)
     pushes = [
         Push(
             member_id=member_id,
@@ -75,8 +69,7 @@ async def enqueue_notice_pushes(context: ServiceContext, *, notice: Notice) -> N
             template=NOTICE_PUSH,
             values={"title": notice.title, "body": notice.body},
             link="/alerts?section=notices",
-            badge=unread_count,
         )
-        for member_id, unread_count in recipients
+        for member_id in member_ids
     ]
-    await enqueue_pushes(context, pushes)
+    await enqueue_pushes(context, pushes, preference=Member.notify_notices, badge=UNREAD_COUNT)

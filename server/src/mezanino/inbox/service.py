@@ -8,7 +8,7 @@ from mezanino.front_desk.models import Alert
 from mezanino.inbox.schemas import UnreadCountsRead
 from mezanino.members.models import Member
 from mezanino.notices.models import Notice
-from mezanino.notices.queries import IS_UNREAD, build_unread_parameters
+from mezanino.notices.queries import IS_UNREAD
 from mezanino.office.context import ServiceContext
 
 UNREAD_ALERT_COUNT = (
@@ -26,6 +26,6 @@ UNREAD_COUNTS_STATEMENT = select(
 
 
 async def get_unread_counts(context: ServiceContext, *, member_id: UUID) -> UnreadCountsRead:
-    parameters = build_unread_parameters(context, member_id=member_id)
+    parameters = {"member_id": member_id, "now": context.now}
     result = await context.db_session.execute(UNREAD_COUNTS_STATEMENT, parameters)
     return UnreadCountsRead.model_validate(result.one())

@@ -18,11 +18,11 @@ UNREAD_PERIOD = timedelta(days=30)
 
 
 def match_unread(member_id: SQLColumnExpression[UUID]) -> ColumnElement[bool]:
-    """Relate the enclosing statement's Notice and Member. See `build_unread_parameters`."""
+    """Relate the enclosing statement's Notice and Member. It needs the parameter `now`."""
     return and_(
         Member.role == Role.MEMBER,
         Notice.created_at >= Member.created_at,
-        Notice.created_at > bindparam("unread_after"),
+        Notice.created_at > bindparam("now", type_=Notice.created_at.type) - UNREAD_PERIOD,
         ~exists()
         .where(NoticeReceipt.member_id == member_id, NoticeReceipt.notice_id == Notice.id)
         .correlate_except(NoticeReceipt),
@@ -39,12 +39,8 @@ NOTICE_ROWS_STATEMENT = select(NOTICE_ROW).join_from(
 )
 
 
-def build_unread_parameters(context: ServiceContext, **parameters: object) -> dict[str, object]:
-    return {"unread_after": context.now - UNREAD_PERIOD, **parameters}
-
-
 def select_notice_rows(context: ServiceContext, member_id: UUID) -> Select[Any]:
-    return NOTICE_ROWS_STATEMENT.params(build_unread_parameters(context, member_id=member_id))
+    return NOTICE_ROWS_STATEMENT.params(member_id=member_id, now=context.now)
 
 
 async def get_notice_read(

@@ -9,7 +9,7 @@ from mezanino.core.updates import apply_changes
 from mezanino.members.access import Actor
 from mezanino.members.models import Member
 from mezanino.notices.models import Notice, NoticeReceipt
-from mezanino.notices.queries import IS_UNREAD, build_unread_parameters
+from mezanino.notices.queries import IS_UNREAD
 from mezanino.notices.schemas import NoticeCreate, NoticeUpdate
 from mezanino.notifications.service import cancel_pushes
 from mezanino.office.context import ServiceContext
@@ -57,5 +57,5 @@ async def mark_notices_read(
         unread_rows = unread_rows.where(Notice.id == notice_id)
     statement = insert(NoticeReceipt).from_select(["member_id", "notice_id"], unread_rows)
     connection = await context.db_session.connection()
-    await connection.execute(statement.on_conflict_do_nothing(), build_unread_parameters(context))
+    await connection.execute(statement.on_conflict_do_nothing(), {"now": context.now})
     publish_event(context.db_session, Topic.NOTICES, member_id=member_id)

@@ -4,15 +4,28 @@ from collections import defaultdict
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
+from functools import cache
+from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import ARRAY, Uuid, any_, bindparam, delete, select, text
+from sqlalchemy import (
+    ARRAY,
+    ColumnElement,
+    Executable,
+    Row,
+    Uuid,
+    any_,
+    bindparam,
+    delete,
+    null,
+    select,
+    text,
+)
 from sqlalchemy.orm import InstrumentedAttribute
 
-from mezanino.core.i18n import Language, LocalizedText
+from mezanino.core.i18n import LocalizedText
 from mezanino.core.runtime import run_after_commit
-from mezanino.core.services import PushPlatform
 from mezanino.members.models import Member
 from mezanino.notifications.delivery import deliver_emails, deliver_pushes_after_delay
 from mezanino.notifications.models import OutboxEntry, OutboxKind, PushToken
@@ -21,14 +34,8 @@ from mezanino.office.context import ServiceContext
 # APNs and FCM accept 4,096 bytes. In the gateway's JSON, a character takes up to 6 ("\u003c").
 MAX_PUSH_TITLE_LENGTH = 150
 MAX_PUSH_BODY_LENGTH = 400
+NO_BADGE = null()
 
-DEVICES_STATEMENT = (
-    select(PushToken.member_id, PushToken.token, PushToken.platform, Member.language)
-    .join(Member, Member.id == PushToken.member_id)
-    .where(PushToken.member_id == any_(bindparam("member_ids", type_=ARRAY(Uuid))))
-    # A concurrent sign-out must not delete a token before the outbox entry refers to it.
-    .with_for_update(read=True, key_share=True, of=PushToken, skip_locked=True)
-)
 CANCEL_STATEMENT = (
     delete(OutboxEntry)
     .where(OutboxEntry.record_id == bindparam("record_id"))
@@ -64,7 +71,6 @@ class Push:
     template: NotificationTemplate
     link: str
     values: Mapping[str, object] = field(default_factory=dict)
-    badge: int | None = None
     record_id: UUID | None = None
 
 
@@ -91,16 +97,30 @@ def truncate_text(value: str, max_length: int) -> str:
     return value if len(value) <= max_length else value[: max_length - 1].rstrip() + "…"
 
 
-def build_push_payload(push: Push, platform: PushPlatform, language: Language) -> dict[str, object]:
-    title = push.template.title.render(language, **push.values)
-    body = push.template.body.render(language, **push.values)
+def build_push_payload(push: Push, device: Row[*tuple[Any, ...]]) -> dict[str, object]:
+    title = push.template.title.render(device.language, **push.values)
+    body = push.template.body.render(device.language, **push.values)
     return {
-        "platform": platform,
+        "platform": device.platform,
         "title": truncate_text(title, MAX_PUSH_TITLE_LENGTH),
         "body": truncate_text(body, MAX_PUSH_BODY_LENGTH),
         "data": {"link": push.link},
-        "badge": push.badge,
+        "badge": device.badge,
     }
+
+
+@cache
+def build_devices_statement(
+    preference: InstrumentedAttribute[bool] | None, badge: ColumnElement[Any]
+) -> Executable:
+    statement = (
+        select(PushToken.__table__, Member.language, badge.label("badge"))
+        .join(Member, Member.id == PushToken.member_id)
+        .where(PushToken.member_id == any_(bindparam("member_ids", type_=ARRAY(Uuid))))
+        # A concurrent sign-out must not delete a token before the outbox entry refers to it.
+        .with_for_update(read=True, key_share=True, of=PushToken, skip_locked=True)
+    )
+    return statement if preference is None else statement.where(preference)
 
 
 async def enqueue_pushes(
@@ -108,23 +128,29 @@ async def enqueue_pushes(
     pushes: Sequence[Push],
     *,
     preference: InstrumentedAttribute[bool] | None = None,
+    badge: ColumnElement[Any] = NO_BADGE,
 ) -> None:
-    """Enqueue `pushes`, except for members whose `preference` column is false."""
+    """Enqueue `pushes`, except for members whose `preference` column is false.
+
+    `badge` is a constant expression on Member, and may use the bound parameter `now`.
+    """
     pushes_by_member_id = defaultdict(list)
     for push in pushes:
         pushes_by_member_id[push.member_id].append(push)
-    statement = DEVICES_STATEMENT if preference is None else DEVICES_STATEMENT.where(preference)
-    devices = await context.db_session.execute(statement, {"member_ids": list(pushes_by_member_id)})
+    devices = await context.db_session.execute(
+        build_devices_statement(preference, badge),
+        {"member_ids": list(pushes_by_member_id), "now": context.now},
+    )
     rows = [
         {
-            "member_id": member_id,
-            "push_token": token,
+            "member_id": push.member_id,
+            "push_token": device.token,
             "record_id": push.record_id,
-            "payload": build_push_payload(push, platform, language),
+            "payload": build_push_payload(push, device),
             "expires_at": context.now + push.template.time_to_live,
         }
-        for member_id, token, platform, language in devices
-        for push in pushes_by_member_id[member_id]
+        for device in devices
+        for push in pushes_by_member_id[device.member_id]
     ]
     if rows:
         parameters = {"kind": OutboxKind.PUSH, "now": context.now, "rows": to_json(rows).decode()}
