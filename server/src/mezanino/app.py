@@ -40,6 +40,8 @@ def create_app(settings: Settings, services: Services) -> FastAPI:
         responses={"4XX": {"model": ErrorRead}, "5XX": {"model": ErrorRead}},
         docs_url=None,
         redoc_url=None,
+        # These logs would hold exception messages, which quote users' input.
+        telemetry={"logs": False},
     )
     app.state.runtime = Runtime(settings, services, engine)
     app.add_middleware(BodyLimitMiddleware)
