@@ -27,7 +27,6 @@ def build_event(reservation: Row[Any], *, office_name: str) -> Event:
             "UID": vText(str(reservation.id)),
             "SEQUENCE": vInt(reservation.revision),
             "DTSTAMP": vDatetime(reservation.updated_at),
-            "LAST-MODIFIED": vDatetime(reservation.updated_at),
             "DTSTART": vDatetime(reservation.start),
             "DTEND": vDatetime(reservation.end),
             "SUMMARY": vText(reservation.title),
@@ -49,4 +48,4 @@ async def render_feed(context: ServiceContext, feed: CalendarFeed) -> bytes:
     )
     # Outlook reads this property instead of REFRESH-INTERVAL.
     calendar.add("X-PUBLISHED-TTL", vDuration(REFRESH_INTERVAL))
-    return bytes(calendar.to_ical())
+    return bytes(calendar.to_ical(sorted=False))
