@@ -1,15 +1,16 @@
 """Which slots are taken."""
 
-from collections import defaultdict
 from collections.abc import Sequence
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 from functools import cache
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
     ARRAY,
     ColumnElement,
     DateTime,
+    Row,
     SQLColumnExpression,
     and_,
     bindparam,
@@ -62,12 +63,24 @@ TAKEN_STARTS_STATEMENT = select(CANDIDATES.c.start).where(
     OVERLAPS_INTERVAL,
 )
 OWN_RESERVATION_ID = case((Reservation.member_id == bindparam("member_id"), Reservation.id))
-DAY_SLOTS_STATEMENT = (
-    select(Reservation.room_id, Reservation.start, Reservation.end, OWN_RESERVATION_ID)
-    .where(OVERLAPS_INTERVAL)
-    .order_by(Reservation.start)
+# [start, end, own id], with POSIX times. A row for each of a day's slots is slower to decode.
+SLOT_VALUES = func.json_build_array(
+    func.date_part("epoch", Reservation.start),
+    func.date_part("epoch", Reservation.end),
+    OWN_RESERVATION_ID,
 )
-ACTIVE_ROOMS_STATEMENT = select(Room.__table__).where(Room.active).order_by(Room.name, Room.id)
+ROOM_SLOTS = (
+    select(Reservation.room_id, func.json_agg(SLOT_VALUES).label("slots"))
+    .where(OVERLAPS_INTERVAL)
+    .group_by(Reservation.room_id)
+    .subquery()
+)
+ROOMS_WITH_SLOTS_STATEMENT = (
+    select(Room.__table__, ROOM_SLOTS.c.slots)
+    .outerjoin(ROOM_SLOTS, ROOM_SLOTS.c.room_id == Room.id)
+    .where(Room.active)
+    .order_by(Room.name, Room.id)
+)
 
 
 def build_overlap_parameters(interval: Interval) -> dict[str, datetime]:
@@ -101,30 +114,28 @@ async def get_availability(
     context: ServiceContext, *, member_id: UUID, day: date
 ) -> AvailabilityRead:
     @cache
-    def format_timestamp(timestamp: datetime) -> str:
+    def format_timestamp(posix_time: float) -> str:
+        timestamp = datetime.fromtimestamp(posix_time, UTC)
         return convert_to_office_time(context.office, timestamp).isoformat()
 
-    taken_slots = defaultdict(list)
-    own_slots = defaultdict(list)
+    def build_room_read(room: Row[*tuple[Any, ...]]) -> RoomAvailabilityRead:
+        taken_slots, own_slots = [], []
+        for start, end, own_reservation_id in sorted(room.slots or []):
+            slot = {"start": format_timestamp(start), "end": format_timestamp(end)}
+            if own_reservation_id:
+                own_slots.append({**slot, "reservation_id": own_reservation_id})
+            else:
+                taken_slots.append(slot)
+        return RoomAvailabilityRead.build_from(room, taken_slots=taken_slots, own_slots=own_slots)
+
     parameters = build_overlap_parameters(get_day_interval(context.office, day))
-    rows = await context.db_session.execute(
-        DAY_SLOTS_STATEMENT, {**parameters, "member_id": member_id}
+    rooms = await context.db_session.execute(
+        ROOMS_WITH_SLOTS_STATEMENT, {**parameters, "member_id": member_id}
     )
-    for room_id, start, end, own_reservation_id in rows.all():
-        slot = {"start": format_timestamp(start), "end": format_timestamp(end)}
-        if own_reservation_id:
-            own_slots[room_id].append({**slot, "reservation_id": own_reservation_id})
-        else:
-            taken_slots[room_id].append(slot)
     opens_at, closes_at = get_opening_interval(context.office, day) or (None, None)
     return AvailabilityRead(
         date=day,
         opens_at=opens_at,
         closes_at=closes_at,
-        rooms=[
-            RoomAvailabilityRead.build_from(
-                room, taken_slots=taken_slots[room.id], own_slots=own_slots[room.id]
-            )
-            for room in await context.db_session.execute(ACTIVE_ROOMS_STATEMENT)
-        ],
+        rooms=[build_room_read(room) for room in rooms.all()],
     )
