@@ -1,10 +1,5 @@
 import { getWeekday } from '../../shared/format';
-import { useGetOfficeQuery } from './api';
-
-/** Returns the cached office settings, or undefined while they load. */
-export function useOffice() {
-  return useGetOfficeQuery(undefined, { refetchOnMountOrArgChange: false }).data;
-}
+import { useOffice } from './useOffice';
 
 /** Returns { opensAt, closesAt } of `day`, or undefined if the office is closed on it. */
 export function findOpeningHours(office, day) {

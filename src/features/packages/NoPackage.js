@@ -4,7 +4,7 @@ import { formatCents } from '../../shared/format';
 import { useIsAdmin } from '../../shared/state/session';
 import { InlineBanner, StateMessage } from '../../shared/ui';
 import { useTargetMember } from '../members/useTargetMember';
-import { useOffice } from '../office/openingHours';
+import { useOffice } from '../office/useOffice';
 import { useBuyHoursAction } from './useBuyHoursAction';
 
 function useNoPackageTexts() {

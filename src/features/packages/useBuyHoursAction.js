@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildPhoneUrl, useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { useIsStaff } from '../../shared/state/session';
-import { useOffice } from '../office/openingHours';
+import { useOffice } from '../office/useOffice';
 
 /** Returns the props of a member's Button that calls reception, if the office has a phone. */
 export function useBuyHoursAction() {

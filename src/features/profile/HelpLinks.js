@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { buildPhoneUrl, useOpenUrl } from '../../shared/hooks/useOpenUrl';
 import { Icon, ListRow, RowGroup, SectionHeader } from '../../shared/ui';
-import { useOffice } from '../office/openingHours';
+import { useOffice } from '../office/useOffice';
 
 /** The contacts that the office has configured. */
 export function HelpLinks() {

@@ -1,7 +1,8 @@
 import { buildTextOptions, formatDay, HALF_HOUR_TIMES } from '../../shared/format';
 import { useOfficeToday } from '../../shared/state/clock';
 import { DateField, FieldRow, SelectField } from '../../shared/ui';
-import { findOpeningHours, useOffice } from '../office/openingHours';
+import { findOpeningHours } from '../office/openingHours';
+import { useOffice } from '../office/useOffice';
 
 /** `value` is { day, time }. The times offered are within the day's opening hours, if it has any. */
 export function DayAndTimeFields({ dayLabel, timeLabel, value, minDay, errorMessage, onChange }) {

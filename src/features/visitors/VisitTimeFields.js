@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { buildTimeOptions, getDay, getTimeOfDay } from '../../shared/format';
 import { useOfficeNow } from '../../shared/state/clock';
 import { DateField, SelectField } from '../../shared/ui';
-import { findOpeningHours, useIsClosedOn, useOffice } from '../office/openingHours';
+import { findOpeningHours, useIsClosedOn } from '../office/openingHours';
+import { useOffice } from '../office/useOffice';
 
 const WHOLE_DAY = { opensAt: '00:00', closesAt: '24:00' };
 

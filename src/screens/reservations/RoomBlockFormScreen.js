@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOffice } from '../../features/office/openingHours';
+import { useOffice } from '../../features/office/useOffice';
 import { RoomBlockForm } from '../../features/roomBlocks/RoomBlockForm';
 import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { buildSlots, findFirstBookableDay } from '../../features/rooms/slots';

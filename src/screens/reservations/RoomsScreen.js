@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTargetMember } from '../../features/members/useTargetMember';
-import { useIsClosedOn, useOffice } from '../../features/office/openingHours';
+import { useIsClosedOn } from '../../features/office/openingHours';
+import { useOffice } from '../../features/office/useOffice';
 import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { RoomCard } from '../../features/rooms/RoomCard';
 import { chooseDefaultEnd, findFirstBookableDay } from '../../features/rooms/slots';
