@@ -11,6 +11,8 @@ const ES_MODULE_PACKAGES = [
 ];
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the time.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
