@@ -1,10 +1,11 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy import ForeignKey, Index, select
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from mezanino.core.database import Entity
+from mezanino.members.models import Member
 
 
 class ExpectedVisitor(Entity):
@@ -19,4 +20,7 @@ class ExpectedVisitor(Entity):
     expected_at: Mapped[datetime] = mapped_column(index=True)
     alert_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("alerts.id", ondelete="SET NULL"), index=True
+    )
+    member_name: Mapped[str] = column_property(
+        select(Member.name).where(Member.id == member_id).scalar_subquery(), expire_on_flush=False
     )

@@ -66,8 +66,8 @@ async def record_visitor_arrival(
     id: UUID, context: ContextDep, actor: StaffDep, idempotency: IdempotencyDep
 ) -> VisitorRead:
     """Send the visitor alert to the member who expects this visitor."""
-    alert = await service.record_arrival(context, actor=actor, visitor_id=id)
+    visitor, alert = await service.record_arrival(context, actor=actor, visitor_id=id)
     await enqueue_alert_push(context, alert=alert)
     return await idempotency.save_result(
-        await queries.get_visitor_read(context, actor=actor, visitor_id=id)
+        VisitorRead.build_from(visitor, arrived_at=alert.created_at, reply=None)
     )

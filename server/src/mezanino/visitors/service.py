@@ -61,8 +61,10 @@ async def delete_visitor(context: ServiceContext, *, actor: Actor, visitor_id: U
     publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
 
 
-async def record_arrival(context: ServiceContext, *, actor: Actor, visitor_id: UUID) -> Alert:
-    """Raise the visitor alert, and return it."""
+async def record_arrival(
+    context: ServiceContext, *, actor: Actor, visitor_id: UUID
+) -> tuple[ExpectedVisitor, Alert]:
+    """Return the visitor and the alert that their arrival raises."""
     visitor = await lock_pending_visitor(
         context, actor=actor, visitor_id=visitor_id, require_active=True
     )
@@ -71,4 +73,4 @@ async def record_arrival(context: ServiceContext, *, actor: Actor, visitor_id: U
     )
     visitor.alert_id = alert.id
     publish_event(context.db_session, Topic.VISITORS, member_id=visitor.member_id)
-    return alert
+    return visitor, alert
