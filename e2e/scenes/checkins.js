@@ -56,7 +56,12 @@ module.exports = [
     },
     prepare: ({ page, t }) => pressButton(page, new RegExp(t('checkins.states.flagged'))),
   },
-  { name: 'check-ins', ...attendanceScene, queryPath: '/sessions/attendance', emptyResponse },
+  {
+    name: 'check-ins',
+    ...attendanceScene,
+    queryPath: /^\/sessions\/(attendance|counts)$/,
+    emptyResponse: { ...emptyResponse, presentCount: 0, unconfirmedCount: 0, flaggedCount: 0 },
+  },
   {
     name: 'check-ins-departed',
     ...attendanceScene,

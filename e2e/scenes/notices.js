@@ -15,7 +15,12 @@ function buildActionScene(name, labelKey) {
 }
 
 module.exports = [
-  { ...memberList, ...listStates, name: 'notices' },
+  {
+    ...memberList,
+    name: 'notices',
+    queryPath: /^\/(notices|me\/unread)$/,
+    emptyResponse: { ...listStates.emptyResponse, alerts: 2, notices: 0 },
+  },
   { ...memberList, name: 'notices-details', prepare: openNotice },
   { ...staffList, ...listStates, name: 'notices-staff' },
   { ...staffList, name: 'notices-staff-details', prepare: openNotice },

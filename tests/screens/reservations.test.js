@@ -98,6 +98,16 @@ describe('ReservationFormScreen', () => {
   const listIdempotencyKeys = (server) =>
     server.getRequests('POST /reservations').map(({ headers }) => headers['Idempotency-Key']);
 
+  it('retries a failed quote from the footer', async () => {
+    const { server } = await renderForm({ 'GET /reservations/quote': refuseWith(503) });
+    expect(screen.queryByRole('button', { name: 'Confirm booking' })).toBeNull();
+    server.setResponse('GET /reservations/quote', buildQuote());
+
+    await pressControl('Try again');
+
+    expect(getControl('Confirm booking')).toBeEnabled();
+  });
+
   it('sends the quoted price with the booking', async () => {
     const { server } = await renderForm({ 'POST /reservations': buildReservation() });
 

@@ -38,12 +38,12 @@ export function NotificationSettings() {
     <>
       <SectionHeader title={t('profile.sections.notifications')} />
       <NotificationsOffBanner />
+      <WriteFeedback offlineMessage={t('profile.notificationsOffline')} />
       <RowGroup>
         {CATEGORIES.map((category) => (
           <NotificationSwitch key={category} category={category} />
         ))}
       </RowGroup>
-      <WriteFeedback offlineMessage={t('profile.notificationsOffline')} />
     </>
   );
 }

@@ -52,6 +52,7 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
   const submission = weekCount === null ? single : series;
   const isMoved = Boolean(reservation) && !isSameSlot(slot, reservation);
   const hasChanges = form.formState.isDirty || isMoved;
+  const needsQuoteRetry = !submission.canSubmit && submission.query.error?.isRetryable;
   const costPlaceholder = submission.query.isError
     ? t('reservations.quote.error')
     : formatDuration(selection.minutes);
@@ -68,12 +69,20 @@ export function ReservationForm({ reservation, initialSlot = reservation, onSave
           title={submission.costText || costPlaceholder}
           subtitle={submission.scheduleText}
         >
-          <WriteButton
-            write={submission.write}
-            label={submission.submitLabel}
-            disabled={!submission.canSubmit}
-            onPress={form.handleSubmit(submission.submitValues)}
-          />
+          {needsQuoteRetry ? (
+            <WriteButton
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={submission.query.refetch}
+            />
+          ) : (
+            <WriteButton
+              write={submission.write}
+              label={submission.submitLabel}
+              disabled={!submission.canSubmit}
+              onPress={form.handleSubmit(submission.submitValues)}
+            />
+          )}
         </ActionBar>
       }
     >

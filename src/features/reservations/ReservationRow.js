@@ -8,7 +8,9 @@ const DEFAULT_STATES = ['booked', 'completed'];
 
 /** @param {{ reservation: import('../../shared/api').Schemas['ReservationRead'] }} props */
 export function ReservationRow({ reservation, onPress }) {
-  const showsBadge = !useIsNarrowWindow() || !DEFAULT_STATES.includes(reservation.state);
+  const isWeekly = Boolean(reservation.seriesId) && reservation.state === 'booked';
+  const showsBadge =
+    !useIsNarrowWindow() || isWeekly || !DEFAULT_STATES.includes(reservation.state);
   return (
     <ListRow
       leading={<DateTile day={reservation.start} />}

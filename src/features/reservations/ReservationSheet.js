@@ -53,7 +53,11 @@ export function ReservationSheet({ reservation, onClose }) {
       joinDetails(formatSchedule(reservation, now), reservation.roomName),
     );
     return (
-      <BottomSheet title={t('reservations.cancel.title')} subtitle={summary} onClose={onClose}>
+      <BottomSheet
+        title={reservation.seriesId ? t('series.cancel.title') : t('reservations.cancel.title')}
+        subtitle={summary}
+        onClose={onClose}
+      >
         <Step reservation={reservation} onClose={onClose} />
       </BottomSheet>
     );

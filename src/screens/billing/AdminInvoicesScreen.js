@@ -9,14 +9,16 @@ import { OverdueCard } from '../../features/invoices/OverdueCard';
 import { useInvoiceFilter } from '../../features/invoices/useInvoiceFilter';
 import { useSearch } from '../../shared/hooks/useSearch';
 import { useOfficeToday } from '../../shared/state/clock';
+import { useIsOnline } from '../../shared/state/network';
 import {
-  Button,
   ChipGroup,
   IconButton,
   QueryList,
   Row,
   Screen,
   SearchField,
+  WriteButton,
+  WriteFeedback,
 } from '../../shared/ui';
 
 const FILTERS = ['all', 'overdue', 'awaitingSlip', 'open', 'paid', 'void'];
@@ -29,6 +31,7 @@ const SHORTCUTS = [
 export function AdminInvoicesScreen({ navigation }) {
   const { t } = useTranslation();
   const today = useOfficeToday();
+  const isOnline = useIsOnline();
   const { searchQuery, searchFieldProps, clearSearch } = useSearch();
   const [isExportOpen, setIsExportOpen] = useState(false);
   const [month, setMonth] = useMonthParam();
@@ -72,6 +75,7 @@ export function AdminInvoicesScreen({ navigation }) {
             isFilled
             icon="plus"
             label={t('invoices.form.createTitle')}
+            disabled={!isOnline}
             onPress={() => navigation.navigate('InvoiceForm')}
           />
         </>
@@ -90,7 +94,7 @@ export function AdminInvoicesScreen({ navigation }) {
             {filter === 'all' && !searchQuery && (
               <Row isWrapping gap="sm">
                 {SHORTCUTS.map(({ routeName, icon, labelKey }) => (
-                  <Button
+                  <WriteButton
                     key={routeName}
                     isCompact
                     isFlexible
@@ -102,6 +106,7 @@ export function AdminInvoicesScreen({ navigation }) {
                 ))}
               </Row>
             )}
+            <WriteFeedback />
             {filter === 'overdue' && <OverdueCard page={query.firstPage} />}
             <MonthFilter value={month} today={today} onChange={setMonth} />
           </>

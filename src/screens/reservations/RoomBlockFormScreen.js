@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useOffice } from '../../features/office/useOffice';
+import { useGetOfficeQuery } from '../../features/office/api';
 import { RoomBlockForm } from '../../features/roomBlocks/RoomBlockForm';
 import { useGetAvailabilityQuery } from '../../features/rooms/api';
 import { buildSlots, findFirstBookableDay } from '../../features/rooms/slots';
@@ -21,8 +21,10 @@ function buildInitialSlot({ availability, room, now }) {
 export function RoomBlockFormScreen({ navigation }) {
   const { t } = useTranslation();
   const now = useOfficeNow();
-  const office = useOffice();
-  const query = useGetAvailabilityQuery({ date: office && findFirstBookableDay(office, now) });
+  // The initial slot needs the office's clock, which the office's response sets.
+  const officeQuery = useGetOfficeQuery();
+  const date = officeQuery.data && findFirstBookableDay(officeQuery.data, now);
+  const query = useGetAvailabilityQuery({ date }, { skip: !date });
   const room = query.data?.rooms[0];
   if (room) {
     return (
@@ -35,7 +37,7 @@ export function RoomBlockFormScreen({ navigation }) {
   return (
     <Screen title={t('roomBlocks.create')}>
       <ScrollBody>
-        <QueryContent query={query} errorTitle={t('rooms.error')}>
+        <QueryContent query={date ? query : officeQuery} errorTitle={t('rooms.error')}>
           {() => (
             <StateMessage
               icon="door"

@@ -24,6 +24,7 @@ import {
   Row,
   Screen,
   Text,
+  WriteFeedback,
 } from '../../shared/ui';
 
 const ROOM_FILTERS = {
@@ -145,6 +146,7 @@ export function RoomsScreen({ navigation }) {
               </Text>
               <TimelineLegend />
             </Row>
+            <WriteFeedback offlineMessage={t('reservations.offline')} />
           </>
         }
         empty={buildEmptyState()}

@@ -31,7 +31,7 @@ PAYMENT_RECORDED = AuditAction(
 PAYMENT_REVERSED = AuditAction(
     code="payment.reversed",
     en="Reversed the payment of invoice {number} for {total_cents:money}",
-    pt="Estornou o pagamento da fatura {number} de {total_cents:money}",
+    pt="Marcou como não paga a fatura {number} de {total_cents:money}",
 )
 SLIP_ATTACHED = AuditAction(
     code="slip.attached",

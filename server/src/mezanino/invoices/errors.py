@@ -28,7 +28,7 @@ class InvoicePaidError(ConflictError):
     code = "invoice_paid"
     message = LocalizedText(
         en="This invoice is already paid. Reverse the payment to change it.",
-        pt="Esta fatura já está paga. Estorne o pagamento para alterá-la.",
+        pt="Esta fatura já está paga. Marque-a como não paga para alterá-la.",
     )
 
 
