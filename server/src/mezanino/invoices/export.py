@@ -1,5 +1,6 @@
 """A month's invoices as spreadsheet rows, for the accountant."""
 
+from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import select
 
 from mezanino.core.i18n import Language, LocalizedText
@@ -53,8 +54,12 @@ def build_invoice_row(invoice: InvoiceSummaryRead, language: Language) -> list[C
 async def build_invoice_rows(
     context: ServiceContext, *, month: str, language: Language
 ) -> list[list[Cell]]:
+    def build_rows() -> list[list[Cell]]:
+        summaries = (build_invoice_summary(context, invoice) for invoice in invoices)
+        return [build_invoice_row(summary, language) for summary in summaries]
+
     statement = select(SUMMARY_ROW).where(Invoice.month == month).order_by(Invoice.sequence_number)
-    rows: list[list[Cell]] = [[title.render(language) for title in COLUMN_TITLES]]
-    for row in await context.db_session.scalars(statement):
-        rows.append(build_invoice_row(build_invoice_summary(context, row), language))
-    return rows
+    invoices = (await context.db_session.scalars(statement)).all()
+    header: list[Cell] = [title.render(language) for title in COLUMN_TITLES]
+    # Thousands of rows would block the event loop for over 100 ms.
+    return [header, *await run_in_threadpool(build_rows)]
