@@ -2,6 +2,7 @@ const fs = require('node:fs');
 const path = require('node:path');
 const { defineConfig } = require('@playwright/test');
 
+const EVERY_SCREEN_SPECS = ['accessibility.spec.js', 'faults.spec.js'];
 const DISABLED_CHROMIUM_FEATURES = [
   // Each browser context would render these parts of Chromium's own UI, at about 2 s of CPU.
   'InitialWebUI',
@@ -52,7 +53,8 @@ module.exports = defineConfig({
     },
   },
   projects: [
-    { name: 'flows', testMatch: '*.spec.js' },
+    { name: 'flows', testMatch: '*.spec.js', testIgnore: EVERY_SCREEN_SPECS },
+    { name: 'screens', testMatch: EVERY_SCREEN_SPECS },
     { name: 'screenshots', testMatch: 'screenshots.js', use: { deviceScaleFactor: 2 } },
   ],
 });
