@@ -13,6 +13,7 @@ from mezanino.invoices.dependencies import RECORD_DUE_CHARGES
 from mezanino.invoices.details import build_invoice_read
 from mezanino.invoices.errors import SlipUnavailableError
 from mezanino.invoices.export import build_invoice_rows
+from mezanino.invoices.models import Invoice
 from mezanino.invoices.schemas import (
     InvoiceCreate,
     InvoicePage,
@@ -25,6 +26,7 @@ from mezanino.invoices.schemas import (
     PaymentCreate,
     SlipUpload,
 )
+from mezanino.members.records import get_record
 from mezanino.office.context import ContextDep
 
 EXPORT_FILE_NAME = LocalizedText(en="invoices-{month}.csv", pt="faturas-{month}.csv")
@@ -82,7 +84,7 @@ async def create_invoice(
 async def get_invoice(
     id: UUID, context: ContextDep, actor: ActorDep, language: LanguageDep
 ) -> InvoiceRead:
-    invoice = await service.get_invoice(context, actor=actor, invoice_id=id)
+    invoice = await get_record(context, Invoice, actor=actor, record_id=id)
     return build_invoice_read(context, invoice, language)
 
 
@@ -126,7 +128,7 @@ async def reverse_payment(
 
 @router.get("/{id}/slip", response_class=FileResponse)
 async def download_slip(id: UUID, context: ContextDep, actor: ActorDep) -> FileResponse:
-    invoice = await service.get_invoice(context, actor=actor, invoice_id=id)
+    invoice = await get_record(context, Invoice, actor=actor, record_id=id)
     slip = slips.build_slip_read(invoice)
     if slip is None or invoice.slip_path is None:
         raise SlipUnavailableError(invoice_id=id)

@@ -2,10 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import bindparam, select
-
 from mezanino.charges.service import record_manual_charge, release_charges
-from mezanino.core.errors import NotFoundError
 from mezanino.core.file_storage import delete_file_after_commit
 from mezanino.invoices import audit, errors
 from mezanino.invoices.issuing import issue_invoices, require_expected_total
@@ -18,25 +15,10 @@ from mezanino.invoices.lines import (
 from mezanino.invoices.models import Invoice, InvoiceState
 from mezanino.invoices.schemas import InvoiceCreate, InvoiceUpdate, PaymentCreate
 from mezanino.members.access import Actor
-from mezanino.members.records import lock_owner
+from mezanino.members.records import get_record, lock_owner
 from mezanino.members.service import lock_member
 from mezanino.notifications.service import cancel_pushes
 from mezanino.office.context import ServiceContext
-
-INVOICE_STATEMENT = select(Invoice).where(Invoice.id == bindparam("invoice_id"))
-INVOICE_LOCK_STATEMENT = INVOICE_STATEMENT.with_for_update(key_share=True).execution_options(
-    populate_existing=True
-)
-
-
-async def get_invoice(
-    context: ServiceContext, *, actor: Actor, invoice_id: UUID, for_update: bool = False
-) -> Invoice:
-    statement = INVOICE_LOCK_STATEMENT if for_update else INVOICE_STATEMENT
-    invoice = await context.db_session.scalar(statement, {"invoice_id": invoice_id})
-    if invoice is None or not actor.can_access(invoice.member_id):
-        raise NotFoundError(invoice_id=invoice_id)
-    return invoice
 
 
 def require_member_id(invoice: Invoice) -> UUID:
@@ -48,7 +30,7 @@ def require_member_id(invoice: Invoice) -> UUID:
 async def lock_invoice(context: ServiceContext, *, actor: Actor, invoice_id: UUID) -> Invoice:
     """Lock the invoice's member, then the invoice."""
     await lock_owner(context, Invoice, record_id=invoice_id)
-    invoice = await get_invoice(context, actor=actor, invoice_id=invoice_id, for_update=True)
+    invoice = await get_record(context, Invoice, actor=actor, record_id=invoice_id, for_update=True)
     require_member_id(invoice)
     return invoice
 

@@ -17,8 +17,10 @@ RecordT = TypeVar("RecordT", bound=Entity)
 
 
 @cache
-def build_record_statement(model: type[Entity]) -> Select[Any]:
+def build_record_statement(model: type[Entity], *, for_update: bool) -> Select[Any]:
     statement = select(model).where(model.id == bindparam("record_id"))
+    if for_update:
+        statement = statement.with_for_update(key_share=True)
     return statement.execution_options(populate_existing=True)
 
 
@@ -30,9 +32,14 @@ def build_owner_lock_statement(model: type[Entity]) -> Select[bool]:
 
 
 async def get_record(
-    context: ServiceContext, model: type[RecordT], *, actor: Actor, record_id: UUID
+    context: ServiceContext,
+    model: type[RecordT],
+    *,
+    actor: Actor,
+    record_id: UUID,
+    for_update: bool = False,
 ) -> RecordT:
-    statement = build_record_statement(model)
+    statement = build_record_statement(model, for_update=for_update)
     record = await context.db_session.scalar(statement, {"record_id": record_id})
     if record is None or not actor.can_access(record.member_id):
         raise NotFoundError(table=model.__tablename__, record_id=record_id)
